@@ -1,0 +1,47 @@
+"""Applies a write once per `Idempotency-Key`, however often the client sends it."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from throughline.core.clock import get_now
+from throughline.core.errors import InvalidFieldError
+from throughline.core.member import MemberContext
+from throughline.models.idempotency import IdempotencyKey
+
+
+@dataclass(frozen=True)
+class IdempotentWrite:
+    context: MemberContext
+    key: str | None
+    operation: str
+
+    def apply_once(self, resource_id: UUID, write: Callable[[], object]) -> UUID:
+        """Calls `write` unless the key is stored, and returns the first request's resource ID.
+
+        A concurrent duplicate waits on the key's unique index until the first request commits.
+        """
+        if self.key is None or self.insert_key(resource_id):
+            write()
+            return resource_id
+        stored = self.context.session.get_one(
+            IdempotencyKey, (self.context.membership_id, self.key)
+        )
+        if stored.operation != self.operation:
+            raise InvalidFieldError(
+                "Idempotency-Key", "key_reused", "Idempotency-Key belongs to another operation"
+            )
+        return stored.resource_id
+
+    def insert_key(self, resource_id: UUID) -> bool:
+        statement = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
+        values = {
+            "membership_id": self.context.membership_id,
+            "key": self.key,
+            "operation": self.operation,
+            "resource_id": resource_id,
+            "created_at": get_now(),
+        }
+        return self.context.session.connection().scalar(statement, values) is not None

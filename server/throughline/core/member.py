@@ -1,0 +1,50 @@
+"""The member on whose behalf a transaction runs."""
+
+from dataclasses import dataclass
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, text
+from sqlalchemy.orm import Session
+
+from throughline.core.clock import get_today
+from throughline.core.schemas import Language
+
+
+@dataclass(frozen=True)
+class MemberContext:
+    """A transaction in which PostgreSQL shows only the rows that this member may read."""
+
+    session: Session
+    membership_id: UUID
+    user_id: UUID
+    org_id: UUID
+    manager_id: UUID | None
+    is_admin: bool
+    timezone: str
+    notes_language: Language
+
+    @property
+    def today(self) -> date:
+        return get_today(self.timezone)
+
+
+def create_member_context(session: Session, identity: Row[Any]) -> MemberContext:
+    return MemberContext(
+        session=session,
+        membership_id=identity.membership_id,
+        user_id=identity.user_id,
+        org_id=identity.org_id,
+        manager_id=identity.manager_id,
+        is_admin=identity.is_admin,
+        timezone=identity.timezone,
+        notes_language=identity.notes_language,
+    )
+
+
+def assume_member(session: Session, membership_id: UUID) -> MemberContext:
+    """Sets the transaction's identity without a sign-in session, for jobs."""
+    statement = text("SELECT * FROM assume_member(:membership_id)")
+    identity = session.execute(statement, {"membership_id": membership_id}).one()
+    return create_member_context(session, identity)

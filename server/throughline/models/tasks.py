@@ -1,0 +1,55 @@
+from datetime import date, datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, Text, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from throughline.core.clock import get_now
+from throughline.models.base import Base, Entity, OrganizationEntity
+
+TaskStatus = Literal["open", "pending_approval", "done"]
+
+# Literal SQL, because a partial index does not match a predicate with a bound parameter.
+IS_UNFINISHED = text("status <> 'done' AND cancelled_at IS NULL")
+
+
+class Task(OrganizationEntity):
+    __tablename__ = "tasks"
+    __table_args__ = (
+        Index(None, "owner_id", "due_date", "id"),
+        Index("tasks_unfinished_idx", "owner_id", "due_date", "id", postgresql_where=IS_UNFINISHED),
+    )
+
+    title: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    creator_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    pair_id: Mapped[UUID | None] = mapped_column(ForeignKey("pairs.id"))
+    due_date: Mapped[date]
+    status: Mapped[TaskStatus] = mapped_column(Text, default="open")
+    completed_at: Mapped[datetime | None]
+    cancelled_at: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class TaskFollower(Base):
+    __tablename__ = "task_followers"
+
+    task_id: Mapped[UUID] = mapped_column(
+        ForeignKey("tasks.id", ondelete="CASCADE"), primary_key=True
+    )
+    membership_id: Mapped[UUID] = mapped_column(
+        ForeignKey("memberships.id"), primary_key=True, index=True
+    )
+
+
+class Postpone(Entity):
+    __tablename__ = "postpones"
+
+    task_id: Mapped[UUID] = mapped_column(ForeignKey("tasks.id", ondelete="CASCADE"), index=True)
+    from_date: Mapped[date]
+    to_date: Mapped[date]
+    reason: Mapped[str]
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
