@@ -1,0 +1,68 @@
+"""The API process: `uvicorn --factory throughline.app:create_production_app`."""
+
+import asyncio
+from importlib.metadata import version
+from uuid import UUID
+
+from fastapi import FastAPI
+from starlette.middleware.gzip import GZipMiddleware
+from starlette.types import ASGIApp
+
+from throughline.auth.router import router as auth_router
+from throughline.auth.sessions import authenticate_member
+from throughline.core.database import verify_row_security
+from throughline.core.error_handlers import register_error_handlers
+from throughline.core.errors import ErrorBody
+from throughline.core.health import router as health_router
+from throughline.core.logs import configure_logging
+from throughline.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from throughline.core.realtime import mount_realtime
+from throughline.core.runtime import Runtime, create_runtime
+from throughline.dashboard.router import router as dashboard_router
+from throughline.organizations.router import router as organizations_router
+from throughline.settings import Settings
+from throughline.tasks.router import router as tasks_router
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    organizations_router,
+    dashboard_router,
+    tasks_router,
+]
+
+
+def create_api() -> FastAPI:
+    """Returns the routes without a runtime, which is enough to generate the OpenAPI file."""
+    api = FastAPI(
+        title="Throughline",
+        version=version("throughline"),
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    register_error_handlers(api)
+    api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(GZipMiddleware, minimum_size=2_000, compresslevel=1)
+    api.add_middleware(RequestLogMiddleware)
+    return api
+
+
+def create_app(runtime: Runtime) -> ASGIApp:
+    verify_row_security(runtime.engine)
+    api = create_api()
+    api.state.runtime = runtime
+    api.state.connection_slots = asyncio.Semaphore(runtime.settings.database_pool_size)
+
+    def authenticate_socket(token: str, org_id: str) -> UUID:
+        with runtime.begin_transaction() as session:
+            return authenticate_member(session, runtime.settings, token, org_id).membership_id
+
+    return mount_realtime(api, runtime.settings, authenticate_socket)
+
+
+def create_production_app() -> ASGIApp:
+    configure_logging()
+    return create_app(create_runtime(Settings()))

@@ -1,0 +1,52 @@
+"""FastAPI dependencies that identify the caller."""
+
+from typing import Annotated
+
+from fastapi import Depends, Header, Request
+from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBearer
+
+from throughline.auth.sessions import UserContext, authenticate_member, authenticate_user
+from throughline.core.dependencies import CurrentRuntime, DatabaseSession
+from throughline.core.idempotency import IdempotentWrite
+from throughline.core.member import MemberContext
+
+bearer_scheme = HTTPBearer(auto_error=False)
+org_id_scheme = APIKeyHeader(name="X-Org-Id", scheme_name="OrgId", auto_error=False)
+
+
+async def get_bearer_token(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> str:
+    return credentials.credentials if credentials else ""
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+OrgIdHeader = Annotated[str | None, Depends(org_id_scheme)]
+
+
+def get_current_user(
+    session: DatabaseSession, runtime: CurrentRuntime, token: BearerToken
+) -> UserContext:
+    return authenticate_user(session, runtime.settings, token)
+
+
+def get_current_member(
+    session: DatabaseSession, runtime: CurrentRuntime, token: BearerToken, org_id: OrgIdHeader
+) -> MemberContext:
+    return authenticate_member(session, runtime.settings, token, org_id or "")
+
+
+CurrentUser = Annotated[UserContext, Depends(get_current_user)]
+CurrentMember = Annotated[MemberContext, Depends(get_current_member)]
+IdempotencyKeyHeader = Annotated[
+    str | None, Header(max_length=200, pattern=r"^[!-~]+$", include_in_schema=False)
+]
+
+
+async def get_idempotent_write(
+    request: Request, context: CurrentMember, idempotency_key: IdempotencyKeyHeader = None
+) -> IdempotentWrite:
+    return IdempotentWrite(context, idempotency_key, f"{request.method} {request.url.path}")
+
+
+Write = Annotated[IdempotentWrite, Depends(get_idempotent_write)]

@@ -1,0 +1,66 @@
+"""Creates notifications. Every feature notifies through `send_notifications`."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlalchemy.orm import Session
+
+from throughline.core.clock import get_now
+from throughline.core.database import use_system_role
+from throughline.core.outbox import publish_event
+from throughline.models.notifications import NotificationKind
+from throughline.models.organizations import Membership, Pair
+
+INSERT_NOTIFICATIONS = text("""
+    INSERT INTO notifications
+        (id, recipient_id, kind, resource_id, actor_id, deduplication_key, created_at)
+    SELECT gen_random_uuid(), recipient_id, :kind, resource_id, actor_id, deduplication_key, :now
+    FROM unnest(
+        CAST(:recipient_ids AS uuid[]), CAST(:resource_ids AS uuid[]),
+        CAST(:actor_ids AS uuid[]), CAST(:deduplication_keys AS text[])
+    ) AS draft (recipient_id, resource_id, actor_id, deduplication_key)
+    JOIN memberships recipient ON recipient.id = draft.recipient_id AND recipient.active
+    ON CONFLICT DO NOTHING
+    RETURNING recipient_id
+""")
+
+
+@dataclass(frozen=True)
+class NotificationDraft:
+    """A recipient gets one notification per kind, `resource_id` and `occurrence`."""
+
+    recipient_id: UUID
+    resource_id: UUID
+    actor_id: UUID | None = None
+    occurrence: str = ""
+
+
+def send_notifications(
+    session: Session, kind: NotificationKind, drafts: Sequence[NotificationDraft]
+) -> None:
+    """Each recipient must be a reader of the resource. The actor is never notified."""
+    drafts = [draft for draft in drafts if draft.recipient_id != draft.actor_id]
+    if not drafts:
+        return
+    parameters = {
+        "kind": kind,
+        "now": get_now(),
+        "recipient_ids": [draft.recipient_id for draft in drafts],
+        "resource_ids": [draft.resource_id for draft in drafts],
+        "actor_ids": [draft.actor_id for draft in drafts],
+        "deduplication_keys": [f"{draft.resource_id}:{draft.occurrence}" for draft in drafts],
+    }
+    with use_system_role(session):
+        recipient_ids = session.scalars(INSERT_NOTIFICATIONS, parameters).all()
+    publish_event(session, "notification:created", None, recipient_ids)
+
+
+def find_reading_manager(session: Session, owner_id: UUID, pair_id: UUID | None) -> UUID | None:
+    """Returns the owner's manager, unless the item is private to a pair without that manager."""
+    manager_id = session.get_one(Membership, owner_id).manager_id
+    if pair_id is None:
+        return manager_id
+    pair = session.get_one(Pair, pair_id)
+    return manager_id if manager_id in (pair.manager_id, pair.report_id) else None

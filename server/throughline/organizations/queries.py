@@ -1,0 +1,66 @@
+"""SQL expressions about people, for use in the queries of other packages."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    SQLColumnExpression,
+    Uuid,
+    case,
+    exists,
+    literal_column,
+    select,
+)
+from sqlalchemy.orm import aliased
+
+from throughline.core.sql import build_json_object
+from throughline.models.organizations import Membership, Pair, ReportingLine
+
+# The transaction's identity. A statement that uses it has no parameters and can be built once.
+CURRENT_MEMBERSHIP_ID: ColumnElement[UUID] = literal_column(
+    "(SELECT current_membership_id())", Uuid()
+)
+
+
+def select_person(membership_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
+    """Selects the JSON of a `Person`, or NULL for a NULL `membership_id`."""
+    person = aliased(Membership)
+    return (
+        select(build_json_object(id=person.id, display_name=person.display_name))
+        .where(person.id == membership_id)
+        .correlate_except(person)
+        .scalar_subquery()
+    )
+
+
+def select_pair_partner(pair_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
+    """Selects the `Person` with whom the caller shares the pair, or NULL for a NULL `pair_id`."""
+    pair = aliased(Pair)
+    partner_id = case(
+        (pair.manager_id == CURRENT_MEMBERSHIP_ID, pair.report_id), else_=pair.manager_id
+    )
+    return (
+        select(select_person(partner_id))
+        .select_from(pair)
+        .where(pair.id == pair_id)
+        .correlate_except(pair)
+        .scalar_subquery()
+    )
+
+
+def is_caller_at_or_above(membership_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    line = aliased(ReportingLine)
+    return (
+        exists()
+        .where(line.ancestor_id == CURRENT_MEMBERSHIP_ID, line.descendant_id == membership_id)
+        .correlate_except(line)
+    )
+
+
+def has_direct_reports(membership_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    report = aliased(Membership)
+    return (
+        exists().where(report.manager_id == membership_id, report.active).correlate_except(report)
+    )

@@ -1,0 +1,122 @@
+"""Reads tasks in detail shape, each list in one query."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, select, union
+
+from throughline.core.errors import NotFoundError
+from throughline.core.member import MemberContext
+from throughline.core.pagination import Page, PageRequest, fetch_page
+from throughline.core.sql import aggregate_json, build_json_object
+from throughline.models.tasks import IS_UNFINISHED, Postpone, Task, TaskFollower
+from throughline.organizations.queries import (
+    CURRENT_MEMBERSHIP_ID,
+    is_caller_at_or_above,
+    select_pair_partner,
+    select_person,
+)
+from throughline.tasks.schemas import TaskRead, TaskScope, TaskStatusFilter
+
+IS_ACTIVE = Task.cancelled_at.is_(None)
+IS_OWNER = Task.owner_id == CURRENT_MEMBERSHIP_ID
+IS_CREATOR = Task.creator_id == CURRENT_MEMBERSHIP_ID
+
+PERMISSIONS = build_json_object(
+    can_change_status=IS_ACTIVE & IS_OWNER,
+    can_postpone=IS_ACTIVE & (IS_OWNER | IS_CREATOR | is_caller_at_or_above(Task.owner_id)),
+    can_edit=IS_ACTIVE & IS_CREATOR,
+    can_delete=IS_CREATOR,
+)
+
+FOLLOWERS = (
+    select(aggregate_json(select_person(TaskFollower.membership_id), TaskFollower.membership_id))
+    .where(TaskFollower.task_id == Task.id)
+    .correlate(Task)
+)
+
+POSTPONE = build_json_object(
+    id=Postpone.id,
+    from_date=Postpone.from_date,
+    to_date=Postpone.to_date,
+    reason=Postpone.reason,
+    author=select_person(Postpone.author_id),
+    created_at=Postpone.created_at,
+)
+
+POSTPONES = (
+    select(aggregate_json(POSTPONE, Postpone.to_date.desc()))
+    .where(Postpone.task_id == Task.id)
+    .correlate(Task)
+)
+
+SELECT_TASKS = select(
+    Task.id,
+    Task.title,
+    Task.description,
+    Task.pair_id,
+    Task.due_date,
+    Task.status,
+    Task.completed_at,
+    Task.cancelled_at,
+    Task.created_at,
+    select_person(Task.owner_id).label("owner"),
+    select_person(Task.creator_id).label("creator"),
+    select_pair_partner(Task.pair_id).label("pair_partner"),
+    FOLLOWERS.label("followers"),
+    POSTPONES.label("postpones"),
+    PERMISSIONS.label("permissions"),
+)
+
+SELECT_TASK = SELECT_TASKS.where(Task.id == bindparam("task_id"))
+
+FOLLOWED_TASK_IDS = select(TaskFollower.task_id).where(
+    TaskFollower.membership_id == CURRENT_MEMBERSHIP_ID
+)
+
+# A UNION, because an OR of these two conditions scans the table.
+SELECT_WORKING_SET = SELECT_TASKS.where(
+    Task.id.in_(union(select(Task.id).where(IS_OWNER, IS_UNFINISHED), FOLLOWED_TASK_IDS)),
+    IS_UNFINISHED,
+).order_by(Task.due_date, Task.id)
+
+
+def get_task(context: MemberContext, task_id: UUID) -> TaskRead:
+    row = context.session.execute(SELECT_TASK, {"task_id": task_id}).one_or_none()
+    if row is None:
+        raise NotFoundError("Task")
+    return TaskRead.model_validate(row)
+
+
+def list_working_set(context: MemberContext) -> list[TaskRead]:
+    """Returns every unfinished task that the caller owns or follows."""
+    return [TaskRead.model_validate(row) for row in context.session.execute(SELECT_WORKING_SET)]
+
+
+def list_tasks(
+    context: MemberContext,
+    page: PageRequest,
+    *,
+    scope: TaskScope,
+    status: TaskStatusFilter,
+    owner_id: UUID | None,
+    search: str,
+) -> Page[TaskRead]:
+    """Sorts by due date: latest first for done tasks, earliest first otherwise."""
+    if scope == "owned":
+        statement = SELECT_TASKS.where(Task.owner_id == (owner_id or context.membership_id))
+    else:
+        statement = SELECT_TASKS.where(Task.id.in_(FOLLOWED_TASK_IDS), ~IS_OWNER)
+    if status == "unfinished":
+        statement = statement.where(IS_UNFINISHED)
+    else:
+        statement = statement.where(Task.status == "done" if status == "done" else IS_ACTIVE)
+    if search:
+        statement = statement.where(Task.title.icontains(search, autoescape=True))
+    return fetch_page(
+        context.session,
+        statement,
+        TaskRead,
+        page,
+        sort_key=(Task.due_date, Task.id),
+        descending=status == "done",
+    )

@@ -1,0 +1,165 @@
+"""Task writes."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from throughline.core.errors import ConflictError, ForbiddenError, InvalidFieldError
+from throughline.core.member import MemberContext
+from throughline.core.outbox import publish_event
+from throughline.core.sql import insert_with_client_id
+from throughline.models.tasks import Postpone, Task, TaskFollower, TaskStatus
+from throughline.notifications.delivery import (
+    NotificationDraft,
+    find_reading_manager,
+    send_notifications,
+)
+from throughline.organizations.service import check_item_owner
+from throughline.tasks.queries import get_task
+from throughline.tasks.schemas import (
+    PostponeCreate,
+    TaskCreate,
+    TaskRead,
+    TaskStatusChange,
+    TaskUpdate,
+)
+
+
+def lock_task(context: MemberContext, task_id: UUID) -> TaskRead:
+    """Returns the task as it is once concurrent writes to it have committed."""
+    context.session.execute(select(Task.id).where(Task.id == task_id).with_for_update())
+    return get_task(context, task_id)
+
+
+def require_permission(is_permitted: bool, action: str) -> None:
+    if not is_permitted:
+        raise ForbiddenError("not_permitted", f"The caller may not {action} this task")
+
+
+def update_columns(context: MemberContext, task_id: UUID, **values: object) -> None:
+    context.session.execute(update(Task).where(Task.id == task_id).values(**values))
+
+
+def publish_task_update(context: MemberContext, task: TaskRead) -> None:
+    recipient_ids = {context.membership_id, task.owner.id, *(item.id for item in task.followers)}
+    if manager_id := find_reading_manager(context.session, task.owner.id, task.pair_id):
+        recipient_ids.add(manager_id)
+    publish_event(context.session, "task:updated", task.id, recipient_ids)
+
+
+def create_task(context: MemberContext, body: TaskCreate) -> None:
+    check_item_owner(context, body.owner_id, body.pair_id)
+    task = Task(
+        id=body.id,
+        org_id=context.org_id,
+        title=body.title,
+        description=body.description,
+        owner_id=body.owner_id,
+        creator_id=context.membership_id,
+        pair_id=body.pair_id,
+        due_date=body.due_date,
+        created_at=body.client_timestamp,
+    )
+    insert_with_client_id(context.session, task)
+    if task.owner_id != context.membership_id:
+        context.session.add(TaskFollower(task_id=task.id, membership_id=context.membership_id))
+        assignment = NotificationDraft(task.owner_id, task.id, actor_id=context.membership_id)
+        send_notifications(context.session, "task_assigned", [assignment])
+    publish_task_update(context, get_task(context, task.id))
+
+
+def update_task(context: MemberContext, task_id: UUID, body: TaskUpdate) -> None:
+    task = lock_task(context, task_id)
+    require_permission(task.permissions.can_edit, "edit")
+    if (task.title, task.description) != (body.expected_text.title, body.expected_text.description):
+        raise ConflictError("text_changed", "expectedText differs from the stored text", task)
+    update_columns(context, task_id, title=body.title, description=body.description)
+    publish_task_update(context, task)
+
+
+def lock_task_in_status(
+    context: MemberContext, task_id: UUID, expected_status: TaskStatus
+) -> TaskRead:
+    task = lock_task(context, task_id)
+    require_permission(task.permissions.can_change_status, "complete or reopen")
+    if task.status != expected_status:
+        raise ConflictError(
+            "status_changed", f"expectedStatus is {expected_status}, not {task.status}", task
+        )
+    return task
+
+
+def complete_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -> None:
+    task = lock_task_in_status(context, task_id, body.expected_status)
+    if task.status == "open":
+        update_columns(context, task_id, status="done", completed_at=body.client_timestamp)
+        publish_task_update(context, task)
+
+
+def reopen_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -> None:
+    task = lock_task_in_status(context, task_id, body.expected_status)
+    update_columns(context, task_id, status="open", completed_at=None)
+    publish_task_update(context, task)
+
+
+def postpone_task(context: MemberContext, task_id: UUID, body: PostponeCreate) -> None:
+    task = lock_task(context, task_id)
+    require_permission(task.permissions.can_postpone, "postpone")
+    if task.status == "done":
+        raise ConflictError("status_changed", "A task with status done cannot be postponed", task)
+    if task.due_date != body.expected_due_date:
+        raise ConflictError(
+            "due_date_changed",
+            f"expectedDueDate is {body.expected_due_date}, not {task.due_date}",
+            task,
+        )
+    if body.to_date <= task.due_date:
+        raise InvalidFieldError("toDate", "date_not_later", f"toDate must follow {task.due_date}")
+    postpone = Postpone(
+        id=body.id,
+        task_id=task_id,
+        from_date=task.due_date,
+        to_date=body.to_date,
+        reason=body.reason,
+        author_id=context.membership_id,
+        created_at=body.client_timestamp,
+    )
+    insert_with_client_id(context.session, postpone)
+    update_columns(context, task_id, due_date=body.to_date)
+    if len(task.postpones) == 1:
+        alert_second_postpone(context, task)
+    publish_task_update(context, task)
+
+
+def alert_second_postpone(context: MemberContext, task: TaskRead) -> None:
+    if manager_id := find_reading_manager(context.session, task.owner.id, task.pair_id):
+        alert = NotificationDraft(manager_id, task.id, actor_id=context.membership_id)
+        send_notifications(context.session, "task_postponed_twice", [alert])
+
+
+def follow_task(context: MemberContext, task_id: UUID) -> None:
+    task = get_task(context, task_id)
+    context.session.execute(
+        insert(TaskFollower)
+        .values(task_id=task_id, membership_id=context.membership_id)
+        .on_conflict_do_nothing()
+    )
+    publish_task_update(context, task)
+
+
+def unfollow_task(context: MemberContext, task_id: UUID) -> None:
+    task = get_task(context, task_id)
+    context.session.execute(
+        delete(TaskFollower).where(
+            TaskFollower.task_id == task_id, TaskFollower.membership_id == context.membership_id
+        )
+    )
+    publish_task_update(context, task)
+
+
+def delete_task(context: MemberContext, task_id: UUID) -> None:
+    task = lock_task(context, task_id)
+    require_permission(task.permissions.can_delete, "delete")
+    context.session.execute(delete(Task).where(Task.id == task_id))
+    publish_task_update(context, task)
