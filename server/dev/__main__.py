@@ -19,6 +19,7 @@ def get_uvicorn_command(factory: str, port: int) -> list[str]:
     return ["uvicorn", "--factory", factory, "--port", str(port), "--log-level", "warning"]
 
 
+STOP_TIMEOUT_SECONDS = 5
 COMMANDS = [
     get_uvicorn_command("dev.mocks.app:create_mocks_app", environment.MOCKS_PORT),
     get_uvicorn_command("dev.api:create_dev_app", environment.API_PORT),
@@ -41,7 +42,10 @@ def run_processes() -> None:
         for process in processes:
             process.terminate()
         for process in processes:
-            process.wait()
+            try:
+                process.wait(STOP_TIMEOUT_SECONDS)
+            except subprocess.TimeoutExpired:
+                process.kill()
 
 
 def start_stack(reset: bool = False, demo: bool = True) -> None:
