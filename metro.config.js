@@ -1,11 +1,14 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const { THROUGHLINE_API_URL, THROUGHLINE_SENTRY_DSN } = process.env;
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines these variables, so a cached module is stale when they change.
+  cacheVersion: [THROUGHLINE_API_URL, THROUGHLINE_SENTRY_DSN].join(),
+  resolver: {
+    blockList: ['server', 'test-results'].map(
+      directory => new RegExp(`^${path.join(__dirname, directory)}/`),
+    ),
+  },
+});

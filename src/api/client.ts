@@ -1,0 +1,74 @@
+import axios from 'axios';
+
+import { accessRefused } from '../store/sessionSlice';
+import type { AppThunk } from '../store/store';
+import { type ApiError, toApiError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface ApiRequest {
+  url: string;
+  method?: string;
+  body?: unknown;
+  params?: Record<string, unknown>;
+}
+
+/** A queued write names its own organization, which need not be the current one. */
+export interface RequestScope {
+  orgId: string;
+  idempotencyKey: string;
+}
+
+export function buildAuthHeaders(
+  token: string | null,
+  orgId: string | null,
+): Record<string, string> {
+  return {
+    ...(token && { Authorization: `Bearer ${token}` }),
+    ...(orgId && { 'X-Org-Id': orgId }),
+  };
+}
+
+export function isAccessRefusal({ code }: ApiError): boolean {
+  return [
+    'invalid_session',
+    'membership_inactive',
+    'sign_in_method_not_allowed',
+  ].includes(code);
+}
+
+/** Rejects with an ApiError. */
+export function sendRequest<Response>(
+  { body, ...request }: ApiRequest,
+  scope?: RequestScope,
+): AppThunk<Promise<Response>> {
+  return async (dispatch, getState, services) => {
+    const { token, orgId: currentOrgId } = getState().session;
+    const orgId = scope?.orgId ?? currentOrgId;
+    try {
+      const response = await axios.request<Response>({
+        ...request,
+        baseURL: services.apiUrl,
+        adapter: services.httpAdapter,
+        timeout: REQUEST_TIMEOUT_MS,
+        data: body,
+        headers: {
+          ...buildAuthHeaders(token, orgId),
+          'Idempotency-Key': scope?.idempotencyKey,
+        },
+      });
+      return response.data;
+    } catch (cause) {
+      const error = toApiError(cause);
+      // A late answer to an earlier session must not end the current one.
+      if (
+        token &&
+        token === getState().session.token &&
+        isAccessRefusal(error)
+      ) {
+        dispatch(accessRefused({ error, orgId }));
+      }
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,31 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { getLocales } from 'react-native-localize';
+
+import en from './locales/en.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const resources = { en: { translation: en } };
+
+const deviceLocale = getLocales().find(
+  ({ languageCode }) => languageCode in resources,
+);
+
+/** The BCP 47 tag for dates and numbers. It keeps the device's region: en-GB differs from en-US. */
+export const formatLocale = deviceLocale?.languageTag ?? 'en';
+
+i18next.use(initReactI18next).init({
+  resources,
+  lng: formatLocale,
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
