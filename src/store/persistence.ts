@@ -1,0 +1,75 @@
+import { pagedApi } from '../api/pagedApi';
+import {
+  readStoredState,
+  selectStorageEntries,
+  type StorageEntries,
+  writeStorageChanges,
+} from '../repositories/storedState';
+import type { Services } from '../services/services';
+import { initialSessionState } from './sessionSlice';
+import { type AppStore, createStore } from './store';
+
+/** The pause between two storage writes. It merges the changes of a replay or of typing. */
+const WRITE_INTERVAL_MS = 100;
+
+export async function restoreStore(services: Services) {
+  const [stored, token] = await Promise.all([
+    readStoredState(),
+    services.tokenStore.readToken(),
+  ]);
+  // The iOS keychain outlives an uninstall, so a token counts only beside its stored user.
+  const isSignedIn = Boolean(token && stored.session?.user);
+  const store = createStore(services, {
+    session: isSignedIn
+      ? { ...stored.session!, token }
+      : { ...initialSessionState, orgId: stored.session?.orgId ?? null },
+    preferences: stored.preferences,
+    queue: { writes: stored.writes, confirmedCount: 0 },
+    drafts: stored.drafts,
+  });
+  if (isSignedIn) {
+    const queries = stored.queries.filter(
+      query => query.endpointName in pagedApi.endpoints,
+    );
+    store.dispatch(pagedApi.util.upsertQueryEntries(queries as never[]));
+  }
+  return { store, storedKeys: stored.keys };
+}
+
+/** Keeps storage equal to the store from now on. Returns the function that stops it. */
+export function persistStore(
+  store: AppStore,
+  storedKeys: string[],
+  onError: (error: unknown) => void,
+): () => void {
+  const restored = selectStorageEntries(store.getState());
+  let written: StorageEntries = new Map(
+    storedKeys.map(key => [
+      key,
+      restored.get(key) ?? { source: null, value: null },
+    ]),
+  );
+  let isWriting = false;
+  let isDirty = false;
+
+  async function writeChanges() {
+    isDirty = true;
+    if (isWriting) {
+      return;
+    }
+    isWriting = true;
+    while (isDirty) {
+      isDirty = false;
+      const entries = selectStorageEntries(store.getState());
+      await writeStorageChanges(written, entries).then(
+        () => (written = entries),
+        onError,
+      );
+      await new Promise(resolve => setTimeout(resolve, WRITE_INTERVAL_MS));
+    }
+    isWriting = false;
+  }
+
+  writeChanges();
+  return store.subscribe(writeChanges);
+}

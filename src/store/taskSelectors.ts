@@ -1,0 +1,51 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { groupBy, sortBy, unionBy } from 'lodash-es';
+
+import { applyTaskWrites, isTaskWrite } from '../sync/applyTaskWrites';
+import { isInWorkingSet, type TaskView } from '../utils/tasks';
+import {
+  selectMembershipId,
+  selectPendingWrites,
+  selectSnapshot,
+} from './selectors';
+import type { RootState } from './store';
+
+export const selectWritesByTaskId = createSelector(
+  [selectPendingWrites],
+  writes => groupBy(writes.filter(isTaskWrite), write => write.payload.task.id),
+);
+
+/** Tasks that an unsent write adds to the working set, and which the snapshot therefore lacks. */
+const selectAddedTasks = createSelector([selectPendingWrites], writes =>
+  writes
+    .filter(write => write.kind === 'createTask' || write.kind === 'reopenTask')
+    .map(write => write.payload.task),
+);
+
+/** The working set by due date, including completions that are unsent or were just made. */
+export const selectWorkingTasks = createSelector(
+  [
+    (state: RootState) => selectSnapshot(state)?.tasks,
+    (state: RootState) => state.recentTasks,
+    selectAddedTasks,
+    selectWritesByTaskId,
+  ],
+  (snapshotTasks, recentTasks, addedTasks, writesByTaskId): TaskView[] => {
+    const tasks = unionBy(snapshotTasks, addedTasks, recentTasks, 'id');
+    const views = tasks.map(task =>
+      applyTaskWrites(task, writesByTaskId[task.id]),
+    );
+    return sortBy(views, ['dueDate', 'id']);
+  },
+);
+
+export const selectTasksByScope = createSelector(
+  [selectWorkingTasks, selectMembershipId],
+  (tasks, membershipId) => ({
+    owned: tasks.filter(task => task.owner.id === membershipId),
+    following: tasks.filter(
+      task =>
+        task.owner.id !== membershipId && isInWorkingSet(task, membershipId),
+    ),
+  }),
+);

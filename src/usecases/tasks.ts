@@ -1,0 +1,118 @@
+import { t } from 'i18next';
+import { truncate } from 'lodash-es';
+import { v4 as createUuid } from 'uuid';
+
+import type { Person, TaskRead } from '../api/generated';
+import { taskReleased, taskRetained } from '../store/recentTasksSlice';
+import { selectSnapshot } from '../store/selectors';
+import type { AppThunk, RootState } from '../store/store';
+import { markCompleted } from '../sync/applyTaskWrites';
+import { enqueueWrite } from '../sync/enqueueWrite';
+import { getCurrentTimestamp } from '../utils/dates';
+import { showToast } from '../utils/toasts';
+
+const COMPLETED_TASK_RETENTION_MS = 1_200;
+
+export interface NewTask {
+  title: string;
+  description: string;
+  dueDate: string;
+  owner: Person;
+  pairId: string | null;
+}
+
+function selectCurrentPerson(state: RootState): Person {
+  const { id, displayName } = selectSnapshot(state)!.member;
+  return { id, displayName };
+}
+
+export function createTask(fields: NewTask): AppThunk {
+  return (dispatch, getState) => {
+    const creator = selectCurrentPerson(getState());
+    const pair = selectSnapshot(getState())?.pairs.find(
+      ({ id }) => id === fields.pairId,
+    );
+    const isOwner = fields.owner.id === creator.id;
+    const task: TaskRead = {
+      ...fields,
+      id: createUuid(),
+      creator,
+      pairPartner: pair?.partner ?? null,
+      status: 'open',
+      completedAt: null,
+      cancelledAt: null,
+      createdAt: getCurrentTimestamp(),
+      followers: isOwner ? [] : [creator],
+      postpones: [],
+      permissions: {
+        canChangeStatus: isOwner,
+        canPostpone: true,
+        canEdit: true,
+        canDelete: true,
+      },
+    };
+    dispatch(enqueueWrite('createTask', { task }));
+  };
+}
+
+export function reopenTask(task: TaskRead): AppThunk {
+  return dispatch => {
+    dispatch(taskReleased(task.id));
+    dispatch(
+      enqueueWrite('reopenTask', {
+        task,
+        clientTimestamp: getCurrentTimestamp(),
+      }),
+    );
+  };
+}
+
+export function completeTask(task: TaskRead): AppThunk {
+  return (dispatch, _getState, services) => {
+    const clientTimestamp = getCurrentTimestamp();
+    const completedTask = markCompleted(task, clientTimestamp);
+    dispatch(enqueueWrite('completeTask', { task, clientTimestamp }));
+    dispatch(taskRetained(completedTask));
+    setTimeout(
+      () => dispatch(taskReleased(task.id)),
+      COMPLETED_TASK_RETENTION_MS,
+    );
+    services.haptics.playTick();
+    showToast(
+      t('tasks.completedToast', {
+        title: truncate(task.title, { length: 40 }),
+      }),
+      {
+        label: t('common.undo'),
+        onPress: () => dispatch(reopenTask(completedTask)),
+      },
+    );
+  };
+}
+
+export function toggleTask(task: TaskRead): AppThunk {
+  return task.status === 'open' ? completeTask(task) : reopenTask(task);
+}
+
+export function postponeTask(
+  task: TaskRead,
+  toDate: string,
+  reason: string,
+): AppThunk {
+  return (dispatch, getState) => {
+    const body = {
+      id: createUuid(),
+      toDate,
+      reason,
+      expectedDueDate: task.dueDate,
+      clientTimestamp: getCurrentTimestamp(),
+    };
+    dispatch(
+      enqueueWrite('postponeTask', {
+        task,
+        body,
+        author: selectCurrentPerson(getState()),
+      }),
+    );
+  };
+}
