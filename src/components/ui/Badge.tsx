@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing, type Tone } from '../../theme/theme';
+import { useTheme } from '../../theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+  const { tones } = useTheme();
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+      {icon && <Icon name={icon} size="sm" color={tone} />}
+      <Text variant="badge" color={tone} maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    borderRadius: radii.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+  },
+});

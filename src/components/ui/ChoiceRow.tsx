@@ -1,0 +1,22 @@
+import type { ComponentProps } from 'react';
+
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+
+type ChoiceRowProps = ComponentProps<typeof ListRow> & { isSelected: boolean };
+
+/** A ListRow that is one of a set of choices. */
+export function ChoiceRow({
+  isSelected,
+  role = 'radio',
+  ...row
+}: ChoiceRowProps) {
+  return (
+    <ListRow
+      {...row}
+      role={role}
+      aria-checked={isSelected}
+      trailing={isSelected ? <Icon name="check" color="primary" /> : null}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, sizes, spacing, type Tone } from '../../theme/theme';
+import { useTheme } from '../../theme/useTheme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+}
+
+/** A tinted message within a screen or form. */
+export function Notice({
+  message,
+  tone = 'danger',
+  icon = 'alert-circle-outline',
+  action,
+}: NoticeProps) {
+  const { tones } = useTheme();
+  return (
+    <Row
+      role="alert"
+      style={[styles.notice, { backgroundColor: tones[tone].tint }]}
+    >
+      <Icon name={icon} color={tone} />
+      <Text color={tone} style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="link" {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.md,
+    paddingHorizontal: spacing.md,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

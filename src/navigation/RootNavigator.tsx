@@ -1,0 +1,91 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SettingsScreen } from '../screens/main/SettingsScreen';
+import { UnsentChangesScreen } from '../screens/main/UnsentChangesScreen';
+import { EditTaskScreen } from '../screens/tasks/EditTaskScreen';
+import { NewTaskScreen } from '../screens/tasks/NewTaskScreen';
+import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectMembership } from '../store/sessionSlice';
+import type { RootState } from '../store/store';
+import type { Theme } from '../theme/theme';
+import { useTheme } from '../theme/useTheme';
+import { Stack } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+function toNavigationTheme({ scheme, colors, tones }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: tones.primary.text,
+      notification: tones.danger.solid,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.border,
+    },
+  };
+}
+
+interface ScreenLayoutProps {
+  children: ReactElement;
+  navigation: { canGoBack(): boolean; goBack(): void };
+}
+
+function renderScreenLayout({ children, navigation }: ScreenLayoutProps) {
+  return (
+    <ErrorBoundary
+      onGoBack={navigation.canGoBack() ? navigation.goBack : undefined}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+function selectUsableMembershipId(state: RootState): string | undefined {
+  return state.session.requiredMethods
+    ? undefined
+    : selectMembership(state)?.id;
+}
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const membershipId = useAppSelector(selectUsableMembershipId);
+
+  // The key discards every screen and sheet of the previous user or organization.
+  return (
+    <NavigationContainer key={membershipId} theme={toNavigationTheme(theme)}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={renderScreenLayout}
+        >
+          {membershipId ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen
+                name="UnsentChanges"
+                component={UnsentChangesScreen}
+              />
+              <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+              <Stack.Screen name="NewTask" component={NewTaskScreen} />
+              <Stack.Screen name="EditTask" component={EditTaskScreen} />
+            </>
+          ) : (
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+          )}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

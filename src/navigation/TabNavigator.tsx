@@ -1,0 +1,80 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useGetSnapshotQuery } from '../api/generated';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Icon, type IconName } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { DashboardScreen } from '../screens/main/DashboardScreen';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { sizes, spacing } from '../theme/theme';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_ICONS: Record<
+  keyof TabRoutes,
+  { active: IconName; inactive: IconName }
+> = {
+  Dashboard: { active: 'view-dashboard', inactive: 'view-dashboard-outline' },
+  Tasks: { active: 'check-circle', inactive: 'checkbox-marked-circle-outline' },
+};
+
+function getTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
+  const { active, inactive } = TAB_ICONS[name];
+  return {
+    title: t(`tabs.${name}`),
+    tabBarLabel: ({ focused, children }) => (
+      <Text
+        variant="tab"
+        color={focused ? 'primary' : 'textMuted'}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {children}
+      </Text>
+    ),
+    tabBarAccessibilityLabel: t(`tabs.${name}`),
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? active : inactive}
+        size="lg"
+        color={focused ? 'primary' : 'textMuted'}
+      />
+    ),
+  };
+}
+
+function renderTabLayout({ children }: { children: ReactElement }) {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
+}
+
+export function TabNavigator() {
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.sm);
+  useGetSnapshotQuery(undefined, { selectFromResult: () => ({}) });
+  useLiveUpdates();
+
+  return (
+    <Tab.Navigator
+      screenLayout={renderTabLayout}
+      screenOptions={({ route }) => ({
+        ...getTabOptions(route.name),
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: {
+          height: sizes.tabBar + bottomInset,
+          paddingBottom: bottomInset,
+        },
+      })}
+    >
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="Tasks" component={TasksScreen} />
+    </Tab.Navigator>
+  );
+}
