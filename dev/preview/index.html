@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Throughline preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="preload" href="/icons.ttf" as="font" crossorigin />
+    <style>
+      @font-face {
+        font-family: MaterialDesignIcons;
+        src: url(/icons.ttf);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      body {
+        background: #cbd3df;
+      }
+      #root {
+        display: flex;
+        max-width: 430px;
+        margin: auto;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root" data-api-url="{{apiUrl}}"></div>
+    <script src="/dev/preview/index.bundle?platform=web&dev={{dev}}&minify=false"></script>
+  </body>
+</html>

@@ -1,0 +1,19 @@
+/** The browser entry point. It hands the app stand-ins for the phone's services. */
+import { AppRegistry, TextInput } from 'react-native';
+
+import { App } from '../../App';
+import { createPreviewServices } from '../services/previewServices';
+
+// The bottom sheet calls this on blur, and react-native-web has it only under its former name.
+TextInput.State.currentlyFocusedInput = TextInput.State
+  .currentlyFocusedField as never;
+
+const rootTag = document.getElementById('root')!;
+const services = createPreviewServices(rootTag.dataset.apiUrl!);
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent('Throughline', () => Root);
+AppRegistry.runApplication('Throughline', { rootTag });

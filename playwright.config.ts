@@ -1,0 +1,65 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+import { API_PORT, API_URL, PREVIEW_URL } from './test/browser/addresses';
+
+const env = {
+  DEV_PORT: String(API_PORT),
+  DEV_DATABASE: `throughline_browser_${API_PORT}`,
+};
+
+// With DEV_PORT set, the tests use the stack that is already running on that port.
+const reuseExistingServer = Boolean(process.env.DEV_PORT);
+const gracefulShutdown = { signal: 'SIGTERM', timeout: 15_000 } as const;
+
+function findChromium(): string {
+  return (
+    process.env.CHROMIUM_PATH ??
+    execFileSync('which', ['chromium']).toString().trim()
+  );
+}
+
+export default defineConfig({
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Oslo',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'acceptance', testDir: 'test/acceptance', fullyParallel: true },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      use: { deviceScaleFactor: 1.5 },
+    },
+  ],
+  webServer: [
+    {
+      command: 'npm run dev:server -- --reset',
+      url: `${API_URL}/health`,
+      env,
+      timeout: 240_000,
+      stderr: 'ignore',
+      reuseExistingServer,
+      gracefulShutdown,
+    },
+    {
+      command: 'npm run dev:preview',
+      url: `${PREVIEW_URL}/dev/preview/index.bundle?platform=web&dev=true&minify=false`,
+      env,
+      timeout: 480_000,
+      reuseExistingServer,
+      gracefulShutdown,
+    },
+  ],
+});
