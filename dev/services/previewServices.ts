@@ -4,6 +4,7 @@ import { createRealtimeClient } from '../../src/services/realtimeClient';
 import type { Services } from '../../src/services/services';
 import type { TokenStore } from '../../src/services/tokenStore';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { popupIdentityProvider } from './popupIdentityProvider';
 
 const TOKEN_KEY = 'preview-token';
 
@@ -29,6 +30,7 @@ export function createPreviewServices(apiUrl: string): Services {
     appVersion: version,
     crashReporter: { reportError: console.error },
     haptics: { playTick: () => undefined },
+    identityProvider: popupIdentityProvider,
     networkMonitor: browserNetworkMonitor,
     realtimeClient: createRealtimeClient(apiUrl),
     tokenStore: browserTokenStore,

@@ -10,16 +10,19 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
 import { UnsentChangesScreen } from '../screens/main/UnsentChangesScreen';
-import { EditTaskScreen } from '../screens/tasks/EditTaskScreen';
-import { NewTaskScreen } from '../screens/tasks/NewTaskScreen';
-import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectMembership } from '../store/sessionSlice';
 import type { RootState } from '../store/store';
 import type { Theme } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
+import { cascadeScreens } from './cascadeScreens';
+import { goalScreens } from './goalScreens';
+import { meetingScreens } from './meetingScreens';
+import { pulseScreens } from './pulseScreens';
 import { Stack } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { taskScreens } from './taskScreens';
+import { teamScreens } from './teamScreens';
 
 function toNavigationTheme({ scheme, colors, tones }: Theme): NavigationTheme {
   return {
@@ -77,9 +80,12 @@ export function RootNavigator() {
                 name="UnsentChanges"
                 component={UnsentChangesScreen}
               />
-              <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
-              <Stack.Screen name="NewTask" component={NewTaskScreen} />
-              <Stack.Screen name="EditTask" component={EditTaskScreen} />
+              {cascadeScreens}
+              {goalScreens}
+              {meetingScreens}
+              {pulseScreens}
+              {taskScreens}
+              {teamScreens}
             </>
           ) : (
             <Stack.Screen name="SignIn" component={SignInScreen} />

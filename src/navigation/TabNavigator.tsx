@@ -11,8 +11,11 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { DashboardScreen } from '../screens/main/DashboardScreen';
+import { MeetingsScreen } from '../screens/meetings/MeetingsScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { TeamScreen } from '../screens/team/TeamScreen';
 import { sizes, spacing } from '../theme/theme';
 import type { TabRoutes } from './routes';
 
@@ -24,6 +27,9 @@ const TAB_ICONS: Record<
 > = {
   Dashboard: { active: 'view-dashboard', inactive: 'view-dashboard-outline' },
   Tasks: { active: 'check-circle', inactive: 'checkbox-marked-circle-outline' },
+  Goals: { active: 'flag', inactive: 'flag-outline' },
+  Meetings: { active: 'forum', inactive: 'forum-outline' },
+  Team: { active: 'account-group', inactive: 'account-group-outline' },
 };
 
 function getTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
@@ -57,7 +63,9 @@ function renderTabLayout({ children }: { children: ReactElement }) {
 
 export function TabNavigator() {
   const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.sm);
-  useGetSnapshotQuery(undefined, { selectFromResult: () => ({}) });
+  const { isManager } = useGetSnapshotQuery(undefined, {
+    selectFromResult: ({ data }) => ({ isManager: data?.member.isManager }),
+  });
   useLiveUpdates();
 
   return (
@@ -75,6 +83,9 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Tasks" component={TasksScreen} />
+      <Tab.Screen name="Goals" component={GoalsScreen} />
+      <Tab.Screen name="Meetings" component={MeetingsScreen} />
+      {isManager && <Tab.Screen name="Team" component={TeamScreen} />}
     </Tab.Navigator>
   );
 }

@@ -4,11 +4,19 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { TaskRead } from '../api/generated';
+import type { CascadeRoutes } from './cascadeScreens';
+import type { GoalRoutes } from './goalScreens';
+import type { MeetingRoutes } from './meetingScreens';
+import type { PulseRoutes } from './pulseScreens';
+import type { TaskRoutes } from './taskScreens';
+import type { TeamRoutes } from './teamScreens';
 
 export type TabRoutes = {
   Dashboard: undefined;
   Tasks: undefined;
+  Goals: undefined;
+  Meetings: undefined;
+  Team: undefined;
 };
 
 export type StackRoutes = {
@@ -16,11 +24,12 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Settings: undefined;
   UnsentChanges: undefined;
-  /** `task` is the row that was tapped, which shows until the detail has loaded. */
-  TaskDetail: { taskId: string; task?: TaskRead };
-  NewTask: { ownerId: string } | undefined;
-  EditTask: { task: TaskRead };
-};
+} & CascadeRoutes &
+  GoalRoutes &
+  MeetingRoutes &
+  PulseRoutes &
+  TaskRoutes &
+  TeamRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;

@@ -4,6 +4,7 @@ import { getApiUrl, SENTRY_DSN } from '../config/environment';
 import { createCrashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { nativeHaptics } from './haptics';
+import { appAuthIdentityProvider } from './identityProvider';
 import { createNetworkMonitor } from './networkMonitor';
 import { createRealtimeClient } from './realtimeClient';
 import type { Services } from './services';
@@ -17,6 +18,7 @@ export function createNativeServices(): Services {
     appVersion: getReadableVersion(),
     crashReporter,
     haptics: nativeHaptics,
+    identityProvider: appAuthIdentityProvider,
     networkMonitor: createNetworkMonitor(apiUrl),
     realtimeClient: createRealtimeClient(apiUrl),
     tokenStore: keychainTokenStore,

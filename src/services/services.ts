@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { Haptics } from './haptics';
+import type { IdentityProvider } from './identityProvider';
 import type { NetworkMonitor } from './networkMonitor';
 import type { RealtimeClient } from './realtimeClient';
 import type { TokenStore } from './tokenStore';
@@ -16,6 +17,7 @@ export interface Services {
   httpAdapter?: AxiosAdapter;
   crashReporter: CrashReporter;
   haptics: Haptics;
+  identityProvider: IdentityProvider;
   networkMonitor: NetworkMonitor;
   realtimeClient: RealtimeClient;
   tokenStore: TokenStore;

@@ -1,3 +1,7 @@
+import { attachmentWrites } from './attachmentWrites';
+import { goalWrites } from './goalWrites';
+import { meetingWrites } from './meetingWrites';
+import { pulseWrites } from './pulseWrites';
 import { taskWrites } from './taskWrites';
 import type {
   QueuedWrite,
@@ -7,6 +11,10 @@ import type {
 } from './writeTypes';
 
 const definitions: WriteDefinitions<WritePayloads> = {
+  ...attachmentWrites,
+  ...goalWrites,
+  ...meetingWrites,
+  ...pulseWrites,
   ...taskWrites,
 };
 

@@ -1,10 +1,18 @@
 import type { ApiError } from '../api/errors';
 import type { RequestScope } from '../api/client';
 import type { AppThunk } from '../store/store';
+import type { AttachmentWritePayloads } from './attachmentWrites';
+import type { GoalWritePayloads } from './goalWrites';
+import type { MeetingWritePayloads } from './meetingWrites';
+import type { PulseWritePayloads } from './pulseWrites';
 import type { TaskWritePayloads } from './taskWrites';
 
 /** Every kind of queueable write, with its payload. Payloads are stored on the device. */
-export type WritePayloads = TaskWritePayloads;
+export type WritePayloads = AttachmentWritePayloads &
+  GoalWritePayloads &
+  MeetingWritePayloads &
+  PulseWritePayloads &
+  TaskWritePayloads;
 
 export type WriteKind = keyof WritePayloads;
 

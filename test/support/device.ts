@@ -26,6 +26,7 @@ export function createDevice(
     httpAdapter: api.adapter,
     crashReporter: { reportError: jest.fn() },
     haptics: { playTick: jest.fn() },
+    identityProvider: { requestIdToken: jest.fn(async () => 'id-token') },
     networkMonitor: {
       subscribe(listener) {
         listener(isOnline);

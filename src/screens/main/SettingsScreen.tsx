@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { OrganizationSheet } from '../../components/OrganizationSheet';
 import { AccountSection } from '../../components/settings/AccountSection';
+import { MeetingSettingsSection } from '../../components/settings/MeetingSettingsSection';
+import { NotificationSection } from '../../components/settings/NotificationSection';
 import { Avatar } from '../../components/ui/Avatar';
 import { ListCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -66,6 +68,8 @@ export function SettingsScreen() {
             onChange={value => dispatch(appearanceChanged(value))}
           />
         </Section>
+        <MeetingSettingsSection />
+        <NotificationSection />
         <AccountSection />
         <Text variant="meta" centered>
           {t('settings.version', { version: appVersion })}

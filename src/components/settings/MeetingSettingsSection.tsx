@@ -1,0 +1,3 @@
+export function MeetingSettingsSection() {
+  return null;
+}

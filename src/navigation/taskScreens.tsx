@@ -1,0 +1,20 @@
+import type { TaskRead } from '../api/generated';
+import { EditTaskScreen } from '../screens/tasks/EditTaskScreen';
+import { NewTaskScreen } from '../screens/tasks/NewTaskScreen';
+import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
+import { Stack } from './routes';
+
+export type TaskRoutes = {
+  /** `task` is the row that was tapped, which shows until the detail has loaded. */
+  TaskDetail: { taskId: string; task?: TaskRead };
+  NewTask: { ownerId: string } | undefined;
+  EditTask: { task: TaskRead };
+};
+
+export const taskScreens = (
+  <>
+    <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+    <Stack.Screen name="NewTask" component={NewTaskScreen} />
+    <Stack.Screen name="EditTask" component={EditTaskScreen} />
+  </>
+);

@@ -1,0 +1,3 @@
+export function CascadeDetailScreen() {
+  return null;
+}

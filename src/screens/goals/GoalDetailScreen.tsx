@@ -1,0 +1,3 @@
+export function GoalDetailScreen() {
+  return null;
+}

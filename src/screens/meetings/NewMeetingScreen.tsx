@@ -1,0 +1,3 @@
+export function NewMeetingScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { WriteDefinitions } from './writeTypes';
+
+export interface GoalWritePayloads {}
+
+export const goalWrites: WriteDefinitions<GoalWritePayloads> = {};

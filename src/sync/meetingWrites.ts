@@ -1,0 +1,5 @@
+import type { WriteDefinitions } from './writeTypes';
+
+export interface MeetingWritePayloads {}
+
+export const meetingWrites: WriteDefinitions<MeetingWritePayloads> = {};

@@ -1,0 +1,5 @@
+import type { WriteDefinitions } from './writeTypes';
+
+export interface PulseWritePayloads {}
+
+export const pulseWrites: WriteDefinitions<PulseWritePayloads> = {};
