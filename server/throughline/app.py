@@ -8,8 +8,11 @@ from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp
 
+from throughline.attachments.router import router as attachments_router
 from throughline.auth.router import router as auth_router
 from throughline.auth.sessions import authenticate_member
+from throughline.calendars.router import router as calendars_router
+from throughline.cascades.router import router as cascades_router
 from throughline.core.database import verify_row_security
 from throughline.core.error_handlers import register_error_handlers
 from throughline.core.errors import ErrorBody
@@ -19,9 +22,14 @@ from throughline.core.middleware import BodyLimitMiddleware, RequestLogMiddlewar
 from throughline.core.realtime import mount_realtime
 from throughline.core.runtime import Runtime, create_runtime
 from throughline.dashboard.router import router as dashboard_router
+from throughline.goals.router import router as goals_router
+from throughline.meetings.router import router as meetings_router
+from throughline.notifications.router import router as notifications_router
 from throughline.organizations.router import router as organizations_router
+from throughline.pulses.router import router as pulses_router
 from throughline.settings import Settings
 from throughline.tasks.router import router as tasks_router
+from throughline.teams.router import router as teams_router
 
 ROUTERS = [
     health_router,
@@ -29,6 +37,14 @@ ROUTERS = [
     organizations_router,
     dashboard_router,
     tasks_router,
+    attachments_router,
+    cascades_router,
+    notifications_router,
+    goals_router,
+    pulses_router,
+    teams_router,
+    meetings_router,
+    calendars_router,
 ]
 
 

@@ -3,13 +3,25 @@
 import structlog
 from celery import Celery
 
+from throughline.attachments import jobs as attachments_jobs
 from throughline.auth import jobs as auth_jobs
+from throughline.calendars import jobs as calendars_jobs
 from throughline.core.broker import create_celery
 from throughline.core.database import verify_row_security
 from throughline.core.runtime import Job, Runtime
+from throughline.meetings import jobs as meetings_jobs
+from throughline.notifications import jobs as notifications_jobs
+from throughline.pulses import jobs as pulses_jobs
+from throughline.teams import jobs as teams_jobs
 
 JOBS: list[Job] = [
     *auth_jobs.JOBS,
+    *attachments_jobs.JOBS,
+    *notifications_jobs.JOBS,
+    *pulses_jobs.JOBS,
+    *teams_jobs.JOBS,
+    *meetings_jobs.JOBS,
+    *calendars_jobs.JOBS,
 ]
 
 logger = structlog.get_logger()

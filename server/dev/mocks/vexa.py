@@ -1,0 +1,5 @@
+from fastapi import FastAPI
+
+
+def create_vexa_mock() -> FastAPI:
+    return FastAPI()

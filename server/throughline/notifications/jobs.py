@@ -1,0 +1,3 @@
+from throughline.core.runtime import Job
+
+JOBS: list[Job] = []
