@@ -9,6 +9,7 @@ from throughline.core.database import AUTH_ROLE, use_role
 from throughline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.schemas import Language, SignInMethod
+from throughline.meetings.default_templates import create_default_templates
 from throughline.models.organizations import Membership, Organization, Pair
 from throughline.organizations.queries import (
     CURRENT_MEMBERSHIP_ID,
@@ -62,6 +63,7 @@ def create_organization(
     )
     session.add(organization)
     session.flush()
+    create_default_templates(session, organization.id, notes_language)
     return organization
 
 

@@ -1,0 +1,311 @@
+import json
+from datetime import timedelta
+
+import pytest
+from fastapi import FastAPI
+
+from dev.mocks.language_model import create_language_model_mock
+from dev.mocks.meeting_notes import summarize_meeting
+from dev.mocks.vexa import create_vexa_mock
+from tests.support.dispatcher import run_enqueued_jobs
+from tests.support.meetings import MEET_URL, get_meeting, get_path, save_notes, schedule_meeting
+from tests.support.notifications import count_notifications
+from tests.support.responses import get_error, read_json
+from tests.support.servers import serve_in_thread
+from throughline.gateways import vexa as vexa_gateway
+from throughline.meetings.jobs import enqueue_due_notetaker_runs
+from throughline.meetings.notetaker_steps import LEASE_DURATION, MAX_SUMMARY_ATTEMPTS, RETRY_DELAY
+from throughline.meetings.summaries import MAX_PART_LENGTH, Summarizer
+from throughline.settings import LanguageModelSettings, NotetakerSettings
+
+
+@pytest.fixture
+def vexa():
+    return create_vexa_mock(seconds_per_status=None)
+
+
+@pytest.fixture
+def language_model():
+    app = create_language_model_mock()
+    app.state.responders["MeetingNotesOutput"] = summarize_meeting
+    return app
+
+
+@pytest.fixture
+def settings_overrides(vexa, language_model):
+    app = FastAPI()
+    app.mount("/vexa", vexa)
+    app.mount("/model", language_model)
+    with serve_in_thread(app) as url:
+        yield {
+            "notetaker": NotetakerSettings(base_url=f"{url}/vexa", api_key="key"),
+            "language_model": LanguageModelSettings(
+                base_url=f"{url}/model", model="mock", api_key="key"
+            ),
+        }
+
+
+class Call:
+    """A meeting of `report` with a Meet link, and the worker that serves its notetaker."""
+
+    def __init__(self, report, vexa):
+        self.report = report
+        self.bots = vexa.state.bots
+        self.meeting = schedule_meeting(report, callUrl=MEET_URL)
+
+    @property
+    def bot(self):
+        return list(self.bots.values())[-1]
+
+    def request_notetaker(self):
+        return read_json(self.report.post(get_path(self.meeting, "/notetaker")))
+
+    def run_worker(self):
+        enqueue_due_notetaker_runs(self.report.runtime)
+        run_enqueued_jobs(self.report.runtime)
+        return get_meeting(self.report, self.meeting)
+
+    def start(self):
+        self.request_notetaker()
+        return self.run_worker()
+
+    def advance(self, bot_status):
+        self.bot.status = bot_status
+        return self.run_worker()
+
+
+@pytest.fixture
+def call(org, vexa):
+    return Call(org.report, vexa)
+
+
+def get_outcome(meeting):
+    return meeting["notetakerStatus"], meeting["notetakerFailure"]
+
+
+def list_model_inputs(language_model):
+    return [json.loads(body["messages"][-1]["content"]) for body in language_model.state.requests]
+
+
+def stop_worker(*_arguments, **_keywords):
+    raise SystemExit
+
+
+def test_status_follows_the_bot(call):
+    meetings = [call.start(), *map(call.advance, ["active", "stopping", "completed"])]
+
+    statuses = [meeting["notetakerStatus"] for meeting in meetings]
+    assert statuses == ["requested", "joined", "processing", "ready"]
+
+
+def test_suggested_owners_are_the_members_of_the_pair(org, call):
+    call.start()
+
+    tasks = call.advance("completed")["generatedNotes"]["suggestedTasks"]
+
+    owner_ids = [task["owner"] and task["owner"]["id"] for task in tasks]
+    assert owner_ids == [str(org.report.id), str(org.manager.id), None]
+
+
+def test_status_event_reaches_the_pair_only(org, runtime, call):
+    call.start()
+
+    recipient_ids = runtime.dispatcher.get_recipient_ids("meeting:notetaker-status")
+    assert recipient_ids == {org.manager.id, org.report.id}
+
+
+@pytest.mark.parametrize("kind", ["notetaker_requested", "notes_ready"])
+def test_both_members_are_notified(org, call, kind):
+    call.start()
+    call.advance("completed")
+
+    assert [count_notifications(member, kind) for member in (org.manager, org.report)] == [1, 1]
+
+
+def test_notes_are_requested_in_the_notes_language(create_members, vexa, language_model):
+    members = create_members({"kari": None, "petter": "kari"}, notes_language="nb")
+    call = Call(members["petter"], vexa)
+    call.start()
+
+    assert call.advance("completed")["generatedNotes"]["language"] == "nb"
+    assert "Write in Norwegian" in language_model.state.requests[0]["messages"][0]["content"]
+
+
+def test_transcript_is_erased_once_the_notes_exist(call):
+    call.start()
+    call.advance("completed")
+
+    assert call.bot.is_erased
+
+
+def test_generated_notes_leave_manual_notes_unchanged(org, call):
+    save_notes(org.manager, call.meeting, "Typed by hand")
+    call.start()
+
+    assert call.advance("completed")["manualNotes"]["text"] == "Typed by hand"
+
+
+def test_repeated_request_sends_one_bot(call):
+    call.start()
+    call.start()
+
+    assert len(call.bots) == 1
+
+
+def test_failed_join_is_reported(call):
+    call.start()
+
+    assert get_outcome(call.advance("failed")) == ("failed", "join_failed")
+
+
+def test_notetaker_can_be_sent_again_after_a_failure(call):
+    call.start()
+    call.advance("failed")
+
+    call.start()
+
+    assert get_outcome(call.advance("completed")) == ("ready", None)
+
+
+def test_bot_that_is_never_admitted_times_out_and_leaves(call, time_machine):
+    call.start()
+    time_machine.shift(timedelta(minutes=21))
+
+    assert get_outcome(call.advance("awaiting_admission")) == ("failed", "timed_out")
+    assert not call.bot.is_live()
+
+
+def test_call_beyond_the_time_limit_still_gives_notes(call, time_machine):
+    call.start()
+    call.advance("active")
+
+    time_machine.shift(timedelta(hours=5))
+
+    assert get_outcome(call.run_worker()) == ("ready", None)
+
+
+def test_silent_call_fails(call, vexa):
+    vexa.state.conversation = []
+    call.start()
+
+    assert get_outcome(call.advance("completed")) == ("failed", "no_speech")
+
+
+@pytest.mark.parametrize("status_code", [429, 502, 503])
+def test_busy_notetaker_is_asked_again(call, vexa, time_machine, status_code):
+    vexa.state.scripted_failures = [status_code]
+    call.start()
+
+    time_machine.shift(RETRY_DELAY)
+    call.run_worker()
+
+    assert len(call.bots) == 1
+
+
+def test_refused_api_key_fails_at_once(call, vexa):
+    vexa.state.scripted_failures = [401]
+
+    assert get_outcome(call.start()) == ("failed", "join_failed")
+
+
+def test_restart_before_the_bot_id_is_stored_sends_no_second_bot(call, monkeypatch, time_machine):
+    with monkeypatch.context() as patch:
+        patch.setattr(vexa_gateway, "parse_body", stop_worker)
+        with pytest.raises(SystemExit):
+            call.start()
+    time_machine.shift(LEASE_DURATION)
+
+    call.run_worker()
+
+    assert get_outcome(call.advance("completed")) == ("ready", None)
+    assert len(call.bots) == 1
+
+
+def test_restart_while_summarizing_loses_no_notes(call, monkeypatch, time_machine):
+    call.start()
+    with monkeypatch.context() as patch:
+        patch.setattr(Summarizer, "request_notes", stop_worker)
+        with pytest.raises(SystemExit):
+            call.advance("completed")
+
+    time_machine.shift(timedelta(hours=6))
+
+    assert get_outcome(call.run_worker()) == ("ready", None)
+
+
+def test_pair_never_takes_over_the_bot_of_another_pair(org, call, vexa, time_machine):
+    call.start()
+    other_call = Call(org.peer, vexa)
+    other_call.start()
+    time_machine.shift(timedelta(minutes=6))
+
+    assert get_outcome(other_call.advance("active")) == ("failed", "timed_out")
+
+
+def test_two_hour_transcript_is_summarized_in_parts(call, vexa, language_model):
+    vexa.state.conversation = [("Ada", f"{index} " + "word " * 15) for index in range(1_440)]
+    call.start()
+
+    call.advance("completed")
+
+    *parts, merge = list_model_inputs(language_model)
+    assert sum(len(part["transcript"]) for part in parts) == 1_440
+    assert all(len("".join(part["transcript"])) <= MAX_PART_LENGTH for part in parts)
+    assert len(merge["partial_notes"]) == len(parts)
+
+
+def test_truncated_output_is_retried_in_smaller_parts(call, vexa, language_model):
+    vexa.state.conversation = [("Ada", "word " * 15)] * 200
+    language_model.state.scripted_replies = ["truncate"]
+    call.start()
+
+    call.advance("completed")
+
+    assert len(list_model_inputs(language_model)[-1]["partial_notes"]) == 2
+
+
+def test_language_model_failure_is_retried(call, language_model, time_machine):
+    language_model.state.scripted_replies = [400]
+    call.start()
+    call.advance("completed")
+
+    time_machine.shift(timedelta(minutes=1))
+
+    assert get_outcome(call.run_worker()) == ("ready", None)
+
+
+def test_lasting_language_model_failure_erases_the_transcript(call, language_model, time_machine):
+    language_model.state.scripted_replies = ["refuse"] * MAX_SUMMARY_ATTEMPTS
+    call.start()
+
+    for _ in range(MAX_SUMMARY_ATTEMPTS):
+        meeting = call.advance("completed")
+        time_machine.shift(timedelta(minutes=10))
+
+    assert get_outcome(meeting) == ("failed", "summary_failed")
+    assert call.bot.is_erased
+
+
+def test_unsupported_link_is_refused(org):
+    meeting = schedule_meeting(org.report, callUrl="https://calls.example/room")
+
+    response = org.report.post(get_path(meeting, "/notetaker"))
+
+    assert meeting["isCallUrlSupported"] is False
+    assert get_error(response) == (409, "call_url_unsupported")
+
+
+def test_request_expires_when_the_meeting_ends(org, call, time_machine):
+    time_machine.shift(timedelta(days=2))
+
+    response = org.report.post(get_path(call.meeting, "/notetaker"))
+
+    assert get_error(response) == (409, "meeting_ended")
+
+
+@pytest.mark.parametrize("settings_overrides", [{}])
+def test_notetaker_that_is_not_set_up_is_refused(org, call):
+    response = org.report.post(get_path(call.meeting, "/notetaker"))
+
+    assert call.meeting["isNotetakerConfigured"] is False
+    assert get_error(response) == (409, "notetaker_not_configured")
