@@ -1,4 +1,3 @@
-
 import pytest
 
 from tests.support.calendars import GoogleCalendar, MicrosoftCalendar

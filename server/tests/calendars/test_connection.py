@@ -1,11 +1,13 @@
 from datetime import timedelta
 
 import pytest
+from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from sqlalchemy import text
 from sqlalchemy.exc import ProgrammingError
 
 from tests.support.meetings import list_meetings, schedule_meeting
 from tests.support.responses import get_invalid_fields, read_json
+from throughline.gateways.calendar import compute_code_challenge
 
 
 def get_link(member):
@@ -105,3 +107,9 @@ def test_disconnecting_keeps_the_meetings(org, calendar):
 
     assert get_link(org.manager) is None
     assert len(list_meetings(org.manager)) == 1
+
+
+def test_code_challenge_agrees_with_authlib():
+    code_verifier = "v" * 64
+
+    assert compute_code_challenge(code_verifier) == create_s256_code_challenge(code_verifier)

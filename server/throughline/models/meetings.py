@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from throughline.core.clock import get_now
 from throughline.core.schemas import Language
 from throughline.models.base import Base, Entity, OrganizationEntity
+from throughline.models.tasks import Task
 
 MeetingFrequency = Literal["weekly", "biweekly", "monthly"]
 NotetakerStatus = Literal["none", "requested", "joined", "processing", "ready", "failed"]
@@ -101,7 +102,7 @@ class SuggestedTask(Entity):
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id"))
     due_date: Mapped[date | None]
     task_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("tasks.id", ondelete="SET NULL"), unique=True
+        ForeignKey(Task.id, ondelete="SET NULL"), unique=True
     )
 
 
