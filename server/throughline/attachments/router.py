@@ -1,3 +1,97 @@
-from fastapi import APIRouter
+from typing import Annotated, Any
+from uuid import UUID, uuid4
+
+from fastapi import APIRouter, Query, Request
+from fastapi.concurrency import run_in_threadpool
+from fastapi.responses import StreamingResponse
+from sqlalchemy.orm import Session
+
+from throughline.attachments import queries, service, transfer
+from throughline.attachments.schemas import AttachmentRead
+from throughline.auth.dependencies import (
+    BearerToken,
+    CurrentMember,
+    IdempotencyKeyHeader,
+    OrgIdHeader,
+    Write,
+)
+from throughline.auth.sessions import authenticate_member
+from throughline.core.dependencies import CurrentRuntime, begin_request_transaction
+from throughline.core.idempotency import IdempotentWrite
+from throughline.gateways.storage import get_storage
 
 router = APIRouter(tags=["attachments"])
+
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
+UPLOAD_SCHEMA = {"type": "object", "required": ["file"], "properties": {"file": BINARY_SCHEMA}}
+UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
+FILE_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"content": {"application/octet-stream": {"schema": BINARY_SCHEMA}}}
+}
+
+
+# The route reads its own body: FastAPI would read a declared one before authenticating the caller.
+@router.post(
+    "/tasks/{task_id}/attachments", status_code=201, openapi_extra={"requestBody": UPLOAD_BODY}
+)
+async def upload_attachment(
+    request: Request,
+    runtime: CurrentRuntime,
+    token: BearerToken,
+    org_id: OrgIdHeader,
+    task_id: UUID,
+    client_id: Annotated[UUID | None, Query(alias="id")] = None,
+    idempotency_key: IdempotencyKeyHeader = None,
+) -> AttachmentRead:
+    """Takes one file of at most 20 MiB. A photo can be downloaded once its status is `ready`."""
+    attachment_id = client_id or uuid4()
+
+    def authorize_upload(session: Session) -> UUID:
+        context = authenticate_member(session, runtime.settings, token, org_id or "")
+        return service.authorize_upload(context, task_id)
+
+    def create_attachment(session: Session, upload: service.StoredUpload) -> AttachmentRead:
+        context = authenticate_member(session, runtime.settings, token, org_id or "")
+        write = IdempotentWrite(context, idempotency_key, f"POST {request.url.path}")
+        stored_id = write.apply_once(
+            attachment_id,
+            lambda: service.create_attachment(context, task_id, attachment_id, upload),
+        )
+        return queries.get_attachment(context, stored_id)
+
+    async with begin_request_transaction(request) as session:
+        storage_key = await run_in_threadpool(authorize_upload, session)
+    storage = get_storage(runtime.settings)
+    async with transfer.receive_file(request) as file:
+        upload = await run_in_threadpool(
+            service.store_upload, storage, storage_key, file.file, file.filename or ""
+        )
+    async with begin_request_transaction(request) as session:
+        return await run_in_threadpool(create_attachment, session, upload)
+
+
+@router.get(
+    "/attachments/{attachment_id}/file", response_class=StreamingResponse, responses=FILE_RESPONSES
+)
+def download_attachment(
+    context: CurrentMember, runtime: CurrentRuntime, attachment_id: UUID
+) -> StreamingResponse:
+    attachment = transfer.get_ready_attachment(context, attachment_id)
+    return transfer.stream_file(get_storage(runtime.settings), attachment)
+
+
+@router.get(
+    "/attachments/{attachment_id}/thumbnail",
+    response_class=StreamingResponse,
+    responses=FILE_RESPONSES,
+)
+def download_thumbnail(
+    context: CurrentMember, runtime: CurrentRuntime, attachment_id: UUID
+) -> StreamingResponse:
+    attachment = transfer.get_ready_attachment(context, attachment_id)
+    return transfer.stream_thumbnail(get_storage(runtime.settings), attachment)
+
+
+@router.delete("/attachments/{attachment_id}", status_code=204)
+def delete_attachment(context: CurrentMember, write: Write, attachment_id: UUID) -> None:
+    write.apply_once(attachment_id, lambda: service.delete_attachment(context, attachment_id))

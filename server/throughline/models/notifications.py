@@ -2,11 +2,11 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from throughline.core.clock import get_now
-from throughline.models.base import Entity
+from throughline.models.base import Base, Entity
 
 NotificationKind = Literal[
     "task_overdue",
@@ -22,6 +22,9 @@ NotificationKind = Literal[
     "notes_ready",
 ]
 
+IS_UNREAD = text("read_at IS NULL")
+IS_UNEMAILED = text("read_at IS NULL AND emailed_at IS NULL")
+
 
 class Notification(Entity):
     """Holds IDs and no user content; the inbox reads titles under the recipient's own policies."""
@@ -30,6 +33,14 @@ class Notification(Entity):
     __table_args__ = (
         UniqueConstraint("recipient_id", "kind", "deduplication_key"),
         Index(None, "recipient_id", "created_at", "id"),
+        Index(
+            "notifications_unread_idx",
+            "recipient_id",
+            "created_at",
+            "id",
+            postgresql_where=IS_UNREAD,
+        ),
+        Index("notifications_unemailed_idx", "created_at", postgresql_where=IS_UNEMAILED),
     )
 
     recipient_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
@@ -39,3 +50,22 @@ class Notification(Entity):
     deduplication_key: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     read_at: Mapped[datetime | None]
+    emailed_at: Mapped[datetime | None]
+
+
+class NotificationOptOut(Base):
+    """A kind that the member has turned off. No notification of that kind is created for them."""
+
+    __tablename__ = "notification_opt_outs"
+
+    membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), primary_key=True)
+    kind: Mapped[NotificationKind] = mapped_column(Text, primary_key=True)
+
+
+class UnreadEmail(Base):
+    """The latest attempt to email a user about unread notifications, in any organization."""
+
+    __tablename__ = "unread_emails"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    attempted_at: Mapped[datetime]

@@ -22,6 +22,9 @@ INSERT_NOTIFICATIONS = text("""
         CAST(:actor_ids AS uuid[]), CAST(:deduplication_keys AS text[])
     ) AS draft (recipient_id, resource_id, actor_id, deduplication_key)
     JOIN memberships recipient ON recipient.id = draft.recipient_id AND recipient.active
+    WHERE NOT EXISTS (
+        SELECT FROM notification_opt_outs WHERE membership_id = draft.recipient_id AND kind = :kind
+    )
     ON CONFLICT DO NOTHING
     RETURNING recipient_id
 """)

@@ -4,6 +4,14 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select, union
 
+from throughline.attachments.queries import ATTACHMENTS
+from throughline.cascades.task_columns import (
+    APPROVALS,
+    IS_APPROVER,
+    IS_UNDO_BLOCKED,
+    OUTSTANDING_COUNT,
+    OUTSTANDING_OWNERS,
+)
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
@@ -20,12 +28,16 @@ from throughline.tasks.schemas import TaskRead, TaskScope, TaskStatusFilter
 IS_ACTIVE = Task.cancelled_at.is_(None)
 IS_OWNER = Task.owner_id == CURRENT_MEMBERSHIP_ID
 IS_CREATOR = Task.creator_id == CURRENT_MEMBERSHIP_ID
+IS_RESPONSIBLE = IS_OWNER | IS_CREATOR | is_caller_at_or_above(Task.owner_id)
 
 PERMISSIONS = build_json_object(
     can_change_status=IS_ACTIVE & IS_OWNER,
-    can_postpone=IS_ACTIVE & (IS_OWNER | IS_CREATOR | is_caller_at_or_above(Task.owner_id)),
+    can_reopen=IS_ACTIVE & IS_OWNER & ~IS_UNDO_BLOCKED,
+    can_approve=IS_APPROVER,
+    can_attach=IS_ACTIVE & IS_RESPONSIBLE,
+    can_postpone=IS_ACTIVE & IS_RESPONSIBLE,
     can_edit=IS_ACTIVE & IS_CREATOR,
-    can_delete=IS_CREATOR,
+    can_delete=IS_CREATOR & Task.cascade_id.is_(None),
 )
 
 FOLLOWERS = (
@@ -59,11 +71,18 @@ SELECT_TASKS = select(
     Task.completed_at,
     Task.cancelled_at,
     Task.created_at,
+    Task.cascade_id,
+    Task.parent_task_id,
+    Task.needs_approval,
     select_person(Task.owner_id).label("owner"),
     select_person(Task.creator_id).label("creator"),
     select_pair_partner(Task.pair_id).label("pair_partner"),
     FOLLOWERS.label("followers"),
     POSTPONES.label("postpones"),
+    ATTACHMENTS.label("attachments"),
+    APPROVALS.label("approvals"),
+    OUTSTANDING_COUNT.label("outstanding_count"),
+    OUTSTANDING_OWNERS.label("outstanding_owners"),
     PERMISSIONS.label("permissions"),
 )
 

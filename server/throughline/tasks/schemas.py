@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
+from throughline.attachments.schemas import AttachmentRead
 from throughline.core.clock import get_now
 from throughline.core.schemas import (
     CalendarDate,
@@ -13,6 +14,7 @@ from throughline.core.schemas import (
     Schema,
     Title,
 )
+from throughline.models.cascades import ApprovalDecision
 from throughline.models.tasks import TaskStatus
 from throughline.organizations.schemas import Person
 
@@ -61,10 +63,22 @@ class PostponeRead(Schema):
     created_at: datetime
 
 
+class ApprovalRead(Schema):
+    id: UUID
+    approver: Person
+    decision: ApprovalDecision
+    comment: str | None
+    submitted_at: datetime
+    decided_at: datetime | None
+
+
 class TaskPermissions(Schema):
     """What the caller may do in a fitting status. They stay valid while changes wait offline."""
 
     can_change_status: bool
+    can_reopen: bool = Field(description="False once approved, or once the parent is submitted")
+    can_approve: bool = Field(description="The caller decides the pending approval")
+    can_attach: bool
     can_postpone: bool
     can_edit: bool
     can_delete: bool
@@ -85,4 +99,11 @@ class TaskRead(Schema):
     created_at: datetime
     followers: list[Person]
     postpones: list[PostponeRead]
+    attachments: list[AttachmentRead]
+    cascade_id: UUID | None
+    parent_task_id: UUID | None
+    needs_approval: bool = Field(description="Completion leads to pending_approval, not to done")
+    outstanding_count: int = Field(description="Unfinished child tasks, which block completion")
+    outstanding_owners: list[Person] = Field(description="The first ten of their owners, by name")
+    approvals: list[ApprovalRead] = Field(description="Latest first")
     permissions: TaskPermissions

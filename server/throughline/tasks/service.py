@@ -5,9 +5,11 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from throughline.cascades import submissions
+from throughline.cascades.tree import lock_cascade_of_task
 from throughline.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from throughline.core.member import MemberContext
-from throughline.core.outbox import publish_event
+from throughline.core.outbox import EventName, enqueue_job, publish_event
 from throughline.core.sql import insert_with_client_id
 from throughline.models.tasks import Postpone, Task, TaskFollower, TaskStatus
 from throughline.notifications.delivery import (
@@ -28,6 +30,7 @@ from throughline.tasks.schemas import (
 
 def lock_task(context: MemberContext, task_id: UUID) -> TaskRead:
     """Returns the task as it is once concurrent writes to it have committed."""
+    lock_cascade_of_task(context.session, task_id)
     context.session.execute(select(Task.id).where(Task.id == task_id).with_for_update())
     return get_task(context, task_id)
 
@@ -37,15 +40,22 @@ def require_permission(is_permitted: bool, action: str) -> None:
         raise ForbiddenError("not_permitted", f"The caller may not {action} this task")
 
 
+def require_active(task: TaskRead) -> None:
+    if task.cancelled_at is not None:
+        raise ConflictError("task_cancelled", "The task is cancelled", task)
+
+
 def update_columns(context: MemberContext, task_id: UUID, **values: object) -> None:
     context.session.execute(update(Task).where(Task.id == task_id).values(**values))
 
 
-def publish_task_update(context: MemberContext, task: TaskRead) -> None:
+def publish_task_update(
+    context: MemberContext, task: TaskRead, name: EventName = "task:updated"
+) -> None:
     recipient_ids = {context.membership_id, task.owner.id, *(item.id for item in task.followers)}
     if manager_id := find_reading_manager(context.session, task.owner.id, task.pair_id):
         recipient_ids.add(manager_id)
-    publish_event(context.session, "task:updated", task.id, recipient_ids)
+    publish_event(context.session, name, task.id, recipient_ids)
 
 
 def create_task(context: MemberContext, body: TaskCreate) -> None:
@@ -74,7 +84,11 @@ def update_task(context: MemberContext, task_id: UUID, body: TaskUpdate) -> None
     require_permission(task.permissions.can_edit, "edit")
     if (task.title, task.description) != (body.expected_text.title, body.expected_text.description):
         raise ConflictError("text_changed", "expectedText differs from the stored text", task)
-    update_columns(context, task_id, title=body.title, description=body.description)
+    # A cascade is one decision, so all of its tasks keep the same text.
+    is_edited = Task.cascade_id == task.cascade_id if task.cascade_id else Task.id == task_id
+    context.session.execute(
+        update(Task).where(is_edited).values(title=body.title, description=body.description)
+    )
     publish_task_update(context, task)
 
 
@@ -82,6 +96,7 @@ def lock_task_in_status(
     context: MemberContext, task_id: UUID, expected_status: TaskStatus
 ) -> TaskRead:
     task = lock_task(context, task_id)
+    require_active(task)
     require_permission(task.permissions.can_change_status, "complete or reopen")
     if task.status != expected_status:
         raise ConflictError(
@@ -92,19 +107,33 @@ def lock_task_in_status(
 
 def complete_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -> None:
     task = lock_task_in_status(context, task_id, body.expected_status)
-    if task.status == "open":
-        update_columns(context, task_id, status="done", completed_at=body.client_timestamp)
-        publish_task_update(context, task)
+    if task.status != "open":
+        return
+    if task.cascade_id and submissions.has_unfinished_children(context.session, task_id):
+        raise ConflictError("children_outstanding", "Every child task must be done first", task)
+    status = "pending_approval" if task.needs_approval else "done"
+    update_columns(context, task_id, status=status, completed_at=body.client_timestamp)
+    if task.needs_approval:
+        submissions.request_approval(context.session, task_id, task.owner.id)
+        publish_task_update(context, task, "approval:changed")
+    publish_task_update(context, task)
 
 
 def reopen_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -> None:
     task = lock_task_in_status(context, task_id, body.expected_status)
+    if not task.permissions.can_reopen:
+        code = "already_approved" if task.needs_approval else "parent_submitted"
+        raise ConflictError(code, "The task is approved, or its parent is submitted", task)
     update_columns(context, task_id, status="open", completed_at=None)
+    if task.status == "pending_approval":
+        submissions.delete_pending_approvals(context.session, Task.id == task_id)
+        publish_task_update(context, task, "approval:changed")
     publish_task_update(context, task)
 
 
 def postpone_task(context: MemberContext, task_id: UUID, body: PostponeCreate) -> None:
     task = lock_task(context, task_id)
+    require_active(task)
     require_permission(task.permissions.can_postpone, "postpone")
     if task.status == "done":
         raise ConflictError("status_changed", "A task with status done cannot be postponed", task)
@@ -162,4 +191,6 @@ def delete_task(context: MemberContext, task_id: UUID) -> None:
     task = lock_task(context, task_id)
     require_permission(task.permissions.can_delete, "delete")
     context.session.execute(delete(Task).where(Task.id == task_id))
+    if task.attachments:
+        enqueue_job(context.session, "attachments.delete_files")
     publish_task_update(context, task)

@@ -1,0 +1,96 @@
+"""Sends and withdraws cascades."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, select, text, update
+
+from throughline.cascades.queries import CAN_WITHDRAW
+from throughline.cascades.schemas import CascadeCreate
+from throughline.cascades.submissions import cancel_unfinished_tasks
+from throughline.cascades.tree import lock_cascade, lock_organization_cascades
+from throughline.core.clock import get_now
+from throughline.core.database import use_system_role
+from throughline.core.errors import ConflictError, ForbiddenError, NotFoundError
+from throughline.core.member import MemberContext
+from throughline.core.outbox import publish_event
+from throughline.core.sql import insert_with_client_id
+from throughline.models.cascades import Cascade
+from throughline.models.organizations import ReportingLine
+from throughline.models.tasks import Task
+from throughline.notifications.delivery import NotificationDraft, send_notifications
+from throughline.organizations.service import get_member
+
+INSERT_TASKS = text("""
+    WITH RECURSIVE node (id, parent_id, owner_id, path) AS (
+        SELECT root_task_id, CAST(NULL AS uuid), creator_id, creator_id || '/'
+        FROM cascades WHERE id = :cascade_id
+        UNION ALL
+        SELECT gen_random_uuid(), node.id, report.id, node.path || report.id || '/'
+        FROM node JOIN memberships report ON report.manager_id = node.owner_id AND report.active
+    )
+    INSERT INTO tasks (id, org_id, title, description, owner_id, creator_id, due_date, status,
+        created_at, cascade_id, parent_task_id, cascade_path, needs_approval)
+    SELECT node.id, org_id, :title, :description, node.owner_id, creator_id, due_date, 'open',
+        created_at, cascades.id, node.parent_id, node.path,
+        requires_approval AND node.parent_id IS NOT NULL
+    FROM node JOIN cascades ON cascades.id = :cascade_id
+    RETURNING id, owner_id
+""")
+
+
+def require_top_leader(context: MemberContext) -> None:
+    if not get_member(context).is_top_leader:
+        raise ForbiddenError("not_permitted", "Only a top-level leader sends a cascade")
+
+
+def count_recipients(context: MemberContext) -> int:
+    require_top_leader(context)
+    statement = select(func.count()).where(
+        ReportingLine.ancestor_id == context.membership_id, ReportingLine.depth > 0
+    )
+    return context.session.scalars(statement).one()
+
+
+def create_cascade(context: MemberContext, body: CascadeCreate) -> None:
+    session = context.session
+    lock_organization_cascades(session, context.org_id)
+    require_top_leader(context)
+    cascade = Cascade(
+        id=body.id,
+        org_id=context.org_id,
+        root_task_id=uuid4(),
+        creator_id=context.membership_id,
+        requires_approval=body.requires_approval,
+        due_date=body.due_date,
+    )
+    parameters = {"cascade_id": body.id, "title": body.title, "description": body.description}
+    with use_system_role(session):
+        insert_with_client_id(session, cascade)
+        tasks = session.execute(INSERT_TASKS, parameters).all()
+    assignments = [
+        NotificationDraft(owner_id, task_id, actor_id=context.membership_id)
+        for task_id, owner_id in tasks
+    ]
+    send_notifications(session, "task_assigned", assignments)
+    publish_event(session, "task:updated", None, (task.owner_id for task in tasks))
+
+
+def withdraw_cascade(context: MemberContext, cascade_id: UUID) -> None:
+    session = context.session
+    lock_cascade(session, cascade_id)
+    cascade = session.execute(
+        select(Cascade.creator_id, CAN_WITHDRAW.label("can_withdraw")).where(
+            Cascade.id == cascade_id
+        )
+    ).one_or_none()
+    if cascade is None:
+        raise NotFoundError("Cascade")
+    if cascade.creator_id != context.membership_id:
+        raise ForbiddenError("not_permitted", "Only the cascade's creator withdraws it")
+    if not cascade.can_withdraw:
+        raise ConflictError("cascade_finished", "The cascade is done or already withdrawn")
+    with use_system_role(session):
+        session.execute(
+            update(Cascade).where(Cascade.id == cascade_id).values(withdrawn_at=get_now())
+        )
+        cancel_unfinished_tasks(session, Task.cascade_id == cascade_id)

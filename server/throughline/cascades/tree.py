@@ -1,0 +1,41 @@
+"""Locks and subtree conditions for the task tree of a cascade."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, literal, select
+from sqlalchemy.orm import Session
+
+from throughline.models.tasks import Task
+
+# Sorts after every character of a `cascade_path`.
+PATH_UPPER_BOUND = "~"
+
+
+def build_advisory_lock(key: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    """The lock lasts until the transaction ends. A NULL `key` locks nothing."""
+    return func.pg_advisory_xact_lock(func.hashtextextended(cast(key, Text), 0))
+
+
+def lock_cascade(session: Session, cascade_id: UUID) -> None:
+    """Serializes the writes to one cascade. It must precede any row lock on its tasks."""
+    session.execute(select(build_advisory_lock(literal(cascade_id))))
+
+
+def lock_cascade_of_task(session: Session, task_id: UUID) -> None:
+    session.execute(select(build_advisory_lock(Task.cascade_id)).where(Task.id == task_id))
+
+
+def lock_organization_cascades(session: Session, org_id: UUID) -> None:
+    """Keeps a new cascade from copying a reporting line that a reorganization is changing."""
+    session.execute(select(build_advisory_lock(literal(org_id))))
+
+
+def is_in_subtree(task: type[Task], top: type[Task] | Task) -> ColumnElement[bool]:
+    """Matches `top` and its descendants. `top` is a loaded row, or a table of an outer query."""
+    upper_bound = cast(top.cascade_path, Text).concat(PATH_UPPER_BOUND)
+    return (
+        (task.cascade_id == top.cascade_id)
+        & (task.cascade_path >= top.cascade_path)
+        & (task.cascade_path < upper_bound)
+    )
