@@ -8,11 +8,13 @@ from sqlalchemy import (
     Date,
     Select,
     SQLColumnExpression,
+    Uuid,
     bindparam,
     case,
     exists,
     func,
     select,
+    true,
 )
 from sqlalchemy.orm import aliased
 
@@ -70,10 +72,15 @@ NODE_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
     "permissions": build_json_object(can_approve=IS_APPROVER),
 }
 
+# The LIMIT makes PostgreSQL look up each child's owner, not walk the organization in name order.
+owner = aliased(
+    Membership, select(Membership).where(Membership.id == Task.owner_id).limit(1).lateral("owner")
+)
+
 # A cancelled task stays in the tree only as the way to the done tasks below it.
 SELECT_CHILDREN: Select[*tuple[Any, ...]] = (
-    select(*(column.label(name) for name, column in NODE_COLUMNS.items()), Membership.display_name)
-    .join_from(Task, Membership, Membership.id == Task.owner_id)
+    select(*(column.label(name) for name, column in NODE_COLUMNS.items()), owner.display_name)
+    .join_from(Task, owner, true())
     .where(IS_ACTIVE | exists().where(IS_COUNTED_DESCENDANT).correlate(Task))
 )
 
@@ -100,20 +107,18 @@ def select_entry_task_id(cascade_id: SQLColumnExpression[Any]) -> ColumnElement[
     """Selects the caller's own task in the cascade, or else the first one that they can read."""
     task = aliased(Task)
     task_ids = select(task.id).where(task.cascade_id == cascade_id).correlate_except(task)
-    return func.coalesce(
+    task_id = func.coalesce(
         task_ids.where(task.owner_id == CURRENT_MEMBERSHIP_ID).scalar_subquery(),
         task_ids.order_by(task.cascade_path).limit(1).scalar_subquery(),
     )
+    # Under row-level security, a comparison with a bare COALESCE cannot use an index.
+    return select(task_id).scalar_subquery()
 
 
-SELECT_CASCADE = SELECT_CASCADES.where(
-    Cascade.id == bindparam("cascade_id"),
-    Task.id
-    == func.coalesce(
-        bindparam("task_id", type_=Task.id.type),
-        select_entry_task_id(bindparam("cascade_id", type_=Cascade.id.type)),
-    ),
-)
+CASCADE_ID = bindparam("cascade_id", type_=Uuid)
+SELECT_CASCADE = SELECT_CASCADES.where(Cascade.id == CASCADE_ID)
+SELECT_CASCADE_AT_TASK = SELECT_CASCADE.where(Task.id == bindparam("task_id"))
+SELECT_CASCADE_AT_ENTRY = SELECT_CASCADE.where(Task.id == select_entry_task_id(CASCADE_ID))
 
 
 def list_cascades(context: MemberContext, page: PageRequest) -> Page[CascadeRead]:
@@ -134,7 +139,7 @@ def fetch_children(context: MemberContext, task_id: UUID, page: PageRequest) -> 
         SELECT_CHILDREN.where(Task.parent_task_id == task_id).params(today=context.today),
         CascadeNode,
         page,
-        sort_key=(Membership.display_name, Task.id),
+        sort_key=(owner.display_name, Task.id),
     )
 
 
@@ -148,7 +153,8 @@ def get_cascade(
     context: MemberContext, cascade_id: UUID, task_id: UUID | None = None
 ) -> CascadeDetail:
     parameters = {"cascade_id": cascade_id, "task_id": task_id, "today": context.today}
-    row = context.session.execute(SELECT_CASCADE, parameters).one_or_none()
+    statement = SELECT_CASCADE_AT_TASK if task_id else SELECT_CASCADE_AT_ENTRY
+    row = context.session.execute(statement, parameters).one_or_none()
     if row is None:
         raise NotFoundError("Cascade")
     cascade = CascadeRead.model_validate(row)

@@ -17,7 +17,7 @@ from throughline.core.sql import insert_with_client_id
 from throughline.models.cascades import Cascade
 from throughline.models.organizations import ReportingLine
 from throughline.models.tasks import Task
-from throughline.notifications.delivery import NotificationDraft, send_notifications
+from throughline.notifications.delivery import build_notification_insert, insert_notifications
 from throughline.organizations.service import get_member
 
 INSERT_TASKS = text("""
@@ -34,8 +34,12 @@ INSERT_TASKS = text("""
         created_at, cascades.id, node.parent_id, node.path,
         requires_approval AND node.parent_id IS NOT NULL
     FROM node JOIN cascades ON cascades.id = :cascade_id
-    RETURNING id, owner_id
+    RETURNING owner_id
 """)
+
+INSERT_ASSIGNMENTS = build_notification_insert(
+    "SELECT owner_id, id, creator_id, '' FROM tasks WHERE cascade_id = :cascade_id"
+)
 
 
 def require_top_leader(context: MemberContext) -> None:
@@ -66,13 +70,9 @@ def create_cascade(context: MemberContext, body: CascadeCreate) -> None:
     parameters = {"cascade_id": body.id, "title": body.title, "description": body.description}
     with use_system_role(session):
         insert_with_client_id(session, cascade)
-        tasks = session.execute(INSERT_TASKS, parameters).all()
-    assignments = [
-        NotificationDraft(owner_id, task_id, actor_id=context.membership_id)
-        for task_id, owner_id in tasks
-    ]
-    send_notifications(session, "task_assigned", assignments)
-    publish_event(session, "task:updated", None, (task.owner_id for task in tasks))
+        owner_ids = session.scalars(INSERT_TASKS, parameters).all()
+    insert_notifications(session, "task_assigned", INSERT_ASSIGNMENTS, {"cascade_id": body.id})
+    publish_event(session, "task:updated", None, owner_ids)
 
 
 def withdraw_cascade(context: MemberContext, cascade_id: UUID) -> None:

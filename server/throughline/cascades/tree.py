@@ -33,7 +33,12 @@ def lock_organization_cascades(session: Session, org_id: UUID) -> None:
 
 def is_in_subtree(task: type[Task], top: type[Task] | Task) -> ColumnElement[bool]:
     """Matches `top` and its descendants. `top` is a loaded row, or a table of an outer query."""
-    upper_bound = cast(top.cascade_path, Text).concat(PATH_UPPER_BOUND)
+    # As a subquery, the bound stays an index condition under row-level security.
+    upper_bound = (
+        select(cast(top.cascade_path, Text).concat(PATH_UPPER_BOUND))
+        .correlate_except(None)
+        .scalar_subquery()
+    )
     return (
         (task.cascade_id == top.cascade_id)
         & (task.cascade_path >= top.cascade_path)

@@ -1,10 +1,10 @@
-"""Creates notifications. Every feature notifies through `send_notifications`."""
+"""Creates notifications. Features notify through `send_notifications`."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import TextClause, text
 from sqlalchemy.orm import Session
 
 from throughline.core.clock import get_now
@@ -13,20 +13,30 @@ from throughline.core.outbox import publish_event
 from throughline.models.notifications import NotificationKind
 from throughline.models.organizations import Membership, Pair
 
-INSERT_NOTIFICATIONS = text("""
-    INSERT INTO notifications
-        (id, recipient_id, kind, resource_id, actor_id, deduplication_key, created_at)
-    SELECT gen_random_uuid(), recipient_id, :kind, resource_id, actor_id, deduplication_key, :now
-    FROM unnest(
+
+def build_notification_insert(drafts_sql: str) -> TextClause:
+    """`drafts_sql` selects a recipient ID, a resource ID, an actor ID and an occurrence."""
+    return text(f"""
+        INSERT INTO notifications
+            (id, recipient_id, kind, resource_id, actor_id, deduplication_key, created_at)
+        SELECT gen_random_uuid(), recipient_id, :kind, resource_id, actor_id,
+            resource_id || ':' || occurrence, :now
+        FROM ({drafts_sql}) AS draft (recipient_id, resource_id, actor_id, occurrence)
+        JOIN memberships recipient ON recipient.id = draft.recipient_id AND recipient.active
+        WHERE recipient_id IS DISTINCT FROM actor_id AND NOT EXISTS (
+            SELECT FROM notification_opt_outs
+            WHERE membership_id = draft.recipient_id AND kind = :kind
+        )
+        ON CONFLICT DO NOTHING
+        RETURNING recipient_id
+    """)
+
+
+INSERT_NOTIFICATIONS = build_notification_insert("""
+    SELECT * FROM unnest(
         CAST(:recipient_ids AS uuid[]), CAST(:resource_ids AS uuid[]),
-        CAST(:actor_ids AS uuid[]), CAST(:deduplication_keys AS text[])
-    ) AS draft (recipient_id, resource_id, actor_id, deduplication_key)
-    JOIN memberships recipient ON recipient.id = draft.recipient_id AND recipient.active
-    WHERE NOT EXISTS (
-        SELECT FROM notification_opt_outs WHERE membership_id = draft.recipient_id AND kind = :kind
+        CAST(:actor_ids AS uuid[]), CAST(:occurrences AS text[])
     )
-    ON CONFLICT DO NOTHING
-    RETURNING recipient_id
 """)
 
 
@@ -44,19 +54,28 @@ def send_notifications(
     session: Session, kind: NotificationKind, drafts: Sequence[NotificationDraft]
 ) -> None:
     """Each recipient must be a reader of the resource. The actor is never notified."""
-    drafts = [draft for draft in drafts if draft.recipient_id != draft.actor_id]
     if not drafts:
         return
     parameters = {
-        "kind": kind,
-        "now": get_now(),
         "recipient_ids": [draft.recipient_id for draft in drafts],
         "resource_ids": [draft.resource_id for draft in drafts],
         "actor_ids": [draft.actor_id for draft in drafts],
-        "deduplication_keys": [f"{draft.resource_id}:{draft.occurrence}" for draft in drafts],
+        "occurrences": [draft.occurrence for draft in drafts],
     }
+    insert_notifications(session, kind, INSERT_NOTIFICATIONS, parameters)
+
+
+def insert_notifications(
+    session: Session,
+    kind: NotificationKind,
+    statement: TextClause,
+    parameters: Mapping[str, object],
+) -> None:
+    """Runs a statement of `build_notification_insert`, for drafts that PostgreSQL selects."""
     with use_system_role(session):
-        recipient_ids = session.scalars(INSERT_NOTIFICATIONS, parameters).all()
+        recipient_ids = session.scalars(
+            statement, {"kind": kind, "now": get_now(), **parameters}
+        ).all()
     publish_event(session, "notification:created", None, recipient_ids)
 
 
