@@ -27,9 +27,11 @@ CREATE TABLE cascades (
 );
 CREATE INDEX ON cascades (org_id);
 
+-- No foreign keys, whose checks run once per recipient: only the system role writes these columns,
+-- and no role can delete a cascade or its tasks.
 ALTER TABLE tasks
-    ADD cascade_id uuid REFERENCES cascades,
-    ADD parent_task_id uuid REFERENCES tasks,
+    ADD cascade_id uuid,
+    ADD parent_task_id uuid,
     ADD cascade_path text COLLATE "C",
     ADD needs_approval boolean NOT NULL DEFAULT false,
     ADD CHECK ((cascade_id IS NULL) = (cascade_path IS NULL)),

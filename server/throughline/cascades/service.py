@@ -20,6 +20,7 @@ from throughline.models.tasks import Task
 from throughline.notifications.delivery import build_notification_insert, insert_notifications
 from throughline.organizations.service import get_member
 
+# Path order keeps the rows of a subtree on adjacent pages, for its totals.
 INSERT_TASKS = text("""
     WITH RECURSIVE node (id, parent_id, owner_id, path) AS (
         SELECT root_task_id, CAST(NULL AS uuid), creator_id, creator_id || '/'
@@ -34,6 +35,7 @@ INSERT_TASKS = text("""
         created_at, cascades.id, node.parent_id, node.path,
         requires_approval AND node.parent_id IS NOT NULL
     FROM node JOIN cascades ON cascades.id = :cascade_id
+    ORDER BY node.path
     RETURNING owner_id
 """)
 

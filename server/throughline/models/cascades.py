@@ -20,7 +20,7 @@ class Cascade(OrganizationEntity):
     __table_args__ = (Index(None, "org_id"),)
 
     root_task_id: Mapped[UUID] = mapped_column(
-        ForeignKey("tasks.id", use_alter=True, deferrable=True, initially="DEFERRED"), unique=True
+        ForeignKey("tasks.id", deferrable=True, initially="DEFERRED"), unique=True
     )
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
     requires_approval: Mapped[bool]

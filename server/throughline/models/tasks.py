@@ -7,7 +7,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from throughline.core.clock import get_now
 from throughline.models.base import Base, Entity, OrganizationEntity
-from throughline.models.cascades import Cascade
 
 TaskStatus = Literal["open", "pending_approval", "done"]
 
@@ -41,8 +40,8 @@ class Task(OrganizationEntity):
     # The due date for which the overdue job has handled this task.
     alerted_due_date: Mapped[date | None]
 
-    cascade_id: Mapped[UUID | None] = mapped_column(ForeignKey(Cascade.id))
-    parent_task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
+    cascade_id: Mapped[UUID | None]
+    parent_task_id: Mapped[UUID | None]
     # The owner IDs from the top of the tree down to this task, each followed by "/". A subtree is
     # then one index range, also under row-level security.
     cascade_path: Mapped[str | None] = mapped_column(Text(collation="C"))
