@@ -1,0 +1,61 @@
+from decimal import Decimal
+
+import pytest
+from hypothesis import assume, given, seed, settings
+from hypothesis import strategies as st
+
+from throughline.goals.values import calculate_progress
+
+VALUES = st.decimals(min_value=-(10**9), max_value=10**9, places=4)
+UNTIMED = settings(deadline=None, database=None)
+
+
+@pytest.mark.parametrize(
+    ("start", "target", "current", "expected"),
+    [
+        (0, 200, 50, 25),
+        (80, 20, 50, 50),
+        (5, 5, 4, 0),
+        (5, 5, 5, 100),
+        (0, 1, 0, 0),
+        (0, 1, 1, 100),
+    ],
+)
+def test_progress_examples(start, target, current, expected):
+    assert calculate_progress(Decimal(start), Decimal(target), Decimal(current)) == expected
+
+
+@seed(1)
+@UNTIMED
+@given(VALUES, VALUES, VALUES)
+def test_progress_is_between_0_and_100(start, target, current):
+    assert 0 <= calculate_progress(start, target, current) <= 100
+
+
+@seed(2)
+@UNTIMED
+@given(VALUES, VALUES)
+def test_progress_runs_from_0_at_the_start_to_100_at_the_target(start, target):
+    assume(start != target)
+
+    assert [calculate_progress(start, target, value) for value in (start, target)] == [0, 100]
+
+
+@seed(3)
+@UNTIMED
+@given(VALUES, VALUES, VALUES, VALUES)
+def test_movement_toward_the_target_never_lowers_progress(start, target, first, second):
+    earlier, later = sorted([first, second], reverse=target < start)
+
+    assert calculate_progress(start, target, earlier) <= calculate_progress(start, target, later)
+
+
+@seed(4)
+@UNTIMED
+@given(VALUES, VALUES, VALUES)
+def test_falling_goal_mirrors_a_rising_one(start, target, current):
+    assume(start != target)
+
+    mirrored = calculate_progress(-start, -target, -current)
+
+    assert mirrored == calculate_progress(start, target, current)

@@ -1,0 +1,265 @@
+"""Reads goals, each list in one query."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    cast,
+    func,
+    or_,
+    select,
+    tuple_,
+    union,
+)
+from sqlalchemy.orm import Session, aliased
+
+from throughline.core.errors import NotFoundError
+from throughline.core.member import MemberContext
+from throughline.core.pagination import Page, PageRequest, fetch_page
+from throughline.core.sql import aggregate_json, build_json_object
+from throughline.goals.schemas import GoalDetail, GoalRead, GoalScope, GoalUpdateRead
+from throughline.models.goals import Goal, GoalUpdate
+from throughline.models.organizations import Membership, Pair
+from throughline.organizations.queries import (
+    CURRENT_MEMBERSHIP_ID,
+    has_direct_reports,
+    select_pair_partner,
+    select_person,
+)
+
+NESTED_CHILD_LIMIT = 5
+RECENT_UPDATE_LIMIT = 30
+
+Columns = dict[str, SQLColumnExpression[Any]]
+
+Child = aliased(Goal)
+Parent = aliased(Goal)
+EarlierUpdate = aliased(GoalUpdate)
+
+IS_OWNER = Goal.owner_id == CURRENT_MEMBERSHIP_ID
+IS_CREATOR = Goal.creator_id == CURRENT_MEMBERSHIP_ID
+IS_PUBLIC = Goal.pair_id.is_(None)
+
+UPDATE_SORT_KEY = (GoalUpdate.recorded_at, GoalUpdate.received_at, GoalUpdate.id)
+NEWEST_UPDATE_FIRST = [column.desc() for column in UPDATE_SORT_KEY]
+EARLIER_SORT_KEY = (EarlierUpdate.recorded_at, EarlierUpdate.received_at, EarlierUpdate.id)
+
+
+def label_columns(columns: Columns) -> list[ColumnElement[Any]]:
+    return [column.label(name) for name, column in columns.items()]
+
+
+def get_state_columns(goal: type[Goal]) -> Columns:
+    """The fields of GoalState. Values are text, because a JSON number is parsed as a float."""
+    return {
+        "id": goal.id,
+        "name": goal.name,
+        "type": goal.type,
+        "unit": goal.unit,
+        "currency_code": goal.currency_code,
+        "start_value": cast(goal.start_value, Text),
+        "target_value": cast(goal.target_value, Text),
+        "current_value": cast(goal.current_value, Text),
+        "confidence": goal.confidence,
+    }
+
+
+def select_goal_state(*conditions: ColumnElement[bool]) -> ScalarSelect[Any]:
+    """Selects the JSON of the GoalState of the one `Goal` that meets `conditions`, or NULL."""
+    state = build_json_object(**get_state_columns(Goal))
+    return select(state).where(*conditions).correlate_except(Goal).scalar_subquery()
+
+
+def get_row_columns(goal: type[Goal]) -> Columns:
+    child = aliased(Goal)
+    child_count = (
+        select(func.count())
+        .where(child.parent_goal_id == goal.id, child.pair_id.is_(None))
+        .correlate_except(child)
+    )
+    return get_state_columns(goal) | {
+        "due_date": goal.due_date,
+        "owner": select_person(goal.owner_id),
+        "is_primary": goal.is_primary,
+        "child_count": child_count.scalar_subquery(),
+    }
+
+
+FIRST_CHILDREN = (
+    select(build_json_object(**get_row_columns(Child)).label("item"), Child.due_date, Child.id)
+    .where(Child.parent_goal_id == Goal.id, Child.pair_id.is_(None))
+    .order_by(Child.due_date, Child.id)
+    .limit(NESTED_CHILD_LIMIT)
+    .correlate(Goal)
+    .subquery()
+)
+
+CHILDREN = select(
+    aggregate_json(FIRST_CHILDREN.c.item, FIRST_CHILDREN.c.due_date, FIRST_CHILDREN.c.id)
+)
+
+PARENT = (
+    select(build_json_object(id=Parent.id, name=Parent.name))
+    .where(Parent.id == Goal.parent_goal_id)
+    .correlate(Goal)
+)
+
+PREVIOUS_VALUE = (
+    select(EarlierUpdate.value)
+    .where(
+        EarlierUpdate.goal_id == GoalUpdate.goal_id,
+        tuple_(*EARLIER_SORT_KEY) < tuple_(*UPDATE_SORT_KEY),
+    )
+    .order_by(*(column.desc() for column in EARLIER_SORT_KEY))
+    .limit(1)
+    .correlate(GoalUpdate)
+    .scalar_subquery()
+)
+
+UPDATE_COLUMNS: Columns = {
+    "id": GoalUpdate.id,
+    "value": cast(GoalUpdate.value, Text),
+    "change": cast(GoalUpdate.value - func.coalesce(PREVIOUS_VALUE, Goal.start_value), Text),
+    "confidence": GoalUpdate.confidence,
+    "comment": GoalUpdate.comment,
+    "author": select_person(GoalUpdate.author_id),
+    "recorded_at": GoalUpdate.recorded_at,
+}
+
+RECENT_UPDATES = (
+    select(build_json_object(**UPDATE_COLUMNS).label("item"), *UPDATE_SORT_KEY)
+    .where(GoalUpdate.goal_id == Goal.id)
+    .order_by(*NEWEST_UPDATE_FIRST)
+    .limit(RECENT_UPDATE_LIMIT)
+    .correlate(Goal)
+    .subquery()
+)
+
+UPDATES = select(
+    aggregate_json(
+        RECENT_UPDATES.c.item, *(RECENT_UPDATES.c[column.key].desc() for column in UPDATE_SORT_KEY)
+    )
+)
+
+UPDATE_COUNT = select(func.count()).where(GoalUpdate.goal_id == Goal.id).correlate(Goal)
+
+PERMISSIONS = build_json_object(
+    can_record_value=IS_OWNER,
+    can_edit=IS_CREATOR,
+    can_delete=IS_CREATOR,
+    can_set_primary=IS_OWNER & IS_PUBLIC & (Goal.is_primary | has_direct_reports(Goal.owner_id)),
+)
+
+SELECT_GOALS = select(
+    *label_columns(get_row_columns(Goal)),
+    Goal.pair_id,
+    Goal.last_recorded_at,
+    select_pair_partner(Goal.pair_id).label("pair_partner"),
+    PARENT.label("parent"),
+    CHILDREN.label("children"),
+)
+
+SELECT_DETAILS = SELECT_GOALS.add_columns(
+    Goal.created_at,
+    select_person(Goal.creator_id).label("creator"),
+    UPDATES.label("updates"),
+    UPDATE_COUNT.label("update_count"),
+    PERMISSIONS.label("permissions"),
+)
+
+SELECT_GOAL = SELECT_DETAILS.where(Goal.id == bindparam("goal_id"))
+SELECT_OWN_GOALS = SELECT_DETAILS.where(IS_OWNER).order_by(
+    Goal.is_primary.desc(), Goal.due_date, Goal.id
+)
+
+SELECT_PAIR_GOALS = SELECT_GOALS.where(
+    Goal.owner_id == bindparam("report_id"), IS_PUBLIC | (Goal.pair_id == bindparam("pair_id"))
+).order_by(Goal.due_date, Goal.id)
+
+
+def get_goal(context: MemberContext, goal_id: UUID) -> GoalDetail:
+    row = context.session.execute(SELECT_GOAL, {"goal_id": goal_id}).one_or_none()
+    if row is None:
+        raise NotFoundError("Goal")
+    return GoalDetail.model_validate(row)
+
+
+def list_own_goals(context: MemberContext) -> list[GoalDetail]:
+    """Returns the primary goal first, then the others by due date."""
+    return [GoalDetail.model_validate(row) for row in context.session.execute(SELECT_OWN_GOALS)]
+
+
+def list_pair_goals(session: Session, pair: Pair) -> list[GoalRead]:
+    """Returns the report's goals that both members of `pair` can read, under any role."""
+    rows = session.execute(SELECT_PAIR_GOALS, {"report_id": pair.report_id, "pair_id": pair.id})
+    return [GoalRead.model_validate(row) for row in rows]
+
+
+def match_team_goals(context: MemberContext) -> ColumnElement[bool]:
+    """A manager's team is the direct reports; anyone else's is the manager and the peers.
+
+    Private goals that a pair partner owns are included for both.
+    """
+    caller_id = context.membership_id
+    is_manager = context.session.scalar(select(has_direct_reports(CURRENT_MEMBERSHIP_ID)))
+    lead_id = caller_id if is_manager else context.manager_id or caller_id
+    member_ids = select(Membership.id).where(
+        or_(Membership.manager_id == lead_id, Membership.id == lead_id), Membership.active
+    )
+    pair_ids = select(Pair.id).where(or_(Pair.manager_id == caller_id, Pair.report_id == caller_id))
+    goal = aliased(Goal)
+    goal_ids = union(
+        select(goal.id).where(goal.owner_id.in_(member_ids)),
+        select(goal.id).where(goal.pair_id.in_(pair_ids)),
+    )
+    return Goal.id.in_(goal_ids) & ~IS_OWNER
+
+
+def list_goals(
+    context: MemberContext,
+    page: PageRequest,
+    *,
+    scope: GoalScope,
+    owner_id: UUID | None,
+    search: str,
+) -> Page[GoalRead]:
+    """Sorts by due date. The unfiltered public list holds only the goals without a parent."""
+    if scope == "mine":
+        statement = SELECT_GOALS.where(Goal.owner_id == (owner_id or context.membership_id))
+    elif scope == "team":
+        statement = SELECT_GOALS.where(match_team_goals(context))
+    else:
+        statement = SELECT_GOALS.where(Goal.org_id == context.org_id, IS_PUBLIC)
+        if not search and owner_id is None:
+            statement = statement.where(Goal.parent_goal_id.is_(None))
+    if owner_id and scope != "mine":
+        statement = statement.where(Goal.owner_id == owner_id)
+    if search:
+        statement = statement.where(Goal.name.icontains(search, autoescape=True))
+    return fetch_page(context.session, statement, GoalRead, page, sort_key=(Goal.due_date, Goal.id))
+
+
+def check_goal_readable(context: MemberContext, goal_id: UUID) -> None:
+    if context.session.get(Goal, goal_id) is None:
+        raise NotFoundError("Goal")
+
+
+def list_children(context: MemberContext, goal_id: UUID, page: PageRequest) -> Page[GoalRead]:
+    check_goal_readable(context, goal_id)
+    statement = SELECT_GOALS.where(Goal.parent_goal_id == goal_id, IS_PUBLIC)
+    return fetch_page(context.session, statement, GoalRead, page, sort_key=(Goal.due_date, Goal.id))
+
+
+def list_updates(context: MemberContext, goal_id: UUID, page: PageRequest) -> Page[GoalUpdateRead]:
+    check_goal_readable(context, goal_id)
+    statement = select(*label_columns(UPDATE_COLUMNS), GoalUpdate.received_at).where(
+        Goal.id == goal_id, GoalUpdate.goal_id == Goal.id
+    )
+    return fetch_page(
+        context.session, statement, GoalUpdateRead, page, sort_key=UPDATE_SORT_KEY, descending=True
+    )

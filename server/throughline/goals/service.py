@@ -1,0 +1,196 @@
+"""Goal writes.
+
+Locks are taken in this order: the organization's goal hierarchy, the owner's statistics row, then
+goal rows. The statistics row serializes all writes to one owner's goals.
+"""
+
+from uuid import UUID
+
+from babel.numbers import is_currency
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.orm import aliased
+
+from throughline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from throughline.core.member import MemberContext
+from throughline.core.outbox import publish_event
+from throughline.core.sql import insert_with_client_id
+from throughline.goals.queries import NEWEST_UPDATE_FIRST, get_goal
+from throughline.goals.schemas import GoalCreate, GoalEdit, GoalFields, GoalUpdateCreate
+from throughline.goals.values import normalize_value
+from throughline.models.goals import Goal, GoalType, GoalUpdate
+from throughline.models.organizations import Pair, ReportingLine
+from throughline.notifications.delivery import (
+    NotificationDraft,
+    find_reading_manager,
+    send_notifications,
+)
+from throughline.organizations.service import check_item_owner
+from throughline.teams.statistics import lock_statistics, recompute_statistics
+
+
+def require_permission(is_permitted: bool, action: str) -> None:
+    if not is_permitted:
+        raise ForbiddenError("not_permitted", f"The caller may not {action} this goal")
+
+
+def lock_hierarchy(context: MemberContext) -> None:
+    """Without it, two concurrent edits could each pass the cycle check and form a cycle."""
+    key = func.hashtextextended(f"goal hierarchy {context.org_id}", 0)
+    context.session.execute(select(func.pg_advisory_xact_lock(key)))
+
+
+def lock_goal(context: MemberContext, goal_id: UUID) -> Goal:
+    """Returns the goal as it is once concurrent writes to its owner's goals have committed."""
+    if owner_id := context.session.scalar(select(Goal.owner_id).where(Goal.id == goal_id)):
+        lock_statistics(context.session, [owner_id])
+    goal = context.session.get(Goal, goal_id, populate_existing=True)
+    if goal is None:
+        raise NotFoundError("Goal")
+    return goal
+
+
+def check_parent(context: MemberContext, goal_id: UUID, parent_goal_id: UUID) -> None:
+    """Requires `lock_hierarchy`."""
+    parent = context.session.get(Goal, parent_goal_id)
+    if parent is None:
+        raise InvalidFieldError("parentGoalId", "unknown_goal", "parentGoalId is not a goal")
+    if parent.pair_id is not None:
+        raise InvalidFieldError("parentGoalId", "parent_not_public", "parentGoalId is private")
+    lineage = select(Goal.id, Goal.parent_goal_id).where(Goal.id == parent.id).cte(recursive=True)
+    ancestor = aliased(Goal)
+    lineage = lineage.union(
+        select(ancestor.id, ancestor.parent_goal_id).where(ancestor.id == lineage.c.parent_goal_id)
+    )
+    if context.session.scalar(select(lineage.c.id).where(lineage.c.id == goal_id)):
+        raise InvalidFieldError(
+            "parentGoalId", "parent_cycle", "parentGoalId is this goal or one of its descendants"
+        )
+
+
+def normalize_currency_code(goal_type: GoalType, currency_code: str | None) -> str | None:
+    if goal_type != "currency":
+        return None
+    if currency_code is None:
+        raise InvalidFieldError("currencyCode", "missing", "A currency goal needs currencyCode")
+    if not is_currency(currency_code.upper()):
+        raise InvalidFieldError("currencyCode", "unknown_currency", "currencyCode is not ISO 4217")
+    return currency_code.upper()
+
+
+def apply_fields(goal: Goal, fields: GoalFields) -> None:
+    goal.name = fields.name
+    goal.unit = fields.unit if goal.type == "number" and fields.unit else None
+    goal.start_value = normalize_value(goal.type, fields.start_value, "startValue")
+    goal.target_value = normalize_value(goal.type, fields.target_value, "targetValue")
+    goal.due_date = fields.due_date
+    goal.parent_goal_id = fields.parent_goal_id
+    if goal.last_recorded_at is None:
+        goal.current_value = goal.start_value
+
+
+def publish_goal_update(context: MemberContext, goal: Goal) -> None:
+    """A public goal's event goes up the reporting line, whose org charts count it."""
+    if goal.pair_id is None:
+        line = select(ReportingLine.ancestor_id).where(ReportingLine.descendant_id == goal.owner_id)
+        recipient_ids = {goal.creator_id, *context.session.scalars(line)}
+    else:
+        pair = context.session.get_one(Pair, goal.pair_id)
+        recipient_ids = {pair.manager_id, pair.report_id}
+    publish_event(context.session, "goal:updated", goal.id, recipient_ids)
+
+
+def create_goal(context: MemberContext, body: GoalCreate) -> None:
+    check_item_owner(context, body.owner_id, body.pair_id)
+    goal = Goal(
+        id=body.id,
+        org_id=context.org_id,
+        type=body.type,
+        currency_code=normalize_currency_code(body.type, body.currency_code),
+        owner_id=body.owner_id,
+        creator_id=context.membership_id,
+        pair_id=body.pair_id,
+        created_at=body.client_timestamp,
+    )
+    apply_fields(goal, body)
+    if body.parent_goal_id:
+        lock_hierarchy(context)
+        check_parent(context, goal.id, body.parent_goal_id)
+    lock_statistics(context.session, [goal.owner_id])
+    insert_with_client_id(context.session, goal)
+    recompute_statistics(context.session, [goal.owner_id])
+    publish_goal_update(context, goal)
+
+
+def edit_goal(context: MemberContext, goal_id: UUID, body: GoalEdit) -> None:
+    if body.parent_goal_id:
+        lock_hierarchy(context)
+    goal = lock_goal(context, goal_id)
+    require_permission(goal.creator_id == context.membership_id, "edit")
+    if body.parent_goal_id:
+        check_parent(context, goal_id, body.parent_goal_id)
+    apply_fields(goal, body)
+    context.session.flush()
+    publish_goal_update(context, goal)
+
+
+def delete_goal(context: MemberContext, goal_id: UUID) -> None:
+    lock_hierarchy(context)
+    goal = lock_goal(context, goal_id)
+    require_permission(goal.creator_id == context.membership_id, "delete")
+    publish_goal_update(context, goal)
+    context.session.execute(delete(Goal).where(Goal.id == goal_id))
+    recompute_statistics(context.session, [goal.owner_id])
+
+
+def set_primary(context: MemberContext, goal_id: UUID, *, is_primary: bool) -> None:
+    goal = lock_goal(context, goal_id)
+    require_permission(get_goal(context, goal_id).permissions.can_set_primary, "mark as primary")
+    if is_primary:
+        context.session.execute(
+            update(Goal)
+            .where(Goal.owner_id == goal.owner_id, Goal.is_primary, Goal.id != goal_id)
+            .values(is_primary=False)
+        )
+    goal.is_primary = is_primary
+    context.session.flush()
+    publish_goal_update(context, goal)
+
+
+def apply_latest_update(context: MemberContext, goal: Goal) -> None:
+    """Copies the latest update to the goal. The caller recomputes the owner's statistics."""
+    latest = context.session.scalar(
+        select(GoalUpdate)
+        .where(GoalUpdate.goal_id == goal.id)
+        .order_by(*NEWEST_UPDATE_FIRST)
+        .limit(1)
+    )
+    goal.current_value = latest.value if latest else goal.start_value
+    goal.confidence = latest.confidence if latest else None
+    goal.last_recorded_at = latest.recorded_at if latest else None
+    publish_goal_update(context, goal)
+
+
+def alert_if_at_risk(context: MemberContext, goal: Goal, goal_update: GoalUpdate) -> None:
+    if goal_update.confidence != "at_risk":
+        return
+    if manager_id := find_reading_manager(context.session, goal.owner_id, goal.pair_id):
+        alert = NotificationDraft(manager_id, goal.id, context.membership_id, str(goal_update.id))
+        send_notifications(context.session, "goal_at_risk", [alert])
+
+
+def record_value(context: MemberContext, goal_id: UUID, body: GoalUpdateCreate) -> None:
+    goal = lock_goal(context, goal_id)
+    require_permission(goal.owner_id == context.membership_id, "record a value for")
+    goal_update = GoalUpdate(
+        id=body.id,
+        goal_id=goal_id,
+        value=normalize_value(goal.type, body.value, "value"),
+        confidence=body.confidence,
+        comment=body.comment,
+        author_id=context.membership_id,
+        recorded_at=body.client_timestamp,
+    )
+    insert_with_client_id(context.session, goal_update)
+    apply_latest_update(context, goal)
+    alert_if_at_risk(context, goal, goal_update)
+    recompute_statistics(context.session, [goal.owner_id])

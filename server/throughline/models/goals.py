@@ -1,0 +1,66 @@
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, Text, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from throughline.core.clock import get_now
+from throughline.models.base import Entity, OrganizationEntity
+
+GoalType = Literal["number", "currency", "percent", "boolean"]
+Confidence = Literal["on_track", "uncertain", "at_risk"]
+
+
+class Goal(OrganizationEntity):
+    """Public when `pair_id` is NULL. The latest update is copied here, for lists and counts."""
+
+    __tablename__ = "goals"
+    __table_args__ = (
+        Index(None, "owner_id", "due_date", "id"),
+        Index(None, "parent_goal_id", "due_date", "id"),
+        Index(
+            "goals_public_idx", "org_id", "due_date", "id", postgresql_where=text("pair_id IS NULL")
+        ),
+        Index(
+            "goals_public_root_idx",
+            "org_id",
+            "due_date",
+            "id",
+            postgresql_where=text("pair_id IS NULL AND parent_goal_id IS NULL"),
+        ),
+        Index("goals_primary_idx", "owner_id", unique=True, postgresql_where=text("is_primary")),
+    )
+
+    name: Mapped[str]
+    type: Mapped[GoalType] = mapped_column(Text)
+    unit: Mapped[str | None]
+    currency_code: Mapped[str | None]
+    start_value: Mapped[Decimal]
+    target_value: Mapped[Decimal]
+    current_value: Mapped[Decimal]
+    confidence: Mapped[Confidence | None] = mapped_column(Text)
+    last_recorded_at: Mapped[datetime | None]
+    due_date: Mapped[date]
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    creator_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    pair_id: Mapped[UUID | None] = mapped_column(ForeignKey("pairs.id"), index=True)
+    parent_goal_id: Mapped[UUID | None] = mapped_column(ForeignKey("goals.id", ondelete="SET NULL"))
+    is_primary: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class GoalUpdate(Entity):
+    """`recorded_at` is the client's timestamp; `received_at` orders updates that share one."""
+
+    __tablename__ = "goal_updates"
+    __table_args__ = (Index(None, "goal_id", "recorded_at", "received_at", "id"),)
+
+    goal_id: Mapped[UUID] = mapped_column(ForeignKey("goals.id", ondelete="CASCADE"))
+    value: Mapped[Decimal]
+    confidence: Mapped[Confidence] = mapped_column(Text)
+    comment: Mapped[str]
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    recorded_at: Mapped[datetime]
+    received_at: Mapped[datetime] = mapped_column(default=get_now)
