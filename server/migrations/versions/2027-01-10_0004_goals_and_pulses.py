@@ -73,6 +73,30 @@ CREATE TABLE member_statistics (
     answered_pulse_count integer NOT NULL DEFAULT 0,
     people_led_count integer NOT NULL DEFAULT 0
 );
+
+-- Returns the totals of the lead and of each direct report, each with everyone below, in one pass.
+-- A definer function, so that the caller's access is checked once and not for each row.
+CREATE FUNCTION sum_team_statistics(lead_id uuid) RETURNS TABLE (
+    node_id uuid, on_track bigint, uncertain bigint, at_risk bigint, regularity numeric
+) LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    SELECT coalesce(report_id, lead_id),
+        coalesce(sum(on_track_count), 0),
+        coalesce(sum(uncertain_count), 0),
+        coalesce(sum(at_risk_count), 0),
+        100.0 * sum(answered_pulse_count) / nullif(sum(due_pulse_count), 0)
+    FROM (
+        SELECT report.id AS report_id, line.descendant_id AS membership_id
+        FROM memberships report JOIN reporting_lines line ON line.ancestor_id = report.id
+        WHERE report.manager_id = lead_id
+        UNION ALL
+        SELECT lead_id, lead_id
+    ) team JOIN member_statistics USING (membership_id)
+    GROUP BY ROLLUP (report_id)
+    HAVING report_id IS DISTINCT FROM lead_id AND EXISTS (
+        SELECT FROM reporting_lines
+        WHERE ancestor_id = current_membership_id() AND descendant_id = lead_id
+    )
+$$;
 """
 
 PULSE_TABLES = """

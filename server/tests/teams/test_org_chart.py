@@ -51,6 +51,18 @@ def test_chart_outside_the_viewers_line_is_not_found(org, viewer):
     assert getattr(org, viewer).get("/org-chart", leadId=str(org.manager.id)).status_code == 404
 
 
+def test_direct_sql_sums_statistics_only_for_the_lead_and_everyone_above(org):
+    create_goal(org.report)
+
+    readers = {
+        name
+        for name, member in vars(org).items()
+        if member.execute_sql("SELECT * FROM sum_team_statistics(:id)", id=org.manager.id)
+    }
+
+    assert readers == {"manager", "leader"}
+
+
 def test_children_are_paged_by_name(org):
     first = read_json(org.leader.get("/org-chart", limit=2))
     second = read_json(org.leader.get("/org-chart", cursor=first["children"]["nextCursor"]))

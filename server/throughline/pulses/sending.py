@@ -6,15 +6,29 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, any_, literal, select, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from throughline.models.goals import Goal
 from throughline.models.organizations import Pair
-from throughline.models.pulses import PulseFrequency, PulsePause, PulseQuestion, PulseRequest
+from throughline.models.pulses import PulseFrequency, PulsePause
 from throughline.notifications.delivery import NotificationDraft, send_notifications
 from throughline.pulses.schemas import QuestionInput
+
+# The rows travel as one JSON parameter, because binding each value dominates a large insert.
+INSERT_REQUESTS = text("""
+    INSERT INTO pulse_requests
+    SELECT * FROM json_populate_recordset(CAST(NULL AS pulse_requests), CAST(:rows AS json))
+    ON CONFLICT DO NOTHING
+    RETURNING id, manager_id, recipient_id
+""")
+
+INSERT_QUESTIONS = text("""
+    INSERT INTO pulse_questions
+    SELECT * FROM json_populate_recordset(CAST(NULL AS pulse_questions), CAST(:rows AS json))
+""")
 
 
 @dataclass(frozen=True)
@@ -90,21 +104,14 @@ def send_batches(session: Session, batches: Sequence[PulseBatch]) -> int:
             if questions and pauses.get(pair.id, date.min) < batch.sent_at.date():
                 request_rows.append(build_request_row(batch, pair))
                 questions_by_request_id[request_rows[-1]["id"]] = questions
-    if not request_rows:
-        return 0
 
-    insert_requests = (
-        insert(PulseRequest)
-        .on_conflict_do_nothing()
-        .returning(PulseRequest.id, PulseRequest.manager_id, PulseRequest.recipient_id)
-    )
-    if inserted := session.connection().execute(insert_requests, request_rows).all():
-        question_rows = [
-            {"request_id": request.id, **question}
-            for request in inserted
-            for question in questions_by_request_id[request.id]
-        ]
-        session.connection().execute(insert(PulseQuestion), question_rows)
-        drafts = [NotificationDraft(row.recipient_id, row.id, row.manager_id) for row in inserted]
-        send_notifications(session, "pulse_requested", drafts)
+    inserted = session.execute(INSERT_REQUESTS, {"rows": to_json(request_rows).decode()}).all()
+    question_rows = [
+        {"id": uuid4(), "request_id": request.id, **question}
+        for request in inserted
+        for question in questions_by_request_id[request.id]
+    ]
+    session.execute(INSERT_QUESTIONS, {"rows": to_json(question_rows).decode()})
+    drafts = [NotificationDraft(row.recipient_id, row.id, row.manager_id) for row in inserted]
+    send_notifications(session, "pulse_requested", drafts)
     return len(request_rows)

@@ -2,41 +2,27 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, select, text
 from sqlalchemy.orm import aliased
 
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
-from throughline.core.pagination import PageRequest, fetch_page
-from throughline.core.sql import build_json_object
+from throughline.core.pagination import Page, PageRequest, fetch_page
 from throughline.goals.queries import select_goal_state
 from throughline.models.goals import Goal
 from throughline.models.organizations import Membership, ReportingLine
-from throughline.models.teams import MemberStatistics
 from throughline.organizations.queries import is_caller_at_or_above
 from throughline.organizations.schemas import Person
 from throughline.teams.queries import MEMBER_SORT_KEY, PEOPLE_LED_COUNT
-from throughline.teams.schemas import OrgChartLevel, OrgChartNode
+from throughline.teams.schemas import OrgChartLevel, OrgChartNode, TeamFigures, TeamLead
 
 Report = aliased(Membership)
 
-FIGURES = (
-    select(
-        build_json_object(
-            on_track=func.coalesce(func.sum(MemberStatistics.on_track_count), 0),
-            uncertain=func.coalesce(func.sum(MemberStatistics.uncertain_count), 0),
-            at_risk=func.coalesce(func.sum(MemberStatistics.at_risk_count), 0),
-            regularity=func.sum(MemberStatistics.answered_pulse_count)
-            * 100
-            / func.nullif(func.sum(MemberStatistics.due_pulse_count), 0),
-        )
-    )
-    .where(
-        ReportingLine.ancestor_id == Membership.id,
-        ReportingLine.descendant_id == MemberStatistics.membership_id,
-    )
-    .correlate(Membership)
-)
+NO_FIGURES = TeamFigures(on_track=0, uncertain=0, at_risk=0, regularity=None)
+
+SELECT_FIGURES = text("""
+    SELECT * FROM sum_team_statistics(:lead_id) WHERE node_id = ANY(CAST(:node_ids AS uuid[]))
+""")
 
 DIRECT_REPORT_COUNT = (
     select(func.count())
@@ -44,7 +30,7 @@ DIRECT_REPORT_COUNT = (
     .correlate(Membership)
 )
 
-SELECT_NODES = select(
+SELECT_LEADS = select(
     Membership.id,
     Membership.display_name,
     DIRECT_REPORT_COUNT.label("direct_report_count"),
@@ -52,10 +38,9 @@ SELECT_NODES = select(
     select_goal_state(Goal.owner_id == Membership.id, Goal.is_primary.expression).label(
         "primary_goal"
     ),
-    FIGURES.label("figures"),
 )
 
-SELECT_LEAD = SELECT_NODES.where(Membership.id == bindparam("lead_id"))
+SELECT_LEAD = SELECT_LEADS.where(Membership.id == bindparam("lead_id"))
 
 SELECT_BREADCRUMB = (
     select(Membership.id, Membership.display_name)
@@ -73,9 +58,20 @@ def get_org_chart_level(context: MemberContext, lead_id: UUID, page: PageRequest
     breadcrumb = session.execute(SELECT_BREADCRUMB, {"lead_id": lead_id}).all()
     if not breadcrumb:
         raise NotFoundError("Team")
-    children = SELECT_NODES.where(Membership.manager_id == lead_id, Membership.active)
+    lead = TeamLead.model_validate(session.execute(SELECT_LEAD, {"lead_id": lead_id}).one())
+    statement = SELECT_LEADS.where(Membership.manager_id == lead_id, Membership.active)
+    reports = fetch_page(session, statement, TeamLead, page, sort_key=MEMBER_SORT_KEY)
+    people = [lead, *reports.items]
+    rows = session.execute(
+        SELECT_FIGURES, {"lead_id": lead_id, "node_ids": [person.id for person in people]}
+    )
+    figures = {row.node_id: TeamFigures.model_validate(row) for row in rows}
+    lead_node, *child_nodes = (
+        OrgChartNode(**dict(person), figures=figures.get(person.id, NO_FIGURES))
+        for person in people
+    )
     return OrgChartLevel(
         breadcrumb=[Person.model_validate(row) for row in breadcrumb],
-        lead=OrgChartNode.model_validate(session.execute(SELECT_LEAD, {"lead_id": lead_id}).one()),
-        children=fetch_page(session, children, OrgChartNode, page, sort_key=MEMBER_SORT_KEY),
+        lead=lead_node,
+        children=Page(items=child_nodes, next_cursor=reports.next_cursor),
     )

@@ -39,10 +39,13 @@ class TeamFigures(StatusCounts):
     regularity: float | None
 
 
-class OrgChartNode(Person):
+class TeamLead(Person):
     direct_report_count: int
     people_led_count: int
     primary_goal: GoalState | None
+
+
+class OrgChartNode(TeamLead):
     figures: TeamFigures
 
 
