@@ -23,7 +23,8 @@ def summarize_pulse(user_content: str) -> dict[str, Any]:
     sentences = []
     for goal in pulse["goals"]:
         phrase = CONFIDENCE_PHRASES[goal["confidence"]]
-        sentences.append(f"{goal['placeholder']} {phrase} at {goal['value']} of {goal['target']}.")
+        figures = f"{goal['value']} (target {goal['target']})"
+        sentences.append(f"{goal['placeholder']} {phrase} at {figures}.")
         sentences.append(goal["comment"])
     sentences += [answer["answer"] for answer in pulse["answers"]]
     return {"summary": " ".join(sentence[:200] for sentence in sentences if sentence)}

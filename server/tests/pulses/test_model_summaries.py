@@ -48,7 +48,7 @@ def test_models_placeholder_becomes_a_link(org, goal, pulse):
 
     assert summary["segments"] == [
         {"text": "Loyalty sign-ups", "goalId": goal["id"]},
-        {"text": " is at risk at 50 of 200. Sales", "goalId": None},
+        {"text": " is at risk at 50 (target 200). Sales", "goalId": None},
     ]
 
 

@@ -17,10 +17,7 @@ from throughline.core.database import use_system_role
 
 REGULARITY_PERIOD = timedelta(days=56)
 
-COLUMNS = """
-    on_track_count, uncertain_count, at_risk_count,
-    due_pulse_count, answered_pulse_count, people_led_count
-"""
+COLUMNS = "on_track_count, uncertain_count, at_risk_count, due_pulse_count, answered_pulse_count"
 
 # The values of COLUMNS for the outer query's `membership_id`.
 SELECT_COUNTS = """
@@ -32,9 +29,12 @@ SELECT_COUNTS = """
     ) goal_counts, (
         SELECT count(*), count(submitted_at) FROM pulse_requests
         WHERE recipient_id = membership_id AND due_at > :period_start AND due_at <= :now
-    ) pulse_counts, (
-        SELECT count(*) FROM reporting_lines WHERE ancestor_id = membership_id AND depth > 0
-    ) people_count
+    ) pulse_counts
+"""
+
+# Only a reorganization changes it, and its cost grows with the team, so everyday writes skip it.
+COUNT_PEOPLE = """
+    SELECT count(*) FROM reporting_lines WHERE ancestor_id = membership_id AND depth > 0
 """
 
 # DO UPDATE locks an existing row even though its condition is false.
@@ -49,11 +49,16 @@ RECOMPUTE_ROWS = text(f"""
     WHERE membership_id = ANY(CAST(:membership_ids AS uuid[]))
 """)
 
+RECOUNT_PEOPLE = text(f"""
+    UPDATE member_statistics SET people_led_count = ({COUNT_PEOPLE})
+    WHERE membership_id = ANY(CAST(:membership_ids AS uuid[]))
+""")
+
 SELECT_STALE_IDS = text(f"""
     SELECT membership_id
     FROM (SELECT id AS membership_id FROM memberships WHERE org_id = :org_id AND active) member
     LEFT JOIN member_statistics USING (membership_id)
-    WHERE (({COLUMNS}) = ({SELECT_COUNTS})) IS NOT TRUE
+    WHERE (({COLUMNS}) = ({SELECT_COUNTS}) AND people_led_count = ({COUNT_PEOPLE})) IS NOT TRUE
     ORDER BY membership_id
 """)
 
@@ -86,6 +91,11 @@ def recompute_statistics(session: Session, membership_ids: Sequence[UUID]) -> No
         session.execute(RECOMPUTE_ROWS, {"membership_ids": list(membership_ids), **get_period()})
 
 
+def rebuild_locked_rows(session: Session, membership_ids: Sequence[UUID]) -> None:
+    recompute_statistics(session, membership_ids)
+    session.execute(RECOUNT_PEOPLE, {"membership_ids": list(membership_ids)})
+
+
 def find_stale_member_ids(session: Session, org_id: UUID) -> list[UUID]:
     """Returns the active members whose row is missing or outdated. Runs under SYSTEM_ROLE."""
     return list(session.scalars(SELECT_STALE_IDS, {"org_id": org_id, **get_period()}))
@@ -96,11 +106,11 @@ def refresh_organization_statistics(session: Session, org_id: UUID) -> None:
     session.flush()
     membership_ids = find_stale_member_ids(session, org_id)
     lock_statistics(session, membership_ids)
-    recompute_statistics(session, membership_ids)
+    rebuild_locked_rows(session, membership_ids)
 
 
 def refresh_unlocked_statistics(session: Session, membership_ids: Sequence[UUID]) -> None:
     """Skips rows that a writer holds, and so cannot deadlock. Runs under SYSTEM_ROLE."""
     parameters = {"membership_ids": list(membership_ids)}
     session.execute(INSERT_MISSING_ROWS, parameters)
-    recompute_statistics(session, session.scalars(SELECT_UNLOCKED_IDS, parameters).all())
+    rebuild_locked_rows(session, session.scalars(SELECT_UNLOCKED_IDS, parameters).all())
