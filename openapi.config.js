@@ -7,6 +7,7 @@ module.exports = {
   hooks: true,
   tag: true,
   useUnknown: true,
+  mergeReadWriteOnly: true,
   // Invalidation would erase the cache of closed screens; see src/store/revalidation.ts.
   endpointOverrides: [
     { pattern: (_name, { verb }) => verb !== 'get', invalidatesTags: [] },

@@ -9,7 +9,14 @@ import { revalidateQueries, type Tag } from '../store/revalidation';
 
 /** The snapshot is refetched for every event. An unlisted event refetches every open screen. */
 const TAGS_BY_EVENT: Record<string, Tag[]> = {
-  'task:updated': ['tasks'],
+  'task:updated': ['tasks', 'cascades', 'teams', 'meetings'],
+  'approval:changed': ['tasks', 'cascades', 'teams'],
+  'notification:created': ['notifications', 'pulses'],
+  'goal:updated': ['goals', 'teams', 'pulses', 'meetings'],
+  'pulse:summary-ready': ['pulses', 'teams', 'meetings'],
+  'agenda:updated': ['meetings'],
+  'meeting:updated': ['meetings'],
+  'meeting:notetaker-status': ['meetings'],
 };
 
 const EVENT_THROTTLE_MS = 400;

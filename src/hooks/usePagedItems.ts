@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Page } from '../api/pagedApi';
+import type { Page } from '../api/paging';
 
 export interface PagedQuery<Item> {
   currentData?: { pages: Page<Item>[] };

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
-import { useTaskPagesInfiniteQuery } from '../api/pagedApi';
+import { useTaskPagesInfiniteQuery } from '../api/taskPages';
 import { useAppSelector } from '../store/hooks';
 import { selectTasksByScope } from '../store/taskSelectors';
 import type { TaskView } from '../utils/tasks';

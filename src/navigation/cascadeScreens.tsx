@@ -5,7 +5,7 @@ import { Stack } from './routes';
 
 export type CascadeRoutes = {
   Cascades: undefined;
-  CascadeDetail: { taskId: string };
+  CascadeDetail: { cascadeId: string; taskId?: string };
   Approvals: undefined;
 };
 

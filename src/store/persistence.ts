@@ -1,4 +1,10 @@
-import { pagedApi } from '../api/pagedApi';
+// Every endpoint must be defined before the stored cache is restored.
+import '../api/cascadePages';
+import '../api/goalPages';
+import '../api/meetingPages';
+import '../api/taskPages';
+
+import { api } from '../api/generated';
 import {
   readStoredState,
   selectStorageEntries,
@@ -29,9 +35,9 @@ export async function restoreStore(services: Services) {
   });
   if (isSignedIn) {
     const queries = stored.queries.filter(
-      query => query.endpointName in pagedApi.endpoints,
+      query => query.endpointName in api.endpoints,
     );
-    store.dispatch(pagedApi.util.upsertQueryEntries(queries as never[]));
+    store.dispatch(api.util.upsertQueryEntries(queries as never[]));
   }
   return { store, storedKeys: stored.keys };
 }

@@ -1,8 +1,7 @@
 import type { TagDescription } from '@reduxjs/toolkit/query';
 import { isEmpty } from 'lodash-es';
 
-import { addTagTypes } from '../api/generated';
-import { pagedApi } from '../api/pagedApi';
+import { addTagTypes, api } from '../api/generated';
 import type { AppThunk, RootState } from './store';
 
 export type Tag = (typeof addTagTypes)[number];
@@ -29,19 +28,17 @@ export function revalidateQueries(
   tags: readonly Tag[] = addTagTypes,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const queries = pagedApi.util
+    const queries = api.util
       .selectInvalidatedBy(getState(), tags as TagDescription<Tag>[])
       .filter(({ queryCacheKey }) => isOnScreen(getState(), queryCacheKey));
     await Promise.all(
       queries.map(async ({ endpointName, originalArgs, queryCacheKey }) => {
         // The endpoint is known only at run time; all query endpoints share this interface.
         const name = endpointName as 'getSnapshot';
-        await dispatch(pagedApi.util.getRunningQueryThunk(name, originalArgs));
+        await dispatch(api.util.getRunningQueryThunk(name, originalArgs));
         if (getState().api.queries[queryCacheKey]) {
           const options = { subscribe: false, forceRefetch: true };
-          await dispatch(
-            pagedApi.endpoints[name].initiate(originalArgs, options),
-          );
+          await dispatch(api.endpoints[name].initiate(originalArgs, options));
         }
       }),
     );

@@ -6,7 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import { pagedApi } from '../api/pagedApi';
+import { api } from '../api/generated';
 import type { Services } from '../services/services';
 import { deviceSlice } from './deviceSlice';
 import { draftsSlice } from './draftsSlice';
@@ -17,7 +17,7 @@ import { sessionSlice } from './sessionSlice';
 import { createSessionListener } from './sessionListener';
 
 const reducer = combineSlices(
-  pagedApi,
+  api,
   deviceSlice,
   draftsSlice,
   preferencesSlice,
@@ -47,7 +47,7 @@ export function createStore(
         // Both development checks walk the whole cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(pagedApi.middleware, createSessionListener(services)),
+      }).concat(api.middleware, createSessionListener(services)),
   });
 }
 

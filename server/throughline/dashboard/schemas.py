@@ -1,5 +1,8 @@
 from throughline.core.schemas import Schema
+from throughline.goals.schemas import GoalDetail
+from throughline.meetings.schemas import MeetingRead
 from throughline.organizations.schemas import MemberRead, OrganizationRead, PairRead
+from throughline.pulses.schemas import PulseDetail, PulseRead
 from throughline.tasks.schemas import TaskRead
 
 
@@ -10,3 +13,9 @@ class Snapshot(Schema):
     organization: OrganizationRead
     pairs: list[PairRead]
     tasks: list[TaskRead]
+    goals: list[GoalDetail]
+    pending_pulses: list[PulseDetail]
+    recent_summaries: list[PulseRead]
+    meetings: list[MeetingRead]
+    unread_notification_count: int
+    pending_approval_count: int

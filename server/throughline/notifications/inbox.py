@@ -10,6 +10,7 @@ from throughline.core.clock import get_now
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
+from throughline.models.goals import Goal
 from throughline.models.notifications import IS_UNREAD, Notification, NotificationKind
 from throughline.models.tasks import Task
 from throughline.notifications.schemas import NotificationRead
@@ -35,6 +36,7 @@ TASK_KINDS: tuple[NotificationKind, ...] = (
 
 TITLE_BY_KINDS: dict[tuple[NotificationKind, ...], ScalarSelect[Any]] = {
     TASK_KINDS: select_title(Task.title, Task.id),
+    ("goal_at_risk",): select_title(Goal.name, Goal.id),
     ("cascade_overdue",): select_title(
         Task.title, Task.id, select_entry_task_id(Notification.resource_id)
     ),
