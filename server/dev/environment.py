@@ -24,6 +24,17 @@ def get_calendar_environment(provider: str) -> dict[str, str]:
     }
 
 
+def get_sign_in_environment(provider: str, client_settings: dict[str, str]) -> dict[str, str]:
+    base_url = f"{MOCKS_URL}/{provider}-sign-in"
+    urls = {
+        "AUTHORIZE_URL": f"{base_url}/authorize",
+        "TOKEN_URL": f"{base_url}/token",
+        "JWKS_URL": f"{base_url}/keys",
+    }
+    prefix = f"{provider.upper()}_SIGN_IN__"
+    return {prefix + name: value for name, value in (client_settings | urls).items()}
+
+
 def get_server_environment() -> dict[str, str]:
     return {
         "DATABASE_URL": get_database_url(DATABASE_NAME),
@@ -41,6 +52,23 @@ def get_server_environment() -> dict[str, str]:
         "LANGUAGE_MODEL__API_KEY": "dev-key",
         "NOTETAKER__BASE_URL": f"{MOCKS_URL}/vexa",
         "NOTETAKER__API_KEY": "dev-key",
+        **get_sign_in_environment(
+            "google",
+            {
+                "IOS_CLIENT_ID": "dev-ios",
+                "ANDROID_CLIENT_ID": "dev-android",
+                "WEB_CLIENT_ID": "dev-web",
+                "WEB_CLIENT_SECRET": "dev-secret",
+            },
+        ),
+        **get_sign_in_environment(
+            "microsoft",
+            {
+                "CLIENT_ID": "dev-client",
+                "CLIENT_SECRET": "dev-secret",
+                "ANDROID_SIGNATURE_HASH": "dev-hash",
+            },
+        ),
         **get_calendar_environment("google"),
         **get_calendar_environment("microsoft"),
     }

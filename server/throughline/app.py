@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp
 
+from throughline.admin.router import mount_pages
 from throughline.attachments.router import router as attachments_router
 from throughline.auth.router import router as auth_router
 from throughline.auth.sessions import authenticate_member
@@ -59,6 +60,7 @@ def create_api() -> FastAPI:
     )
     for router in ROUTERS:
         api.include_router(router)
+    mount_pages(api)
     register_error_handlers(api)
     api.add_middleware(BodyLimitMiddleware)
     api.add_middleware(GZipMiddleware, minimum_size=2_000, compresslevel=1)

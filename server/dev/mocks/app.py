@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from dev.environment import SMTP_PORT
 from dev.mocks import fixtures, meeting_fixtures
 from dev.mocks.google_calendar import create_google_calendar_mock
+from dev.mocks.identity_provider import MockIdentityProvider
 from dev.mocks.language_model import create_language_model_mock
 from dev.mocks.mailbox import create_mailbox
 from dev.mocks.meeting_notes import summarize_meeting
@@ -21,6 +22,8 @@ def create_mocks_app() -> FastAPI:
     app.include_router(meeting_fixtures.router)
     language_model = create_language_model_mock()
     language_model.state.responders["MeetingNotesOutput"] = summarize_meeting
+    app.mount("/google-sign-in", MockIdentityProvider("google").app)
+    app.mount("/microsoft-sign-in", MockIdentityProvider("microsoft").app)
     app.mount("/mailbox", create_mailbox(SMTP_PORT))
     app.mount("/language-model", language_model)
     app.mount("/vexa", create_vexa_mock())

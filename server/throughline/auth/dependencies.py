@@ -20,6 +20,11 @@ async def get_bearer_token(
     return credentials.credentials if credentials else ""
 
 
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
 BearerToken = Annotated[str, Depends(get_bearer_token)]
 OrgIdHeader = Annotated[str | None, Depends(org_id_scheme)]
 

@@ -1,30 +1,82 @@
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 
-from throughline.auth import service
-from throughline.auth.dependencies import CurrentUser
-from throughline.auth.schemas import PasswordSignIn, SessionRead, UserRead, UserUpdate
-from throughline.auth.sessions import revoke_sessions
+from throughline.auth import passwords, provider_sign_in, service, sessions
+from throughline.auth.attempts import count_anonymous_request
+from throughline.auth.dependencies import ClientAddress, CurrentUser
+from throughline.auth.schemas import (
+    AuthorizationRead,
+    AuthorizationStart,
+    PasswordChange,
+    PasswordResetCreate,
+    PasswordSignIn,
+    ProviderSignIn,
+    SessionRead,
+    SignInMethods,
+    UserRead,
+    UserUpdate,
+)
 from throughline.core.dependencies import CurrentRuntime, DatabaseSession
+from throughline.gateways.identity_providers import Provider
 
 router = APIRouter(tags=["auth"])
 
 
+@router.get("/auth/methods")
+def list_sign_in_methods(runtime: CurrentRuntime) -> SignInMethods:
+    """Lists the methods that this server has configured."""
+    return SignInMethods(methods=provider_sign_in.list_sign_in_methods(runtime.settings))
+
+
 @router.post("/auth/login")
 def sign_in_with_password(
-    request: Request, session: DatabaseSession, runtime: CurrentRuntime, body: PasswordSignIn
+    session: DatabaseSession, runtime: CurrentRuntime, address: ClientAddress, body: PasswordSignIn
 ) -> SessionRead:
-    client_address = request.client.host if request.client else ""
-    return service.sign_in_with_password(session, runtime.settings, body, client_address)
+    return service.sign_in_with_password(session, runtime.settings, body, address)
+
+
+@router.post("/auth/oauth/{provider}/start")
+def start_authorization(
+    session: DatabaseSession,
+    runtime: CurrentRuntime,
+    address: ClientAddress,
+    provider: Provider,
+    body: AuthorizationStart,
+) -> AuthorizationRead:
+    count_anonymous_request(runtime.settings, address)
+    return provider_sign_in.start_authorization(session, runtime.settings, provider, body.platform)
+
+
+@router.post("/auth/oauth/{provider}")
+def sign_in_with_provider(
+    session: DatabaseSession, runtime: CurrentRuntime, provider: Provider, body: ProviderSignIn
+) -> SessionRead:
+    return provider_sign_in.sign_in_with_provider(session, runtime.settings, provider, body)
+
+
+@router.post("/auth/password-resets", status_code=204)
+def request_password_reset(
+    session: DatabaseSession,
+    runtime: CurrentRuntime,
+    address: ClientAddress,
+    body: PasswordResetCreate,
+) -> None:
+    count_anonymous_request(runtime.settings, address)
+    passwords.request_password_reset(session, runtime.settings, body.email)
+
+
+@router.put("/me/password", status_code=204)
+def change_password(context: CurrentUser, runtime: CurrentRuntime, body: PasswordChange) -> None:
+    passwords.change_password(context, runtime.settings, body)
 
 
 @router.post("/auth/logout", status_code=204)
 def sign_out(context: CurrentUser) -> None:
-    revoke_sessions(context.session, context.user_id, session_id=context.session_id)
+    sessions.sign_out(context)
 
 
 @router.post("/auth/logout-all", status_code=204)
 def sign_out_all_devices(context: CurrentUser) -> None:
-    revoke_sessions(context.session, context.user_id)
+    sessions.revoke_sessions(context.session, context.user_id)
 
 
 @router.patch("/me")

@@ -2,23 +2,19 @@
 
 from uuid import UUID
 
-from limits import parse
 from sqlalchemy.orm import Session
 
+from throughline.auth.attempts import count_anonymous_request
+from throughline.auth.invitations import delete_invitations
 from throughline.auth.passwords import find_user_by_password
 from throughline.auth.schemas import PasswordSignIn, SessionRead, UserRead, UserUpdate
 from throughline.auth.sessions import UserContext, create_session_token
-from throughline.core.database import AUTH_ROLE, use_role
 from throughline.core.errors import SignInPolicyError, UnauthorizedError
-from throughline.core.rate_limit import AttemptCounter
 from throughline.core.schemas import SignInMethod
 from throughline.models.accounts import User
 from throughline.organizations.schemas import MembershipRead
 from throughline.organizations.service import list_memberships
 from throughline.settings import Settings
-
-ATTEMPTS_PER_EMAIL = parse("10 per 15 minutes")
-ATTEMPTS_PER_ADDRESS = parse("300 per 5 minutes")
 
 
 def check_sign_in_policy(
@@ -36,6 +32,8 @@ def start_session(
 ) -> SessionRead:
     memberships = list_memberships(session, user.id)
     check_sign_in_policy(memberships, method, org_id)
+    # Signing in accepts the invitations of the organizations that allow this method.
+    delete_invitations(session, [item.id for item in memberships if method in item.allowed_sign_in])
     return SessionRead(
         token=create_session_token(session, settings, user.id, method),
         user=UserRead.model_validate(user),
@@ -46,14 +44,10 @@ def start_session(
 def sign_in_with_password(
     session: Session, settings: Settings, credentials: PasswordSignIn, client_address: str
 ) -> SessionRead:
-    AttemptCounter(settings, ATTEMPTS_PER_ADDRESS, client_address).count_attempt()
-    email_attempts = AttemptCounter(settings, ATTEMPTS_PER_EMAIL, credentials.email)
-    email_attempts.count_attempt()
-    with use_role(session, AUTH_ROLE):
-        user = find_user_by_password(session, credentials.email, credentials.password)
+    count_anonymous_request(settings, client_address)
+    user = find_user_by_password(session, settings, credentials.email, credentials.password)
     if user is None:
         raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
-    email_attempts.reset_attempts()
     return start_session(session, settings, user, "password", credentials.org_id)
 
 

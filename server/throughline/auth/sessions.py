@@ -4,10 +4,10 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-import jwt
-from sqlalchemy import Row, delete, select, text
+from sqlalchemy import ColumnElement, Row, delete, select, text
 from sqlalchemy.orm import Session
 
+from throughline.auth.tokens import sign_id, verify_signed_id
 from throughline.core.clock import get_now
 from throughline.core.database import AUTH_ROLE, use_role
 from throughline.core.errors import (
@@ -23,7 +23,6 @@ from throughline.models.accounts import UserSession
 from throughline.models.organizations import Membership
 from throughline.settings import Settings
 
-TOKEN_ALGORITHM = "HS256"
 AUTHENTICATE_SESSION = text("SELECT * FROM authenticate_session(:session_id, :org_id, :now)")
 
 
@@ -37,26 +36,20 @@ class UserContext:
     method: SignInMethod
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
-
-
 def create_session_token(
     session: Session, settings: Settings, user_id: UUID, method: SignInMethod
 ) -> str:
     user_session = UserSession(user_id=user_id, method=method)
     with use_role(session, AUTH_ROLE):
         session.add(user_session)
-    claims = {"sid": str(user_session.id)}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return sign_id(settings, "session", user_session.id)
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
-    try:
-        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM])
-        return UUID(claims["sid"])
-    except (jwt.InvalidTokenError, KeyError, UnicodeError):
-        raise UnauthorizedError("invalid_session", "Bearer token is missing or invalid") from None
+    session_id = verify_signed_id(settings, "session", token)
+    if session_id is None:
+        raise UnauthorizedError("invalid_session", "Bearer token is missing or invalid")
+    return session_id
 
 
 def fetch_identity(session: Session, session_id: UUID, org_id: UUID | None) -> Row[Any]:
@@ -90,12 +83,13 @@ def authenticate_member(
     return create_member_context(session, identity)
 
 
-def revoke_sessions(session: Session, user_id: UUID, *, session_id: UUID | None = None) -> None:
-    """Revokes one session, or all of the user's when `session_id` is None."""
-    statement = delete(UserSession).where(UserSession.user_id == user_id)
-    if session_id is not None:
-        statement = statement.where(UserSession.id == session_id)
+def revoke_sessions(session: Session, user_id: UUID, *conditions: ColumnElement[bool]) -> None:
+    """Revokes the user's sessions that meet `conditions`."""
     with use_role(session, AUTH_ROLE):
-        session.execute(statement)
+        session.execute(delete(UserSession).where(UserSession.user_id == user_id, *conditions))
         membership_ids = session.scalars(select(Membership.id).where(Membership.user_id == user_id))
         publish_access_change(session, membership_ids)
+
+
+def sign_out(context: UserContext) -> None:
+    revoke_sessions(context.session, context.user_id, UserSession.id == context.session_id)

@@ -9,12 +9,15 @@ from sqlalchemy import Row, text
 from sqlalchemy.orm import Session
 
 from throughline.core.clock import get_today
-from throughline.core.schemas import Language
+from throughline.core.schemas import Language, SignInMethod
 
 
 @dataclass(frozen=True)
 class MemberContext:
-    """A transaction in which PostgreSQL shows only the rows that this member may read."""
+    """A transaction in which PostgreSQL shows only the rows that this member may read.
+
+    `sign_in_method` is None in a job.
+    """
 
     session: Session
     membership_id: UUID
@@ -24,6 +27,7 @@ class MemberContext:
     is_admin: bool
     timezone: str
     notes_language: Language
+    sign_in_method: SignInMethod | None
 
     @property
     def today(self) -> date:
@@ -40,6 +44,7 @@ def create_member_context(session: Session, identity: Row[Any]) -> MemberContext
         is_admin=identity.is_admin,
         timezone=identity.timezone,
         notes_language=identity.notes_language,
+        sign_in_method=identity.method,
     )
 
 

@@ -3,7 +3,9 @@
 import re
 import unicodedata
 from datetime import UTC, date, datetime
+from functools import cache
 from typing import Annotated, Literal
+from zoneinfo import available_timezones
 
 from pydantic import (
     AfterValidator,
@@ -21,6 +23,8 @@ from throughline.core.clock import get_now
 MIN_YEAR = 2000
 MAX_YEAR = 2100
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
+
+get_timezone_names = cache(available_timezones)
 
 Language = Literal["en", "nb", "sv", "fi"]
 SignInMethod = Literal["password", "google", "microsoft"]
@@ -52,6 +56,12 @@ def check_year_range(value: date) -> date:
     return value
 
 
+def check_timezone(value: str) -> str:
+    if value not in get_timezone_names():
+        raise PydanticCustomError("unknown_timezone", "Value must be an IANA timezone name")
+    return value
+
+
 def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
@@ -72,3 +82,4 @@ Timestamp = Annotated[
     AwareDatetime, AfterValidator(check_year_range), AfterValidator(convert_to_utc)
 ]
 ClientTimestamp = Annotated[Timestamp, AfterValidator(cap_at_server_clock)]
+Timezone = Annotated[str, AfterValidator(check_timezone)]

@@ -36,3 +36,32 @@ class UserSession(Entity):
     method: Mapped[SignInMethod] = mapped_column(Text)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     last_used_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class EmailedLink(Entity):
+    """A single-use link. Its token is the signed ID, so the database holds no secret."""
+
+    __abstract__ = True
+
+    expires_at: Mapped[datetime]
+    email_due_at: Mapped[datetime | None] = mapped_column(default=get_now, index=True)
+
+
+class Invitation(EmailedLink):
+    """Exists until it is used, resent or revoked."""
+
+    __tablename__ = "invitations"
+
+    membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), unique=True)
+
+
+class PasswordReset(EmailedLink):
+    __tablename__ = "password_resets"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+
+
+class SignInNonce(Entity):
+    __tablename__ = "sign_in_nonces"
+
+    expires_at: Mapped[datetime]

@@ -101,14 +101,6 @@ def find_stale_member_ids(session: Session, org_id: UUID) -> list[UUID]:
     return list(session.scalars(SELECT_STALE_IDS, {"org_id": org_id, **get_period()}))
 
 
-def refresh_organization_statistics(session: Session, org_id: UUID) -> None:
-    """The last step of a reorganization, under SYSTEM_ROLE."""
-    session.flush()
-    membership_ids = find_stale_member_ids(session, org_id)
-    lock_statistics(session, membership_ids)
-    rebuild_locked_rows(session, membership_ids)
-
-
 def refresh_unlocked_statistics(session: Session, membership_ids: Sequence[UUID]) -> None:
     """Skips rows that a writer holds, and so cannot deadlock. Runs under SYSTEM_ROLE."""
     parameters = {"membership_ids": list(membership_ids)}

@@ -1,0 +1,8 @@
+{% extends "centered.html" %}
+{% import "controls.html" as controls with context %}
+{% block title %}That didn’t work{% endblock %}
+{% block content %}
+{% for field, text in errors.items() if field != "form" %}<p class="notice danger" role="alert">{{ text }}</p>{% endfor %}
+<a class="button" href="/admin">Back to the admin pages</a>
+<a class="button secondary" href="/admin/sign-in">Sign in another way</a>
+{% endblock %}
