@@ -5,7 +5,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import ProgrammingError
 
 from tests.support.responses import get_error, get_invalid_fields, read_json
-from throughline.auth.jobs import delete_expired_sessions
+from throughline.auth.jobs import delete_expired_credentials
 
 
 def test_request_without_a_token_answers_401(client):
@@ -67,7 +67,7 @@ def test_cleanup_deletes_only_expired_sessions(org, runtime, owner_connection, t
     time_machine.shift(timedelta(days=31))
     org.report.start_session()
 
-    delete_expired_sessions(runtime)
+    delete_expired_credentials(runtime)
 
     user_ids = owner_connection.scalars(text("SELECT user_id FROM sessions")).all()
     assert user_ids == [org.report.user_id]
