@@ -1,0 +1,6 @@
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="en" />
+    <locale android:name="nb" />
+    <locale android:name="sv" />
+    <locale android:name="fi" />
+</locale-config>
