@@ -2,12 +2,11 @@ import { execFileSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, PREVIEW_URL } from './test/browser/addresses';
-
-const env = {
-  DEV_PORT: String(API_PORT),
-  DEV_DATABASE: `throughline_browser_${API_PORT}`,
-};
+import {
+  API_URL,
+  PREVIEW_URL,
+  SERVER_ENVIRONMENT,
+} from './test/browser/addresses';
 
 // With DEV_PORT set, the tests use the stack that is already running on that port.
 const reuseExistingServer = Boolean(process.env.DEV_PORT);
@@ -47,7 +46,7 @@ export default defineConfig({
     {
       command: 'npm run dev:server -- --reset',
       url: `${API_URL}/health`,
-      env,
+      env: SERVER_ENVIRONMENT,
       timeout: 240_000,
       stderr: 'ignore',
       reuseExistingServer,
@@ -56,7 +55,7 @@ export default defineConfig({
     {
       command: 'npm run dev:preview',
       url: `${PREVIEW_URL}/dev/preview/index.bundle?platform=web&dev=true&minify=false`,
-      env,
+      env: SERVER_ENVIRONMENT,
       timeout: 480_000,
       reuseExistingServer,
       gracefulShutdown,

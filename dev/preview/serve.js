@@ -19,7 +19,7 @@ const iconFont = fs.readFileSync(
 
 function servePage(request, response, next) {
   const { pathname } = new URL(request.url, 'http://localhost');
-  if (pathname === '/') {
+  if (pathname === '/' || pathname === '/sign-in') {
     response.writeHead(200, { 'Content-Type': 'text/html' }).end(page);
   } else if (pathname === '/icons.ttf') {
     response.writeHead(200, { 'Content-Type': 'font/ttf' }).end(iconFont);

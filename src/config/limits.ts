@@ -2,3 +2,4 @@
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_COMMENT_LENGTH = 2_000;
 export const MAX_DESCRIPTION_LENGTH = 10_000;
+export const MIN_PASSWORD_LENGTH = 10;

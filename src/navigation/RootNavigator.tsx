@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { useSignInLinks } from '../hooks/useSignInLinks';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
 import { UnsentChangesScreen } from '../screens/main/UnsentChangesScreen';
@@ -63,6 +64,7 @@ function selectUsableMembershipId(state: RootState): string | undefined {
 export function RootNavigator() {
   const theme = useTheme();
   const membershipId = useAppSelector(selectUsableMembershipId);
+  useSignInLinks();
 
   // The key discards every screen and sheet of the previous user or organization.
   return (

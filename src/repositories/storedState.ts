@@ -53,7 +53,11 @@ export function selectStorageEntries(state: RootState): StorageEntries {
 
   addEntry('formatVersion', FORMAT_VERSION);
   addEntry('preferences', state.preferences);
-  addEntry('session', state.session, { ...state.session, token: undefined });
+  addEntry('session', state.session, {
+    ...state.session,
+    token: undefined,
+    invitationToken: null,
+  });
   state.queue.writes.forEach(write => addEntry(`queue/${write.id}`, write));
   Object.entries(state.drafts).forEach(([key, draft]) =>
     addEntry(`draft/${key}`, draft),

@@ -1,8 +1,14 @@
 import type { Middleware } from '@reduxjs/toolkit';
 
 import { baseApi } from '../api/baseApi';
+import { describeError } from '../i18n/describeError';
 import type { Services } from '../services/services';
-import { selectMembership, type SessionState } from './sessionSlice';
+import { showToast } from '../utils/toasts';
+import {
+  accessRefused,
+  selectMembership,
+  type SessionState,
+} from './sessionSlice';
 
 /** Erases cached reads when the user or organization changes, and the token with the session. */
 export function createSessionListener(
@@ -14,6 +20,12 @@ export function createSessionListener(
     const state = store.getState();
     if (selectMembership(previousState)?.id !== selectMembership(state)?.id) {
       store.dispatch(baseApi.util.resetApiState());
+    }
+    if (
+      accessRefused.match(action) &&
+      action.payload.error.code === 'membership_inactive'
+    ) {
+      showToast(describeError(action.payload.error));
     }
     if (previousState.session.token && !state.session.token) {
       services.tokenStore

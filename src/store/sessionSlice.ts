@@ -15,6 +15,8 @@ export interface SessionState {
   orgId: string | null;
   /** Set while the current organization's policy refuses this session's sign-in method. */
   requiredMethods: MembershipRead['allowedSignIn'] | null;
+  /** From an invitation link. It proves whose account a new Google or Microsoft identity is. */
+  invitationToken: string | null;
 }
 
 export const initialSessionState: SessionState = {
@@ -23,6 +25,7 @@ export const initialSessionState: SessionState = {
   memberships: [],
   orgId: null,
   requiredMethods: null,
+  invitationToken: null,
 };
 
 export const accessRefused = createAction<{
@@ -56,12 +59,18 @@ export const sessionSlice = createSlice({
       state,
       { payload }: PayloadAction<SessionRead & { orgId: string | null }>,
     ) {
-      Object.assign(state, payload, { requiredMethods: null });
+      Object.assign(state, payload, {
+        requiredMethods: null,
+        invitationToken: null,
+      });
     },
     membershipsLoaded(state, { payload }: PayloadAction<MembershipRead[]>) {
       setMemberships(state, payload);
     },
-    organizationSelected(state, { payload }: PayloadAction<string>) {
+    invitationOpened(state, { payload }: PayloadAction<string | null>) {
+      state.invitationToken = payload;
+    },
+    organizationSelected(state, { payload }: PayloadAction<string | null>) {
       state.orgId = payload;
       state.requiredMethods = null;
     },
@@ -89,6 +98,10 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, membershipsLoaded, organizationSelected } =
-  sessionSlice.actions;
+export const {
+  signedIn,
+  membershipsLoaded,
+  invitationOpened,
+  organizationSelected,
+} = sessionSlice.actions;
 export const { selectMembership } = sessionSlice.selectors;

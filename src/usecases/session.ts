@@ -1,11 +1,23 @@
+import i18next from 'i18next';
+import { Platform } from 'react-native';
+
 import { sendRequest } from '../api/client';
 import { createApiError } from '../api/errors';
 import type {
+  AuthorizationRead,
   MembershipRead,
+  PasswordChange,
   PasswordSignIn,
+  ProviderSignIn,
   SessionRead,
 } from '../api/generated';
-import { membershipsLoaded, signedIn, signedOut } from '../store/sessionSlice';
+import {
+  invitationOpened,
+  membershipsLoaded,
+  organizationSelected,
+  signedIn,
+  signedOut,
+} from '../store/sessionSlice';
 import type { AppThunk } from '../store/store';
 
 export type SignInMethod = MembershipRead['allowedSignIn'][number];
@@ -23,10 +35,17 @@ function startSession(
       usable.find(({ orgId }) => orgId === getState().session.orgId) ??
       usable[0];
     if (!membership) {
-      throw createApiError('no_membership');
+      throw createApiError('no_membership', 403);
     }
     await services.tokenStore.writeToken(session.token);
     dispatch(signedIn({ ...session, orgId: membership.orgId }));
+    const locale = i18next.resolvedLanguage;
+    if (session.user.locale !== locale) {
+      // It sets only the language of emails, so a failure does not concern the user.
+      dispatch(
+        sendRequest({ method: 'PATCH', url: '/me', body: { locale } }),
+      ).catch(() => undefined);
+    }
   };
 }
 
@@ -45,6 +64,38 @@ export function signInWithPassword(
     );
     await dispatch(startSession(session, 'password'));
   };
+}
+
+export function signInWithProvider(
+  provider: Exclude<SignInMethod, 'password'>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const url = `/auth/oauth/${provider}`;
+    const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+    const authorization = await dispatch(
+      sendRequest<AuthorizationRead>({
+        method: 'POST',
+        url: `${url}/start`,
+        body: { platform },
+      }),
+    );
+    const idToken = await services.identityProvider
+      .requestIdToken(authorization)
+      .catch(() => {
+        throw createApiError('invalid_id_token', 401);
+      });
+    const { orgId, invitationToken } = getState().session;
+    const body: ProviderSignIn = { idToken, orgId, invitationToken };
+    const session = await dispatch(
+      sendRequest<SessionRead>({ method: 'POST', url, body }),
+    );
+    await dispatch(startSession(session, provider));
+  };
+}
+
+/** Not an RTK Query mutation, which would keep the passwords in the store. */
+export function changePassword(body: PasswordChange): AppThunk<Promise<void>> {
+  return sendRequest({ method: 'PUT', url: '/me/password', body });
 }
 
 /** Works offline: a token that the server was not told about is gone from the device and expires. */
@@ -75,5 +126,26 @@ export function refreshMemberships(): AppThunk<Promise<void>> {
     if (token === getState().session.token) {
       dispatch(membershipsLoaded(memberships));
     }
+  };
+}
+
+/** A signed-in user switches to the organization only if they are its member. */
+export function openSignInLink(
+  orgId: string,
+  invitationToken: string | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    dispatch(invitationOpened(invitationToken));
+    if (getState().session.memberships.length > 0) {
+      await dispatch(refreshMemberships());
+      if (
+        !getState().session.memberships.some(
+          membership => membership.orgId === orgId,
+        )
+      ) {
+        throw createApiError('invitation_for_another_user', 403);
+      }
+    }
+    dispatch(organizationSelected(orgId));
   };
 }

@@ -17,6 +17,7 @@ export async function renderSignedInApp(device: Device) {
     memberships,
     orgId: memberships[0]?.orgId,
     requiredMethods: null,
+    invitationToken: null,
   };
   await AsyncStorage.setItem('session', JSON.stringify(session));
   await device.services.tokenStore.writeToken(token);

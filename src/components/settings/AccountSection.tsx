@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUserWrites } from '../../store/selectors';
+import { selectMembership } from '../../store/sessionSlice';
 import { signOut, signOutAllDevices } from '../../usecases/session';
+import { ChangePasswordSheet } from '../auth/ChangePasswordSheet';
 import { ListCard } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
@@ -15,6 +17,10 @@ export function AccountSection() {
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUserWrites).length;
   const [openSheet, setOpenSheet] = useState<'signOut' | 'signOutAll'>();
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
+  const canUsePassword = useAppSelector(state =>
+    selectMembership(state)?.allowedSignIn.includes('password'),
+  );
   const [runAction, isRunning] = useOnlineAction();
 
   function confirmSignOut() {
@@ -26,6 +32,13 @@ export function AccountSection() {
   return (
     <Section title={t('settings.account')}>
       <ListCard>
+        {canUsePassword && (
+          <ListRow
+            icon="key-outline"
+            title={t('passwords.change')}
+            onPress={() => setIsChangingPassword(true)}
+          />
+        )}
         <ListRow
           icon="devices"
           title={t('settings.signOutAll')}
@@ -39,6 +52,9 @@ export function AccountSection() {
           onPress={() => setOpenSheet('signOut')}
         />
       </ListCard>
+      {isChangingPassword && (
+        <ChangePasswordSheet onClose={() => setIsChangingPassword(false)} />
+      )}
       {openSheet && (
         <ConfirmSheet
           title={t(`settings.${openSheet}Title`)}
