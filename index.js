@@ -3,7 +3,9 @@ import { AppRegistry } from 'react-native';
 
 import { App } from './App';
 import { name as appName } from './app.json';
+import { registerHeadlessTask } from './src/services/backgroundFetch';
 import { createNativeServices } from './src/services/nativeServices';
+import { showWaitingMessages } from './src/usecases/localNotifications';
 
 const services = createNativeServices();
 
@@ -12,3 +14,4 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
+registerHeadlessTask(() => showWaitingMessages(services));

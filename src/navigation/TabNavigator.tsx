@@ -11,6 +11,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { usePushNotifications } from '../hooks/usePushNotifications';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { DashboardScreen } from '../screens/main/DashboardScreen';
 import { MeetingsScreen } from '../screens/meetings/MeetingsScreen';
@@ -67,6 +68,7 @@ export function TabNavigator() {
     selectFromResult: ({ data }) => ({ isManager: data?.member.isManager }),
   });
   useLiveUpdates();
+  usePushNotifications();
 
   return (
     <Tab.Navigator

@@ -5,6 +5,7 @@ import { applyTaskWrites, isTaskWrite } from '../sync/applyTaskWrites';
 import { isInWorkingSet, type TaskView } from '../utils/tasks';
 import {
   selectMembershipId,
+  selectOrganizationWrites,
   selectPendingWrites,
   selectSnapshot,
 } from './selectors';
@@ -13,6 +14,16 @@ import type { RootState } from './store';
 export const selectWritesByTaskId = createSelector(
   [selectPendingWrites],
   writes => groupBy(writes.filter(isTaskWrite), write => write.payload.task.id),
+);
+
+/** Waiting and rejected uploads. */
+export const selectUploadsByTaskId = createSelector(
+  [selectOrganizationWrites],
+  writes =>
+    groupBy(
+      writes.filter(write => write.kind === 'uploadAttachment'),
+      write => write.payload.taskId,
+    ),
 );
 
 /** Tasks that an unsent write adds to the working set, and which the snapshot therefore lacks. */

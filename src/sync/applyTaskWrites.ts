@@ -10,7 +10,8 @@ export function isTaskWrite(write: QueuedWrite): write is TaskWrite {
 }
 
 export function markCompleted(task: TaskRead, completedAt: string): TaskRead {
-  return { ...task, status: 'done', completedAt };
+  const status = task.needsApproval ? 'pending_approval' : 'done';
+  return { ...task, status, completedAt };
 }
 
 function applyTaskWrite(
@@ -23,7 +24,14 @@ function applyTaskWrite(
     case 'completeTask':
       return markCompleted(task, payload.clientTimestamp);
     case 'reopenTask':
-      return { ...task, status: 'open', completedAt: null };
+      return {
+        ...task,
+        status: 'open',
+        completedAt: null,
+        approvals: task.approvals.filter(
+          ({ decision }) => decision !== 'pending',
+        ),
+      };
     case 'postponeTask': {
       const { id, toDate, reason, expectedDueDate, clientTimestamp } =
         payload.body;

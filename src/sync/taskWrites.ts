@@ -50,6 +50,21 @@ export function storeTask(task: TaskRead): AppThunk {
   };
 }
 
+/** Edits the task wherever it is cached: in the snapshot and in its detail entry. */
+export function updateCachedTask(
+  taskId: string,
+  editTask: (task: TaskRead) => void,
+): AppThunk {
+  return dispatch => {
+    dispatch(
+      api.util.updateQueryData('getSnapshot', undefined, ({ tasks }) => {
+        tasks.filter(({ id }) => id === taskId).forEach(editTask);
+      }),
+    );
+    dispatch(api.util.updateQueryData('getTask', { taskId }, editTask));
+  };
+}
+
 export function getTaskEntityKey(taskId: string): string {
   return `task:${taskId}`;
 }

@@ -12,11 +12,14 @@ import {
 } from '../store/deviceSlice';
 import { persistStore, restoreStore } from '../store/persistence';
 import { revalidateQueries } from '../store/revalidation';
+import { selectMembershipId } from '../store/selectors';
 import type { AppStore } from '../store/store';
 import { startReplay } from '../sync/replay';
 import { getWriteDefinition } from '../sync/writeDefinitions';
 import type { QueuedWrite } from '../sync/writeTypes';
 import { showToast } from '../utils/toasts';
+import { startUploadCleanup } from './attachments';
+import { clearLocalNotifications } from './localNotifications';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -40,6 +43,24 @@ function watchConnectivity(store: AppStore, services: Services): () => void {
   });
 }
 
+/** Erases notifications and downloaded files when the user or the organization changes. */
+function watchMembership(
+  store: AppStore,
+  { notifier, downloadCache, crashReporter }: Services,
+): () => void {
+  let membershipId = selectMembershipId(store.getState());
+  return store.subscribe(() => {
+    const previousId = membershipId;
+    membershipId = selectMembershipId(store.getState());
+    if (previousId && previousId !== membershipId) {
+      Promise.all([
+        clearLocalNotifications(notifier),
+        downloadCache.deleteFiles(),
+      ]).catch(crashReporter.reportError);
+    }
+  });
+}
+
 function showRejection(write: QueuedWrite, error: ApiError): void {
   const { title } = getWriteDefinition(write).describe(write.payload);
   showToast(t('sync.rejectedToast', { title, reason: describeError(error) }));
@@ -57,6 +78,8 @@ export async function startApp(
     }),
     startClock(store),
     watchConnectivity(store, services),
+    watchMembership(store, services),
+    startUploadCleanup(store, services),
     startReplay(store, {
       onRejected: showRejection,
       onSettled: () => store.dispatch(revalidateQueries()),

@@ -89,7 +89,7 @@ export function completeTask(task: TaskRead): AppThunk {
     );
     services.haptics.playTick();
     showToast(
-      t('tasks.completedToast', {
+      t(task.needsApproval ? 'tasks.submittedToast' : 'tasks.completedToast', {
         title: truncate(task.title, { length: 40 }),
       }),
       {
@@ -100,8 +100,29 @@ export function completeTask(task: TaskRead): AppThunk {
   };
 }
 
+/** Returns why the server would refuse to change the task's status, if it would. */
+function findStatusRefusal(task: TaskRead): string | undefined {
+  if (task.status === 'open') {
+    const count = task.outstandingCount;
+    return count > 0 ? t('cascades.outstandingHint', { count }) : undefined;
+  }
+  if (!task.permissions.canReopen) {
+    return t(
+      task.needsApproval
+        ? 'errors.already_approved'
+        : 'errors.parent_submitted',
+    );
+  }
+}
+
 export function toggleTask(task: TaskRead): AppThunk {
-  return task.status === 'open' ? completeTask(task) : reopenTask(task);
+  return dispatch => {
+    const refusal = findStatusRefusal(task);
+    if (refusal) {
+      return showToast(refusal);
+    }
+    dispatch(task.status === 'open' ? completeTask(task) : reopenTask(task));
+  };
 }
 
 export function postponeTask(

@@ -1,11 +1,13 @@
 /** A phone in memory: stand-in services, and the controls that a test needs over them. */
 import { act } from '@testing-library/react-native';
 
+import { createFakePushGateway } from '../../dev/services/fakePushGateway';
 import type { Snapshot } from '../../src/api/generated';
 import type { RealtimeOptions } from '../../src/services/realtimeClient';
 import type { Services } from '../../src/services/services';
 import { buildSession, buildSnapshot } from './fixtures';
 import { InMemoryApi } from './inMemoryApi';
+import { createMemoryUploadStore } from './memoryUploadStore';
 
 export function createDevice(
   snapshot: Partial<Snapshot> = {},
@@ -17,14 +19,26 @@ export function createDevice(
 
   let token: string | null = null;
   let isOnline = true;
-  let socket: RealtimeOptions | undefined;
+  const sockets = new Set<RealtimeOptions>();
+  const pushGateway = createFakePushGateway();
+  const uploadStore = createMemoryUploadStore();
   const networkListeners = new Set<(isOnline: boolean) => void>();
 
   const services: Services = {
     apiUrl: 'http://api.test',
     appVersion: '1.0.0',
     httpAdapter: api.adapter,
+    camera: {
+      requestPermission: jest.fn(async () => true),
+      Viewfinder: () => null,
+    },
     crashReporter: { reportError: jest.fn() },
+    documentViewer: { openDocument: jest.fn(async () => undefined) },
+    downloadCache: {
+      getFileUri: jest.fn(async ({ cacheKey }) => `file:///cache/${cacheKey}`),
+      deleteFiles: jest.fn(async () => undefined),
+    },
+    filePicker: { pickFile: jest.fn(async () => null) },
     haptics: { playTick: jest.fn() },
     identityProvider: { requestIdToken: jest.fn(async () => 'id-token') },
     networkMonitor: {
@@ -34,10 +48,20 @@ export function createDevice(
         return () => networkListeners.delete(listener);
       },
     },
+    notifier: {
+      hasPermission: jest.fn(async () => true),
+      requestPermission: jest.fn(async () => true),
+      showNotification: jest.fn(async () => undefined),
+      scheduleNotification: jest.fn(async () => undefined),
+      cancelNotification: jest.fn(async () => undefined),
+      cancelAllNotifications: jest.fn(async () => undefined),
+      onPress: () => () => undefined,
+    },
+    pushGateway,
     realtimeClient: {
       connect(options) {
-        socket = options;
-        return () => (socket = undefined);
+        sockets.add(options);
+        return () => sockets.delete(options);
       },
     },
     tokenStore: {
@@ -49,6 +73,8 @@ export function createDevice(
         token = null;
       },
     },
+    uploadStore,
+    openSystemSettings: jest.fn(),
     DateTimePicker: () => null,
     ...overrides,
   };
@@ -56,11 +82,14 @@ export function createDevice(
   return {
     api,
     services,
+    uploadStore,
+    fireSlipAlert: pushGateway.fireSlipAlert,
     setOnline(value: boolean) {
       isOnline = value;
       act(() => networkListeners.forEach(listener => listener(value)));
     },
-    emitEvent: (eventName: string) => act(() => socket?.onEvent(eventName)),
+    emitEvent: (eventName: string) =>
+      act(() => sockets.forEach(socket => socket.onEvent(eventName))),
   };
 }
 

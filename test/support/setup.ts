@@ -4,6 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { notificationStorage } from '../../src/repositories/notificationLog';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
@@ -31,4 +33,6 @@ for (const level of ['warn', 'error'] as const) {
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() =>
+  Promise.all([AsyncStorage.clear(), notificationStorage.clear()]),
+);

@@ -10,6 +10,7 @@ import { selectSnapshot, selectToday } from '../../store/selectors';
 import { selectMembership } from '../../store/sessionSlice';
 import { sizes, spacing } from '../../theme/theme';
 import { getFirstName } from '../../utils/people';
+import { InboxButton } from '../notifications/InboxButton';
 import { OrganizationSheet } from '../OrganizationSheet';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
@@ -58,6 +59,7 @@ export function DashboardHeader() {
           })}
         </Text>
       </Touchable>
+      <InboxButton />
       <Touchable
         aria-label={t('settings.title')}
         onPress={() => navigation.navigate('Settings')}

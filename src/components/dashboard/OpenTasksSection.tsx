@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../store/hooks';
 import { selectTasksByScope } from '../../store/taskSelectors';
 import { countUnfinished } from '../../utils/tasks';
+import { ApprovalPrompt } from '../cascades/ApprovalPrompt';
 import { TaskRow } from '../tasks/TaskRow';
 import { ListCard } from '../ui/Card';
 import { EmptyCard } from '../ui/EmptyState';
@@ -11,7 +12,7 @@ import { Section } from '../ui/Section';
 
 const MAX_ROWS = 5;
 
-export function OpenTasksSection() {
+function OpenTasks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tasks = useAppSelector(selectTasksByScope).owned;
@@ -47,5 +48,14 @@ export function OpenTasksSection() {
         ))}
       </ListCard>
     </Section>
+  );
+}
+
+export function OpenTasksSection() {
+  return (
+    <>
+      <ApprovalPrompt />
+      <OpenTasks />
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { formatRelativeDate } from '../../i18n/formatDates';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectMembershipId, selectToday } from '../../store/selectors';
+import { selectUploadsByTaskId } from '../../store/taskSelectors';
 import { spacing } from '../../theme/theme';
 import { createStyles } from '../../theme/useTheme';
 import { toggleTask } from '../../usecases/tasks';
@@ -28,6 +29,12 @@ import { TaskCheckbox } from './TaskCheckbox';
 function TaskMeta({ task, today }: { task: TaskView; today: string }) {
   const { t } = useTranslation();
   const isOwner = useAppSelector(selectMembershipId) === task.owner.id;
+  const uploadCount = useAppSelector(
+    state =>
+      selectUploadsByTaskId(state)[task.id]?.filter(write => !write.rejection)
+        .length ?? 0,
+  );
+  const attachmentCount = task.attachments.length + uploadCount;
   const count = task.postpones.length;
   return (
     <MetaLine
@@ -35,13 +42,21 @@ function TaskMeta({ task, today }: { task: TaskView; today: string }) {
         isOwner ? t('common.you') : task.owner.displayName,
         formatRelativeDate(task.dueDate, today),
         count > 0 && t('tasks.postponeCountShort', { count }),
+        task.cascadeId && {
+          icon: 'file-tree',
+          text: t('cascades.detailTitle'),
+        },
+        attachmentCount > 0 && {
+          icon: 'paperclip',
+          text: String(attachmentCount),
+        },
         task.pairPartner && {
           icon: 'lock-outline',
           text: t('ownership.with', {
             name: getFirstName(task.pairPartner.displayName),
           }),
         },
-        task.isUnsent && {
+        (task.isUnsent || uploadCount > 0) && {
           icon: 'cloud-upload-outline',
           text: t('sync.waiting'),
         },

@@ -1,14 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isNotFound } from '../../api/errors';
+import { ApprovalHistory } from '../../components/cascades/ApprovalHistory';
+import { TaskCascadeCard } from '../../components/cascades/TaskCascadeCard';
+import { AttachmentSection } from '../../components/media/AttachmentSection';
 import { PostponeHistory } from '../../components/tasks/PostponeHistory';
-import { PostponeSheet } from '../../components/tasks/PostponeSheet';
 import { getDetailBadges } from '../../components/tasks/taskBadges';
+import {
+  hasTaskButtons,
+  TaskButtons,
+} from '../../components/tasks/TaskButtons';
 import { TaskFacts } from '../../components/tasks/TaskFacts';
 import { TaskMenu } from '../../components/tasks/TaskMenu';
 import { Badge } from '../../components/ui/Badge';
-import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen, ScreenScroll } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -17,9 +22,8 @@ import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { toggleTask } from '../../usecases/tasks';
 import type { TaskView } from '../../utils/tasks';
 
 function TaskContent({ task }: { task: TaskView }) {
@@ -28,6 +32,9 @@ function TaskContent({ task }: { task: TaskView }) {
   if (task.isUnsent) {
     badges.push({ label: t('sync.waiting'), icon: 'cloud-upload-outline' });
   }
+  const [latestApproval] = task.approvals;
+  const isRejected =
+    task.status === 'open' && latestApproval?.decision === 'rejected';
   return (
     <>
       {badges.length > 0 && (
@@ -45,45 +52,23 @@ function TaskContent({ task }: { task: TaskView }) {
           {task.description}
         </Text>
       ) : null}
+      {isRejected && (
+        <Notice
+          icon="close-circle-outline"
+          message={t('approvals.rejectionNotice', {
+            name: latestApproval.approver.displayName,
+            comment: latestApproval.comment,
+          })}
+        />
+      )}
       <TaskFacts task={task} />
+      {task.cascadeId ? (
+        <TaskCascadeCard task={task} cascadeId={task.cascadeId} />
+      ) : null}
+      <AttachmentSection task={task} />
+      {latestApproval && <ApprovalHistory approvals={task.approvals} />}
       {task.postpones.length > 0 && (
         <PostponeHistory postpones={task.postpones} />
-      )}
-    </>
-  );
-}
-
-function canPostponeNow(task: TaskView): boolean {
-  return task.permissions.canPostpone && task.status !== 'done';
-}
-
-function TaskButtons({ task }: { task: TaskView }) {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const [isPostponing, setIsPostponing] = useState(false);
-  const { canChangeStatus } = task.permissions;
-  const isOpen = task.status === 'open';
-  return (
-    <>
-      {canPostponeNow(task) && (
-        <Button
-          variant="secondary"
-          fill={!canChangeStatus}
-          label={t('postpone.title')}
-          onPress={() => setIsPostponing(true)}
-        />
-      )}
-      {canChangeStatus && (
-        <Button
-          fill
-          variant={isOpen ? 'primary' : 'tinted'}
-          icon={isOpen ? 'check' : 'undo'}
-          label={isOpen ? t('tasks.markDone') : t('tasks.reopen')}
-          onPress={() => dispatch(toggleTask(task))}
-        />
-      )}
-      {isPostponing && (
-        <PostponeSheet task={task} onClose={() => setIsPostponing(false)} />
       )}
     </>
   );
@@ -93,8 +78,6 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   const { t } = useTranslation();
   const { task, query } = useTask(route.params.taskId, route.params.task);
   const isAvailable = task && !isNotFound(query.error);
-  const hasButtons =
-    isAvailable && (canPostponeNow(task) || task.permissions.canChangeStatus);
   return (
     <Screen
       header={
@@ -102,7 +85,9 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
           {isAvailable && <TaskMenu task={task} />}
         </ScreenHeader>
       }
-      footer={hasButtons && <TaskButtons task={task} />}
+      footer={
+        isAvailable && hasTaskButtons(task) && <TaskButtons task={task} />
+      }
     >
       <ScreenScroll>
         <QueryState
@@ -111,7 +96,7 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
           errorTitle={t('tasks.loadOneFailed')}
           skeleton={<Skeleton hasTitle />}
         >
-          {loadedTask => <TaskContent task={loadedTask} />}
+          {loadedTask => <TaskContent key={loadedTask.id} task={loadedTask} />}
         </QueryState>
       </ScreenScroll>
     </Screen>

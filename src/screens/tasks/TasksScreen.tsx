@@ -9,6 +9,7 @@ import { Chip } from '../../components/ui/Chip';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FloatingButton } from '../../components/ui/FloatingButton';
+import { IconButton } from '../../components/ui/IconButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { contentStyles, Screen } from '../../components/ui/Screen';
 import { SearchHeader } from '../../components/ui/SearchHeader';
@@ -133,7 +134,13 @@ export function TasksScreen() {
           searchLabel={t('tasks.search')}
           search={filter.search}
           onChangeSearch={search => setFilter({ ...filter, search })}
-        />
+        >
+          <IconButton
+            icon="file-tree"
+            label={t('cascades.title')}
+            onPress={() => navigation.navigate('Cascades')}
+          />
+        </SearchHeader>
       }
     >
       <TaskFilters filter={filter} onChange={setFilter} />
