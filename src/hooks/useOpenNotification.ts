@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import type { StackRoutes } from '../navigation/routes';
 import { useAppDispatch } from '../store/hooks';
+import { revalidateQueries } from '../store/revalidation';
 import { markNotificationRead } from '../usecases/inbox';
 import type { NotificationTarget } from '../utils/notifications';
 
@@ -38,7 +39,10 @@ export function useOpenNotification() {
     (target: NotificationTarget & { readAt?: string | null }) => {
       navigateToTarget(navigation, target);
       if (target.id && !target.readAt) {
-        dispatch(markNotificationRead(target.id)).catch(() => undefined);
+        dispatch(markNotificationRead(target.id)).then(
+          () => dispatch(revalidateQueries(['dashboard'])),
+          () => undefined,
+        );
       }
     },
     [navigation, dispatch],

@@ -1,5 +1,5 @@
 import { isEqual, sortBy } from 'lodash-es';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useGetNotificationPreferencesQuery } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
@@ -36,11 +36,13 @@ function useMeetingReminders(): void {
         ) ?? false,
     }),
   });
+  // Updates run in sequence, so that an earlier one cannot restore what a later one cancelled.
+  const latestUpdateRef = useRef(Promise.resolve());
   useEffect(() => {
     if (meetings) {
-      scheduleReminders(notifier, isTurnedOff ? [] : meetings).catch(
-        crashReporter.reportError,
-      );
+      latestUpdateRef.current = latestUpdateRef.current
+        .then(() => scheduleReminders(notifier, isTurnedOff ? [] : meetings))
+        .catch(crashReporter.reportError);
     }
   }, [notifier, crashReporter, meetings, isTurnedOff]);
 }

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { createApiError } from '../api/errors';
 import { toFileUri } from '../utils/files';
+import { deleteIfPresent, ensureDirectory } from './fileSystem';
 
 export interface DownloadRequest {
   cacheKey: string;
@@ -34,7 +35,7 @@ async function downloadFile(
     .catch(() => null);
   const status = response?.info().status;
   if (status !== 200) {
-    await fs.unlink(partialPath);
+    await deleteIfPresent(partialPath);
     throw createApiError(
       status === 404 ? 'not_found' : 'download_failed',
       status,
@@ -49,9 +50,7 @@ export function createDownloadCache(): DownloadCache {
   async function findOrDownloadFile(request: DownloadRequest): Promise<string> {
     const directory = `${getDirectory()}/${request.cacheKey}`;
     const path = `${directory}/${request.fileName}`;
-    if (!(await fs.exists(directory))) {
-      await fs.mkdir(directory);
-    }
+    await ensureDirectory(directory);
     if (!(await fs.exists(path))) {
       await downloadFile(request, path);
     }
@@ -68,6 +67,6 @@ export function createDownloadCache(): DownloadCache {
       runningLookups.set(request.cacheKey, lookup);
       return lookup;
     },
-    deleteFiles: () => fs.unlink(getDirectory()),
+    deleteFiles: () => deleteIfPresent(getDirectory()),
   };
 }

@@ -44,7 +44,9 @@ jest.mock('react-native-blob-util', () => ({
     exists: async (path: string) => mockPaths.has(path),
     mkdir: async (path: string) => mockPaths.add(path),
     mv: jest.fn(async (_source: string, path: string) => mockPaths.add(path)),
-    unlink: async (path: string) => mockPaths.delete(path),
+    unlink: async (path: string) =>
+      mockPaths.delete(path) ||
+      Promise.reject(new Error(`Failed to delete '${path}'`)),
     stat: async () => ({ size: 1_000 }),
     ls: async () => [],
   },
@@ -105,15 +107,13 @@ test('check 11: with the camera denied, the fallback shows and a picked file upl
     .mockResolvedValue([
       { uri: 'content://1', name: 'Års plan.pdf', type: null },
     ] as never);
-  jest
-    .mocked(keepLocalCopy)
-    .mockResolvedValue([
-      {
-        status: 'success',
-        sourceUri: 'content://1',
-        localUri: 'file:///cache/%C3%85rs%20plan.pdf',
-      },
-    ]);
+  jest.mocked(keepLocalCopy).mockResolvedValue([
+    {
+      status: 'success',
+      sourceUri: 'content://1',
+      localUri: 'file:///cache/%C3%85rs%20plan.pdf',
+    },
+  ]);
 
   await pressTakePhoto(false);
   await screen.findByText('Camera access is off; choose a file instead.');

@@ -12,6 +12,7 @@ import { buildTask, JONAS } from '../../test/support/fixtures';
 import {
   pressLabel,
   pressText,
+  renderApp,
   renderSignedInApp,
 } from '../../test/support/renderApp';
 import type { MeetingRead, NotificationRead, Snapshot } from '../api/generated';
@@ -168,17 +169,29 @@ test('the press that launched the app opens the item', async () => {
   const device = createNativeDevice();
   let reportLaunch = () => {};
   const launch = new Promise<void>(resolve => (reportLaunch = resolve));
-  jest
-    .mocked(notifee.getInitialNotification)
-    .mockReturnValue(
-      launch.then(() => ({
-        notification: pressedNotification,
-        pressAction: { id: 'default' },
-      })),
-    );
+  jest.mocked(notifee.getInitialNotification).mockReturnValue(
+    launch.then(() => ({
+      notification: pressedNotification,
+      pressAction: { id: 'default' },
+    })),
+  );
   await renderSignedInApp(device);
 
   reportLaunch();
+
+  expect(await screen.findByText(task.title)).toBeOnTheScreen();
+});
+
+test('a press that arrives before any screen opens the item', async () => {
+  const device = createNativeDevice();
+  (await renderSignedInApp(device)).unmount();
+  const event: Event = {
+    type: EventType.PRESS,
+    detail: { notification: pressedNotification },
+  };
+  jest.mocked(notifee.onForegroundEvent).mock.lastCall![0](event);
+
+  renderApp(device);
 
   expect(await screen.findByText(task.title)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 
 import { toFilePath, toFileUri } from '../utils/files';
+import { deleteIfPresent, ensureDirectory } from './fileSystem';
 
 export interface UploadRequest {
   fileKey: string;
@@ -38,9 +39,7 @@ function getPath(fileKey: string): string {
 
 export const nativeUploadStore: UploadStore = {
   async keepFile(uri, fileKey) {
-    if (!(await fs.exists(getDirectory()))) {
-      await fs.mkdir(getDirectory());
-    }
+    await ensureDirectory(getDirectory());
     await fs.mv(toFilePath(uri), getPath(fileKey));
     return Number((await fs.stat(getPath(fileKey))).size);
   },
@@ -48,7 +47,7 @@ export const nativeUploadStore: UploadStore = {
     (await fs.exists(getPath(fileKey))) ? toFileUri(getPath(fileKey)) : null,
   listFileKeys: async () =>
     (await fs.exists(getDirectory())) ? fs.ls(getDirectory()) : [],
-  deleteFile: fileKey => fs.unlink(getPath(fileKey)),
+  deleteFile: fileKey => deleteIfPresent(getPath(fileKey)),
   async uploadFile({ fileKey, fileName, url, headers, onProgress }) {
     const filePart = {
       name: 'file',

@@ -83,6 +83,8 @@ test('a leader’s cascade', async ({ page }) => {
 
 test('a manager’s approvals', async ({ page }) => {
   await signIn(page, getDemoLogin('ingrid.berg'));
+  await findText(page, t('approvals.promptHint')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dashboard', 'approvals');
   await captureLoadingAndError(page, 'approvals', /\/approvals$/, () =>
     pressButton(page, t('approvals.promptHint')),
   );
@@ -104,6 +106,10 @@ test('a manager’s approvals', async ({ page }) => {
   await captureScreen(page, 'photo-viewer');
   await pressButton(page, t('viewer.zoom'));
   await captureScreen(page, 'photo-viewer', 'zoomed');
+  await page.route(/\/file$/, route => route.abort());
+  await pressButton(page, t('viewer.previous'));
+  await findText(page, t('viewer.loadFailed')).waitFor();
+  await captureScreen(page, 'photo-viewer', 'error');
   await goBack(page);
   await pressButton(page, new RegExp(`${TITLE}.*Jonas Lie`));
   await captureScreen(page, 'task-detail', 'to-approve');
@@ -195,6 +201,9 @@ test('camera and uploads', async ({ page, context }) => {
   await pressButton(page, t('camera.usePhoto'));
   await page.getByRole('button', { name: t('attachments.waiting') }).waitFor();
   await captureScreen(page, 'task-detail', 'upload-waiting');
+  await pressButton(page, t('attachments.waiting'));
+  await captureScreen(page, 'attachment', 'remove-upload');
+  await closeSheet(page);
   await page.route(/\/attachments\?/, () => undefined);
   await context.setOffline(false);
   await page

@@ -23,7 +23,8 @@ export function CascadeSummary({ cascade }: { cascade: CascadeDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { node, withdrawnAt } = cascade;
-  const isOwnTask = useAppSelector(selectMembershipId) === node.owner.id;
+  const membershipId = useAppSelector(selectMembershipId);
+  const isOwnTask = membershipId === node.owner.id;
   const stats = getStats(node.totals);
   return (
     <>
@@ -63,7 +64,11 @@ export function CascadeSummary({ cascade }: { cascade: CascadeDetail }) {
         <ListRow
           leading={<Avatar name={node.owner.displayName} />}
           title={isOwnTask ? t('cascades.yourTask') : node.owner.displayName}
-          subtitle={t('cascades.sentBy', { name: cascade.creator.displayName })}
+          subtitle={
+            membershipId === cascade.creator.id
+              ? t('cascades.sentByYou')
+              : t('cascades.sentBy', { name: cascade.creator.displayName })
+          }
           trailing={<NodeBadges node={node} />}
           onPress={() => navigation.navigate('TaskDetail', { taskId: node.id })}
         />

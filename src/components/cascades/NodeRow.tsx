@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type CascadeNode, useGetTaskQuery } from '../../api/generated';
-import { formatRelativeDate, formatTimestamp } from '../../i18n/formatDates';
-import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors';
+import { formatDate, formatTimestamp } from '../../i18n/formatDates';
 import { sizes, spacing } from '../../theme/theme';
 import { AttachmentTiles } from '../media/AttachmentTiles';
 import { TileGrid } from '../media/Tile';
@@ -20,15 +18,17 @@ import { ApprovalButtons } from './ApprovalButtons';
 import { countTasks, describeProgress } from './cascadeText';
 import { NodeBadges } from './NodeBadges';
 
+/** With less room than this for the name, the badges wrap below it. */
+const MIN_TEXT_WIDTH = 104;
+
 function NodeMeta({ node }: { node: CascadeNode }) {
   const { t } = useTranslation();
-  const today = useAppSelector(selectToday);
   const { latestApproval, photoCount, completedAt } = node;
   const fileCount = node.attachmentCount - photoCount;
   const decision = latestApproval?.decision;
   const date = completedAt
     ? formatTimestamp(completedAt)
-    : formatRelativeDate(node.dueDate, today);
+    : t('cascades.due', { date: formatDate(node.dueDate) });
   return (
     <MetaLine
       items={[
@@ -83,13 +83,15 @@ export function NodeRow({ node, depth, isExpanded, onToggle }: NodeRowProps) {
           onPress={() => navigation.navigate('TaskDetail', { taskId: node.id })}
         >
           <Avatar name={name} size="sm" />
-          <Column fill gap="xxs">
-            <Text variant="rowTitle" numberOfLines={2}>
-              {name}
-            </Text>
-            <NodeMeta node={node} />
-          </Column>
-          <NodeBadges node={node} />
+          <Row fill wrap gap="xs">
+            <Column gap="xxs" style={styles.text}>
+              <Text variant="rowTitle" numberOfLines={2}>
+                {name}
+              </Text>
+              <NodeMeta node={node} />
+            </Column>
+            <NodeBadges node={node} />
+          </Row>
         </Touchable>
       </Row>
       {node.permissions.canApprove && (
@@ -106,6 +108,7 @@ export function NodeRow({ node, depth, isExpanded, onToggle }: NodeRowProps) {
 
 const styles = StyleSheet.create({
   row: { gap: 0 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,0 +1,16 @@
+/** react-native-blob-util's `mkdir` rejects an existing path, and on Android `unlink` a missing one. */
+import BlobUtil from 'react-native-blob-util';
+
+const { fs } = BlobUtil;
+
+export async function ensureDirectory(path: string): Promise<void> {
+  if (!(await fs.exists(path))) {
+    await fs.mkdir(path);
+  }
+}
+
+export async function deleteIfPresent(path: string): Promise<void> {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+}
