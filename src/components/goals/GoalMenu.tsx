@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type GoalDetail,
+  useDeleteGoalMutation,
+  useMarkPrimaryGoalMutation,
+  useUnmarkPrimaryGoalMutation,
+} from '../../api/generated';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useAppDispatch } from '../../store/hooks';
+import { removeOwnGoal, storeGoal } from '../../sync/goalWrites';
+import { showToast } from '../../utils/toasts';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { IconButton } from '../ui/IconButton';
+import { MenuSheet } from '../ui/MenuSheet';
+
+export function GoalMenu({ goal }: { goal: GoalDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'delete'>();
+  const [deleteGoal] = useDeleteGoalMutation();
+  const [markPrimary] = useMarkPrimaryGoalMutation();
+  const [unmarkPrimary] = useUnmarkPrimaryGoalMutation();
+  const [runAction, isRunning] = useOnlineAction();
+  const { canEdit, canDelete, canSetPrimary } = goal.permissions;
+  const closeSheet = () => setOpenSheet(undefined);
+
+  async function deleteAndLeave() {
+    await deleteGoal({ goalId: goal.id }).unwrap();
+    navigation.goBack();
+    dispatch(removeOwnGoal(goal.id));
+    showToast(t('goals.deletedToast'));
+  }
+
+  async function togglePrimary() {
+    const sendChange = goal.isPrimary ? unmarkPrimary : markPrimary;
+    dispatch(storeGoal(await sendChange({ goalId: goal.id }).unwrap()));
+  }
+
+  if (!canEdit && !canDelete && !canSetPrimary) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <MenuSheet
+          title={goal.name}
+          onClose={closeSheet}
+          items={[
+            canSetPrimary && {
+              icon: goal.isPrimary ? 'star-off-outline' : 'star-outline',
+              label: goal.isPrimary
+                ? t('goals.unmarkPrimary')
+                : t('goals.markPrimary'),
+              onPress: () => runAction(togglePrimary),
+            },
+            canEdit && {
+              icon: 'pencil-outline',
+              label: t('goals.edit'),
+              onPress: () => navigation.navigate('GoalForm', { goal }),
+            },
+            canDelete && {
+              icon: 'trash-can-outline',
+              label: t('goals.delete'),
+              isDestructive: true,
+              onPress: () => setOpenSheet('delete'),
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'delete' && (
+        <ConfirmSheet
+          title={t('goals.deleteTitle')}
+          message={
+            goal.childCount > 0
+              ? t('goals.deleteParentMessage')
+              : t('goals.deleteMessage')
+          }
+          confirmLabel={t('common.delete')}
+          isBusy={isRunning}
+          onConfirm={() => runAction(deleteAndLeave)}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+
+import type { PairRead, PulseScheduleRead } from '../../api/generated';
+import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
+import { Button } from '../ui/Button';
+import { DiscardGuard } from '../ui/DiscardGuard';
+import { Notice } from '../ui/Notice';
+import { Screen, ScreenScroll } from '../ui/Screen';
+import { Column } from '../ui/Stack';
+import {
+  pulseFormSchema,
+  type PulseFormValues,
+  toPulseFormValues,
+} from './pulseFormValues';
+import { QuestionsField } from './QuestionsField';
+import { RecipientsField } from './RecipientsField';
+
+interface PulseFormProps {
+  header: ReactNode;
+  submitLabel: string;
+  pairs: PairRead[];
+  /** Supplies the initial values. */
+  schedule?: PulseScheduleRead;
+  /** Closes the screen without asking once it is true. */
+  isDeleted?: boolean;
+  /** Renders what precedes the recipients and questions. */
+  renderIntro(control: Control<PulseFormValues>): ReactNode;
+  onSubmit(values: PulseFormValues): Promise<unknown>;
+}
+
+/** The screen on which a manager chooses whom to ask what. */
+export function PulseForm({
+  header,
+  submitLabel,
+  pairs,
+  schedule,
+  isDeleted = false,
+  renderIntro,
+  onSubmit,
+}: PulseFormProps) {
+  const reports = pairs
+    .filter(pair => pair.partnerRole === 'report')
+    .map(pair => pair.partner);
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(pulseFormSchema),
+    defaultValues: toPulseFormValues(reports, schedule),
+  });
+  const { submitForm, isSubmitting, formError } = useOnlineSubmit(
+    form,
+    async values => {
+      await onSubmit(values);
+      setIsSaved(true);
+    },
+  );
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Column fill gap="sm">
+          {formError ? <Notice message={formError} /> : null}
+          <Button
+            label={submitLabel}
+            isBusy={isSubmitting}
+            onPress={submitForm}
+          />
+        </Column>
+      }
+    >
+      <ScreenScroll isForm>
+        {renderIntro(form.control)}
+        <RecipientsField control={form.control} reports={reports} />
+        <QuestionsField control={form.control} />
+      </ScreenScroll>
+      <DiscardGuard
+        hasChanges={form.formState.isDirty}
+        isSaved={isSaved || isDeleted}
+      />
+    </Screen>
+  );
+}

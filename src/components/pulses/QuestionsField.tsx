@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import {
+  type Control,
+  useFieldArray,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { spacing, typography } from '../../theme/theme';
+import { GoalPickerSheet } from '../goals/GoalPickerSheet';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { Field, TextField } from '../ui/Field';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Column, Row } from '../ui/Stack';
+import {
+  buildTextQuestion,
+  MAX_QUESTION_COUNT,
+  type PulseFormValues,
+} from './pulseFormValues';
+
+// Aligns the remove button with the input below the field's label.
+const removeButtonStyle = {
+  marginTop: typography.label.lineHeight + spacing.xs,
+  marginRight: -spacing.sm,
+};
+
+export function QuestionsField({
+  control,
+}: {
+  control: Control<PulseFormValues>;
+}) {
+  const { t } = useTranslation();
+  const [isPickingGoal, setIsPickingGoal] = useState(false);
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'questions',
+  });
+  const recipientIds = useWatch({ control, name: 'recipientIds' });
+  const errors = useFormState({ control }).errors.questions;
+  const listError = (errors?.root ?? errors)?.message;
+  const isFull = fields.length >= MAX_QUESTION_COUNT;
+  return (
+    <>
+      {fields.map(({ id, goalId, text, ownerName }, index) => {
+        const label = t('pulseForm.questionNumber', { number: index + 1 });
+        return (
+          <Row key={id} gap="xs" align="flex-start">
+            <Column fill>
+              {goalId ? (
+                <Field label={label} error={errors?.[index]?.goalId?.message}>
+                  <ListCard>
+                    <ListRow
+                      icon="flag-outline"
+                      title={text}
+                      subtitle={t('pulseForm.goalRecipient', {
+                        name: ownerName,
+                      })}
+                    />
+                  </ListCard>
+                </Field>
+              ) : (
+                <TextField
+                  control={control}
+                  name={`questions.${index}.text`}
+                  label={label}
+                  placeholder={t('pulseForm.questionPlaceholder')}
+                />
+              )}
+            </Column>
+            <Column style={removeButtonStyle}>
+              <IconButton
+                icon="close"
+                color="textMuted"
+                label={t('pulseForm.removeQuestion', { number: index + 1 })}
+                onPress={() => remove(index)}
+              />
+            </Column>
+          </Row>
+        );
+      })}
+      {listError ? <Notice message={listError} /> : null}
+      <Row wrap>
+        <Button
+          compact
+          variant="tinted"
+          icon="plus"
+          label={t('pulseForm.addQuestion')}
+          disabled={isFull}
+          onPress={() => append(buildTextQuestion(''))}
+        />
+        <Button
+          compact
+          variant="tinted"
+          icon="flag-outline"
+          label={t('pulseForm.addGoal')}
+          disabled={isFull}
+          onPress={() => setIsPickingGoal(true)}
+        />
+      </Row>
+      {isPickingGoal && (
+        <GoalPickerSheet
+          title={t('pulseForm.addGoal')}
+          scope="team"
+          isSelectable={goal =>
+            recipientIds.includes(goal.owner.id) &&
+            !fields.some(({ goalId }) => goalId === goal.id)
+          }
+          onSelect={goal =>
+            append({
+              goalId: goal.id,
+              text: goal.name,
+              ownerName: goal.owner.displayName,
+            })
+          }
+          onClose={() => setIsPickingGoal(false)}
+        />
+      )}
+    </>
+  );
+}

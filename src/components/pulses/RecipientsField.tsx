@@ -1,0 +1,81 @@
+import { xor } from 'lodash-es';
+import { useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Person } from '../../api/generated';
+import { getFirstName } from '../../utils/people';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Field } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import type { PulseFormValues } from './pulseFormValues';
+
+const MAX_LISTED_NAMES = 6;
+
+export function RecipientsField({
+  control,
+  reports,
+}: {
+  control: Control<PulseFormValues>;
+  reports: Person[];
+}) {
+  const { t } = useTranslation();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { field, fieldState } = useController({
+    control,
+    name: 'recipientIds',
+  });
+  const recipients = reports.filter(({ id }) => field.value.includes(id));
+  const recipientIds = recipients.map(({ id }) => id);
+  const hasEveryone = recipients.length === reports.length;
+  const closeSheet = () => setIsChoosing(false);
+  return (
+    <Field label={t('pulseForm.recipients')} error={fieldState.error?.message}>
+      <ListCard>
+        <ListRow
+          icon="account-group-outline"
+          title={t('pulses.recipientCount', { count: recipients.length })}
+          subtitle={
+            recipients.length <= MAX_LISTED_NAMES &&
+            recipients
+              .map(({ displayName }) => getFirstName(displayName))
+              .join(', ')
+          }
+          trailing={<Icon name="chevron-down" />}
+          onPress={() => setIsChoosing(true)}
+        />
+      </ListCard>
+      {isChoosing && (
+        <Sheet title={t('pulseForm.recipients')} onClose={closeSheet}>
+          <ListCard>
+            <ChoiceRow
+              role="checkbox"
+              icon="account-group-outline"
+              title={t('pulseForm.everyone')}
+              isSelected={hasEveryone}
+              onPress={() =>
+                field.onChange(hasEveryone ? [] : reports.map(({ id }) => id))
+              }
+            />
+            {reports.map(({ id, displayName }) => (
+              <ChoiceRow
+                key={id}
+                role="checkbox"
+                leading={<Avatar name={displayName} size="sm" />}
+                title={displayName}
+                isSelected={recipientIds.includes(id)}
+                onPress={() => field.onChange(xor(recipientIds, [id]))}
+              />
+            ))}
+          </ListCard>
+          <Button label={t('pulseForm.done')} onPress={closeSheet} />
+        </Sheet>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,47 @@
+import { t } from 'i18next';
+
+import type { PulseRead, PulseState } from '../../api/generated';
+import {
+  formatRelativeDate,
+  formatTimestamp,
+  formatWeekday,
+} from '../../i18n/formatDates';
+import { addDays, toCalendarDate } from '../../utils/dates';
+import type { BadgeProps } from '../ui/Badge';
+
+const REFERENCE_MONDAY = '2024-01-01';
+const STATUS_TONES = {
+  pending: 'warning',
+  answered: 'success',
+  missed: 'danger',
+} as const;
+
+export function getPulseTitle({ frequency }: PulseRead): string {
+  return t(`pulses.titles.${frequency ?? 'once'}`);
+}
+
+export function getStatusBadge({ status }: PulseState): BadgeProps {
+  return { label: t(`pulses.statuses.${status}`), tone: STATUS_TONES[status] };
+}
+
+/** "Today" or "5 Jan", in the device's timezone. */
+export function formatDay(timestamp: string): string {
+  return formatRelativeDate(
+    toCalendarDate(timestamp),
+    toCalendarDate(Date.now()),
+  );
+}
+
+/** When the Pulse was answered, or else when it is or was due. */
+export function describeTiming({ submittedAt, dueAt }: PulseState): string {
+  // A Pulse that is due at midnight belongs to the day that ends then.
+  const lastInstant = new Date(Date.parse(dueAt) - 1).toISOString();
+  return submittedAt
+    ? formatTimestamp(submittedAt)
+    : t('pulses.due', { date: formatDay(lastInstant) });
+}
+
+/** `weekday` is 1 for Monday. */
+export function formatWeekdayNumber(weekday: number): string {
+  return formatWeekday(addDays(REFERENCE_MONDAY, weekday - 1));
+}

@@ -1,0 +1,139 @@
+import { chunk } from 'lodash-es';
+import {
+  ActivityIndicator,
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import type { OrgChartNode } from '../../api/generated';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { radii, sizes, spacing } from '../../theme/theme';
+import { useTheme } from '../../theme/useTheme';
+import { Column, Row } from '../ui/Stack';
+import { OrgChartCard } from './OrgChartCard';
+
+const CONNECTOR_HEIGHT = 44;
+const LINE_WIDTH = 1.5;
+const COLUMN_GAP = spacing.lg;
+
+interface ConnectorProps {
+  cardWidth: number;
+  cardCount: number;
+  hasNextRow: boolean;
+}
+
+/** Joins the trunk to the one or two cards of a row. One SVG per row keeps each surface small. */
+function Connector({ cardWidth, cardCount, hasNextRow }: ConnectorProps) {
+  const { tones } = useTheme();
+  const trunkX = cardWidth + COLUMN_GAP / 2;
+  const branchY = CONNECTOR_HEIGHT / 2;
+  const branchLength = (cardWidth + COLUMN_GAP) / 2 - radii.md;
+  const trunk = `M${trunkX} 0 V${hasNextRow || cardCount === 1 ? CONNECTOR_HEIGHT : branchY}`;
+  const branches = (cardCount === 1 ? [] : [-1, 1]).map(
+    side =>
+      `M${trunkX} ${branchY} h${side * branchLength} q${side * radii.md} 0 ${side * radii.md} ${radii.md} V${CONNECTOR_HEIGHT}`,
+  );
+  return (
+    <Svg width={trunkX * 2} height={CONNECTOR_HEIGHT}>
+      <Path
+        d={[trunk, ...branches].join(' ')}
+        fill="none"
+        stroke={tones.neutral.solid}
+        strokeWidth={LINE_WIDTH}
+      />
+    </Svg>
+  );
+}
+
+interface OrgChartTreeProps {
+  lead: OrgChartNode;
+  reports: OrgChartNode[];
+  isLoadingMore: boolean;
+  onEndReached(): void;
+  onPressNode(node: OrgChartNode): void;
+}
+
+/**
+ * A lead above their direct reports, two to a row. The rows are a list, so that a large team is
+ * virtualized and a screen reader scrolls through it in order.
+ */
+export function OrgChartTree({
+  lead,
+  reports,
+  isLoadingMore,
+  onEndReached,
+  onPressNode,
+}: OrgChartTreeProps) {
+  const { tones } = useTheme();
+  const treeWidth = Math.min(
+    useWindowDimensions().width - spacing.lg * 2,
+    sizes.formWidth,
+  );
+  const cardWidth = (treeWidth - COLUMN_GAP) / 2;
+  const rows = chunk(reports, 2);
+  const renderCard = (node: OrgChartNode) => (
+    <OrgChartCard
+      key={node.id}
+      node={node}
+      width={cardWidth}
+      onPress={() => onPressNode(node)}
+    />
+  );
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={row => row[0]!.id}
+      initialNumToRender={4}
+      showsVerticalScrollIndicator={false}
+      refreshControl={useRefreshControl()}
+      contentContainerStyle={styles.content}
+      onEndReached={onEndReached}
+      ListHeaderComponent={<Column align="center">{renderCard(lead)}</Column>}
+      ListFooterComponent={
+        isLoadingMore ? <ActivityIndicator style={styles.spinner} /> : null
+      }
+      renderItem={({ item: row, index }) => {
+        const hasNextRow = index < rows.length - 1;
+        return (
+          <Column align="center">
+            <Connector
+              cardWidth={cardWidth}
+              cardCount={row.length}
+              hasNextRow={hasNextRow}
+            />
+            <Row gap="lg" align="stretch">
+              {hasNextRow && (
+                <View
+                  style={[
+                    styles.trunk,
+                    { backgroundColor: tones.neutral.solid },
+                  ]}
+                />
+              )}
+              {row.map(renderCard)}
+            </Row>
+          </Column>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingTop: spacing.xl,
+    paddingBottom: (sizes.touchTarget + spacing.xxl) * 2,
+  },
+  trunk: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '50%',
+    width: LINE_WIDTH,
+    marginLeft: -LINE_WIDTH / 2,
+  },
+  spinner: { padding: spacing.lg },
+});
