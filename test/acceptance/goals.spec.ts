@@ -41,7 +41,7 @@ test('check 6: a value recorded at risk shows its progress and raises the teamâ€
   ).toBeVisible();
 
   await pressButton(page, 'Record value');
-  await fillField(page, 'New total', '50');
+  await fillField(page, 'New value', '50');
   await page.getByLabel('Confidence').selectOption('at_risk');
   await pressExactButton(page, 'Save');
 
@@ -120,7 +120,7 @@ test('check 8: a submitted Pulse gets a summary with goal links, and the manager
   await signIn(page, Ada);
 
   await pressExactButton(page, 'Answer');
-  await fillField(page, 'New total', '50');
+  await fillField(page, 'New value', '50');
   await fillField(page, 'What went well?', 'The new tablet works.');
   await pressButton(page, 'Submit');
 

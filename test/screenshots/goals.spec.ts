@@ -12,6 +12,7 @@ import {
   createGoal,
   openPulseOverview,
   pressExactButton,
+  requestPulse,
   selectSegment,
 } from '../browser/goals';
 import { callApi, createOrganization } from '../browser/server';
@@ -21,6 +22,8 @@ import {
   getDemoLogin,
   screenshotTest as test,
 } from './capture';
+
+const FOUR_DAYS_MS = 4 * 86_400_000;
 
 test.describe.configure({ timeout: 240_000 });
 
@@ -173,4 +176,33 @@ test('a long history and many sub-goals', async ({ page }) => {
   await pressButton(page, `${t('common.seeAll')}, ${t('goals.history')}`);
   await findText(page, '155').waitFor();
   await captureScreen(page, 'goal-history');
+});
+
+test('submitted and missed Pulses', async ({ page }) => {
+  const { Erik, Ada } = await createOrganization({ Erik: null, Ada: 'Erik' });
+  const goal = await createGoal(Ada, {
+    name: 'Finish the course',
+    type: 'boolean',
+    targetValue: '1',
+  });
+  await requestPulse(Erik, Ada, [
+    { goalId: goal.id },
+    { text: 'How is it going?' },
+  ]);
+  await signIn(page, Ada);
+  await pressExactButton(page, t('pulses.answer'));
+  await pressExactButton(page, t('pulses.submit'));
+  await captureScreen(page, 'pulse-answer', 'invalid');
+  await page.getByRole('radio', { name: t('goals.values.yes') }).click();
+  await pressExactButton(page, t('pulses.submit'));
+  await pressExactButton(page, t('pulses.editAnswers'));
+  await captureScreen(page, 'pulse-answer', 'submitted');
+  await goBack(page);
+  await requestPulse(Erik, Ada, [{ text: 'How is it going?' }]);
+  await page.clock.setFixedTime(Date.now() + FOUR_DAYS_MS);
+  await page.reload();
+  await pressButton(page, `${t('common.seeAll')}, ${t('dashboard.teamPulse')}`);
+  await pressButton(page, t('pulses.statuses.pending'));
+  await findText(page, t('pulses.statusHints.missed')).waitFor();
+  await captureScreen(page, 'pulse-detail', 'missed');
 });

@@ -24,6 +24,8 @@ import { ConfidenceBadge } from './ConfidenceBadge';
 import { GOAL_TYPE_ICONS } from './goalIcons';
 import { GoalProgressBar } from './ProgressBar';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function ChildGoalRow({ child }: { child: GoalRow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,7 +34,9 @@ function ChildGoalRow({ child }: { child: GoalRow }) {
   return (
     <Touchable
       style={rowStyle}
-      onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
+      onPress={() =>
+        navigation.navigate('GoalDetail', { goalId: goal.id }, { pop: true })
+      }
     >
       <Icon name="subdirectory-arrow-right" />
       <Column fill gap="xxs">
@@ -66,7 +70,13 @@ export function useChildGoalRows(goal: GoalRead) {
         key="all"
         color="primary"
         title={t('goals.allChildren', { total: goal.childCount })}
-        onPress={() => navigation.navigate('GoalChildren', { goalId: goal.id })}
+        onPress={() =>
+          navigation.navigate(
+            'GoalChildren',
+            { goalId: goal.id },
+            { pop: true },
+          )
+        }
       />,
     );
   }
@@ -84,7 +94,9 @@ export function GoalCard({ goal: listedGoal }: { goal: GoalRead }) {
     <ListCard>
       <Touchable
         style={styles.content}
-        onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
+        onPress={() =>
+          navigation.navigate('GoalDetail', { goalId: goal.id }, { pop: true })
+        }
       >
         <Row gap="md">
           <Icon name={GOAL_TYPE_ICONS[goal.type]} color="textSecondary" />
@@ -104,7 +116,10 @@ export function GoalCard({ goal: listedGoal }: { goal: GoalRead }) {
                       })
                     : t('goals.private'),
                 },
-                t('goals.due', { date: formatDate(goal.dueDate) }),
+                t('goals.due', { date: formatDate(goal.dueDate) }).replace(
+                  / /g,
+                  NO_BREAK_SPACE,
+                ),
                 ownGoal?.unsentUpdateIds && {
                   icon: 'cloud-upload-outline',
                   text: t('sync.waiting'),

@@ -1,7 +1,7 @@
 import { sortBy } from 'lodash-es';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import Svg, { Circle, Line } from 'react-native-svg';
 
@@ -19,6 +19,7 @@ import { Text } from '../ui/Text';
 import { CONFIDENCE_TONES } from './ConfidenceBadge';
 
 const CHART_HEIGHT = 180;
+const SYSTEM_FONT = Platform.OS === 'ios' ? 'System' : 'sans-serif';
 const DOT_RADIUS = 4.5;
 const PACE_DASHES = [4, 4];
 /** The latest update is labelled only within this share of the axis, clear of the end labels. */
@@ -118,6 +119,7 @@ export function GoalChart({ goal }: { goal: GoalDetail }) {
               axis: colors.border,
               text: colors.text,
               mutedText: colors.textMuted,
+              typography: { fontFamily: SYSTEM_FONT },
             }}
             connectNulls
             showHorizontalGridLines

@@ -87,10 +87,12 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
       </Column>
       <Card>
         <Row align="baseline">
-          <Text variant="numeral" style={fillStyle}>
-            {formatValue(goal, goal.currentValue)}
-            <Text color="textSecondary">{` ${describeTarget(goal)}`}</Text>
-          </Text>
+          <Row fill wrap gap="xs" align="baseline">
+            <Text variant="numeral">
+              {formatValue(goal, goal.currentValue)}
+            </Text>
+            <Text color="textSecondary">{describeTarget(goal)}</Text>
+          </Row>
           <Text variant="header">{formatPercent(goal.progress)}</Text>
         </Row>
         <GoalProgressBar goal={goal} />
@@ -103,7 +105,11 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
             color="primary"
             title={t('goals.partOf', { name: parent.name })}
             onPress={() =>
-              navigation.navigate('GoalDetail', { goalId: parent.id })
+              navigation.navigate(
+                'GoalDetail',
+                { goalId: parent.id },
+                { pop: true },
+              )
             }
           />
         </ListCard>
@@ -117,5 +123,3 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
     </>
   );
 }
-
-const fillStyle = { flex: 1 };

@@ -20,6 +20,9 @@ import { Text } from '../ui/Text';
 const SIGNED_KEYBOARD =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+/** Needs no preview, because it cannot be misread. */
+const SHORT_INTEGER_PATTERN = /^\d{1,3}$/;
+
 interface ValueFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
@@ -56,11 +59,13 @@ export function ValueField<Values extends FieldValues>({
     );
   }
   const unit = goal.type === 'percent' ? '%' : (goal.currencyCode ?? goal.unit);
-  const hint = findValueError(goal.type, field.value)
-    ? undefined
-    : t('goals.values.preview', {
-        value: formatValueWithUnit(goal, parseValidValue(field.value)),
-      });
+  const hint =
+    SHORT_INTEGER_PATTERN.test(field.value) ||
+    findValueError(goal.type, field.value)
+      ? undefined
+      : t('goals.values.preview', {
+          value: formatValueWithUnit(goal, parseValidValue(field.value)),
+        });
   return (
     <TextField
       {...fieldProps}

@@ -2,11 +2,12 @@ import { t } from 'i18next';
 
 import type { PulseRead, PulseState } from '../../api/generated';
 import {
+  formatDate,
   formatRelativeDate,
   formatTimestamp,
   formatWeekday,
 } from '../../i18n/formatDates';
-import { addDays, toCalendarDate } from '../../utils/dates';
+import { addDays, countDaysBetween, toCalendarDate } from '../../utils/dates';
 import type { BadgeProps } from '../ui/Badge';
 
 const REFERENCE_MONDAY = '2024-01-01';
@@ -32,13 +33,22 @@ export function formatDay(timestamp: string): string {
   );
 }
 
+function describeDueTime(dueAt: string): string {
+  // A Pulse that is due at midnight belongs to the day that ends then.
+  const dueDate = toCalendarDate(Date.parse(dueAt) - 1);
+  switch (countDaysBetween(toCalendarDate(Date.now()), dueDate)) {
+    case 0:
+      return t('pulses.dueToday');
+    case 1:
+      return t('pulses.dueTomorrow');
+    default:
+      return t('pulses.due', { date: formatDate(dueDate) });
+  }
+}
+
 /** When the Pulse was answered, or else when it is or was due. */
 export function describeTiming({ submittedAt, dueAt }: PulseState): string {
-  // A Pulse that is due at midnight belongs to the day that ends then.
-  const lastInstant = new Date(Date.parse(dueAt) - 1).toISOString();
-  return submittedAt
-    ? formatTimestamp(submittedAt)
-    : t('pulses.due', { date: formatDay(lastInstant) });
+  return submittedAt ? formatTimestamp(submittedAt) : describeDueTime(dueAt);
 }
 
 /** `weekday` is 1 for Monday. */

@@ -32,7 +32,7 @@ async function openRecordSheet(goal = buildGoal()) {
 test('a value recorded offline shows at once, marked as unsent', async () => {
   await openRecordSheet();
 
-  await fillField('New total', '50');
+  await fillField('New value', '50');
   await pressLabel('Save');
 
   expect(await screen.findByText('25%')).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('a value recorded offline shows at once, marked as unsent', async () => {
 
 test('a value saved twice offline is sent once on reconnection', async () => {
   const device = await openRecordSheet();
-  await fillField('New total', '12,5');
+  await fillField('New value', '12,5');
   await Promise.all([pressLabel('Save'), pressLabel('Save')]);
   await screen.findByText(/Waiting to sync/);
 
@@ -56,7 +56,7 @@ test('a value saved twice offline is sent once on reconnection', async () => {
 test('an ambiguous number is shown formatted before it is saved', async () => {
   await openRecordSheet(buildGoal({ type: 'currency', currencyCode: 'EUR' }));
 
-  await fillField('New total', '1.200');
+  await fillField('New value', '1.200');
 
   expect(await screen.findByText('Saves as €1.20')).toBeOnTheScreen();
 });
@@ -64,11 +64,11 @@ test('an ambiguous number is shown formatted before it is saved', async () => {
 test('a percentage of 101 gets a message, and the typed text stays', async () => {
   await openRecordSheet(buildGoal({ type: 'percent', targetValue: '90' }));
 
-  await fillField('New total', '101');
+  await fillField('New value', '101');
   await pressLabel('Save');
 
   await screen.findByText('Enter a percentage from 0 to 100.');
-  expect(screen.getByLabelText('New total')).toHaveDisplayValue('101');
+  expect(screen.getByLabelText('New value')).toHaveDisplayValue('101');
 });
 
 test('a yes/no goal is recorded with a choice', async () => {

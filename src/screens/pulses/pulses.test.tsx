@@ -64,7 +64,7 @@ test('a draft survives a restart', async () => {
 test('a Pulse submitted offline is sent on reconnection', async () => {
   const { device } = await openAnswerForm();
   device.setOnline(false);
-  await fillField('New total', '4,5');
+  await fillField('New value', '4,5');
   await pressLabel('Submit');
   await screen.findByText('Waiting to sync');
 
