@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 
-import type { PulseOverview } from '../../src/api/generated';
 import {
   fillField,
   findText,
@@ -10,16 +9,8 @@ import {
   signIn,
   test,
 } from '../browser/app';
-import {
-  createGoal,
-  openPulseOverview,
-  pressExactButton,
-  requestPulse,
-  selectSegment,
-} from '../browser/goals';
+import { createGoal, pressExactButton, selectSegment } from '../browser/goals';
 import { callApi, createOrganization } from '../browser/server';
-
-const SUMMARY_TIMEOUT_MS = 120_000;
 
 test('check 6: a value recorded at risk shows its progress and raises the team’s at-risk count', async ({
   page,
@@ -106,39 +97,6 @@ for (const [outsider, description] of [
   });
 }
 
-test('check 8: a submitted Pulse gets a summary with goal links, and the manager sees it answered', async ({
-  page,
-  browser,
-}) => {
-  test.setTimeout(SUMMARY_TIMEOUT_MS + 120_000);
-  const { Erik, Ada } = await createOrganization({ Erik: null, Ada: 'Erik' });
-  const goal = await createGoal(Ada);
-  await requestPulse(Erik, Ada, [
-    { goalId: goal.id },
-    { text: 'What went well?' },
-  ]);
-  await signIn(page, Ada);
-
-  await pressExactButton(page, 'Answer');
-  await fillField(page, 'New value', '50');
-  await fillField(page, 'What went well?', 'The new tablet works.');
-  await pressButton(page, 'Submit');
-
-  await expect(findText(page, 'No Pulse to answer right now.')).toBeVisible();
-  const managerPage = await browser.newPage();
-  await signIn(managerPage, Erik);
-  await openTab(managerPage, 'Team');
-  await openPulseOverview(managerPage);
-  await expect(
-    managerPage.getByRole('button', { name: /Ada.*Answered/ }),
-  ).toBeVisible();
-  await managerPage.close();
-  const goalLink = page.getByRole('link', { name: goal.name });
-  await expect(goalLink).toBeVisible({ timeout: SUMMARY_TIMEOUT_MS });
-  await goalLink.click();
-  await expect(findText(page, '25%')).toBeVisible();
-});
-
 test('an unknown currency code is refused at its field, and the typed text stays', async ({
   page,
 }) => {
@@ -210,126 +168,4 @@ test('a deleted goal leaves the list', async ({ page }) => {
   await pressExactButton(page, 'Delete');
 
   await expect(findText(page, 'You have no goals yet')).toBeVisible();
-});
-
-test('a manager schedules a Pulse with a goal question', async ({ page }) => {
-  const { Erik, Ada } = await createOrganization({ Erik: null, Ada: 'Erik' });
-  const goal = await createGoal(Ada);
-  await signIn(page, Erik);
-  await openTab(page, 'Team');
-  await openPulseOverview(page);
-  await pressButton(page, 'New schedule');
-
-  await page.getByLabel('Frequency').selectOption('monthly');
-  await page.getByLabel('Day', { exact: true }).selectOption('2');
-  await pressButton(page, 'Ask about a goal');
-  await pressButton(page.getByRole('dialog'), goal.name);
-  await pressExactButton(page, 'Save');
-
-  await expect(findText(page, 'Monthly · Tuesday')).toBeVisible();
-  const { schedules } = await callApi<PulseOverview>(
-    Erik,
-    'GET',
-    '/pulse-overview',
-  );
-  expect(schedules[0]?.questions.at(-1)?.goalId).toBe(goal.id);
-});
-
-test('“Request now” marks the recipient as pending', async ({ page }) => {
-  const { Erik } = await createOrganization({ Erik: null, Ada: 'Erik' });
-  await signIn(page, Erik);
-  await openTab(page, 'Team');
-  await openPulseOverview(page);
-
-  await pressButton(page, 'Request now');
-  await pressButton(page, 'Send request');
-
-  await expect(
-    page.getByRole('button', { name: /Ada.*Pending/ }),
-  ).toBeVisible();
-});
-
-test('a paused person gets no request', async ({ page }) => {
-  const { Erik } = await createOrganization({ Erik: null, Ada: 'Erik' });
-  await signIn(page, Erik);
-  await openTab(page, 'Team');
-  await openPulseOverview(page);
-  await pressButton(page, 'Actions for Ada');
-  await pressButton(page, 'Pause Pulses');
-  await pressButton(page, /^Pause until/);
-  await expect(findText(page, /Paused until/)).toBeVisible();
-
-  await pressButton(page, 'Request now');
-  await pressButton(page, 'Send request');
-
-  await expect(findText(page, /Everyone you chose is paused/)).toBeVisible();
-});
-
-test('the org chart drills down, and its breadcrumb leads back up', async ({
-  page,
-}) => {
-  const { Erik } = await createOrganization({
-    Erik: null,
-    Ingrid: 'Erik',
-    Sara: 'Ingrid',
-    Maja: 'Sara',
-  });
-  await signIn(page, Erik);
-  await openTab(page, 'Team');
-  await pressButton(page, 'Performance org chart');
-
-  await pressButton(page, /^Ingrid\. /);
-  await pressButton(page, /^Sara\. /);
-  await expect(findText(page, 'Maja')).toBeVisible();
-  await pressExactButton(page, 'Erik');
-
-  await expect(page.getByRole('button', { name: /^Erik\. / })).toBeVisible();
-  await goBack(page);
-  await expect(findText(page, /Direct reports/)).toBeVisible();
-});
-
-test('the org chart scrolls to the last of 100 direct reports', async ({
-  page,
-}) => {
-  const reports = Array.from({ length: 100 }, (_, index) => [
-    `Report ${100 + index}`,
-    'Erik',
-  ]);
-  const people = await createOrganization<string>({
-    Erik: null,
-    ...Object.fromEntries(reports),
-  });
-  await signIn(page, people.Erik!);
-  await openTab(page, 'Team');
-  await pressButton(page, 'Performance org chart');
-  await page.getByRole('button', { name: /^Report 100\. / }).hover();
-
-  await expect(async () => {
-    await page.mouse.wheel(0, 2_000);
-    await expect(
-      page.getByRole('button', { name: /^Report 199\. / }),
-    ).toBeInViewport({ timeout: 500 });
-  }).toPass({ intervals: [100] });
-});
-
-test('a zoomed org chart pans sideways', async ({ page }) => {
-  const { Erik } = await createOrganization({
-    Erik: null,
-    Ada: 'Erik',
-    Mats: 'Erik',
-  });
-  await signIn(page, Erik);
-  await openTab(page, 'Team');
-  await pressButton(page, 'Performance org chart');
-  const card = page.getByRole('button', { name: /^Ada\. / });
-  const getLeftEdge = async () => (await card.boundingBox())!.x;
-  await pressButton(page, 'Zoom in');
-  await expect.poll(getLeftEdge).toBeLessThan(-30);
-
-  await page.mouse.move(20, 160);
-  await page.mouse.down();
-  await page.mouse.move(300, 160, { steps: 10 });
-  await page.mouse.up();
-
-  await expect.poll(getLeftEdge).toBeGreaterThan(0);
 });

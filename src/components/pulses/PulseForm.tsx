@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { type Control, useFieldArray, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import type { PairRead, PulseScheduleRead } from '../../api/generated';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
+import { showToast } from '../../utils/toasts';
 import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { Notice } from '../ui/Notice';
@@ -40,6 +42,7 @@ export function PulseForm({
   renderIntro,
   onSubmit,
 }: PulseFormProps) {
+  const { t } = useTranslation();
   const reports = pairs
     .filter(pair => pair.partnerRole === 'report')
     .map(pair => pair.partner);
@@ -55,12 +58,31 @@ export function PulseForm({
       setIsSaved(true);
     },
   );
+  const questions = useFieldArray({ control: form.control, name: 'questions' });
+  const { errors } = form.formState;
+  // These fields can lie far above or below the visible part of the form.
+  const footerError =
+    errors.recipientIds || errors.questions
+      ? t('validation.checkFields')
+      : formError;
+
+  /** A goal question goes only to the goal's owner. */
+  function removeUnaddressedQuestions(recipientIds: string[]) {
+    const indexes = questions.fields.flatMap(({ goalOwner }, index) =>
+      goalOwner && !recipientIds.includes(goalOwner.id) ? [index] : [],
+    );
+    if (indexes.length > 0 && recipientIds.length > 0) {
+      questions.remove(indexes);
+      showToast(t('pulseForm.removedToast', { count: indexes.length }));
+    }
+  }
+
   return (
     <Screen
       header={header}
       footer={
         <Column fill gap="sm">
-          {formError ? <Notice message={formError} /> : null}
+          {footerError ? <Notice message={footerError} /> : null}
           <Button
             label={submitLabel}
             isBusy={isSubmitting}
@@ -71,8 +93,12 @@ export function PulseForm({
     >
       <ScreenScroll isForm>
         {renderIntro(form.control)}
-        <RecipientsField control={form.control} reports={reports} />
-        <QuestionsField control={form.control} />
+        <RecipientsField
+          control={form.control}
+          reports={reports}
+          onChosen={removeUnaddressedQuestions}
+        />
+        <QuestionsField control={form.control} questions={questions} />
       </ScreenScroll>
       <DiscardGuard
         hasChanges={form.formState.isDirty}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import {
   type Control,
-  useFieldArray,
+  type UseFieldArrayReturn,
   useFormState,
   useWatch,
 } from 'react-hook-form';
@@ -28,24 +28,24 @@ const removeButtonStyle = {
   marginRight: -spacing.sm,
 };
 
+interface QuestionsFieldProps {
+  control: Control<PulseFormValues>;
+  questions: UseFieldArrayReturn<PulseFormValues, 'questions'>;
+}
+
 export function QuestionsField({
   control,
-}: {
-  control: Control<PulseFormValues>;
-}) {
+  questions: { fields, append, remove },
+}: QuestionsFieldProps) {
   const { t } = useTranslation();
   const [isPickingGoal, setIsPickingGoal] = useState(false);
-  const { fields, append, remove } = useFieldArray({
-    control,
-    name: 'questions',
-  });
   const recipientIds = useWatch({ control, name: 'recipientIds' });
   const errors = useFormState({ control }).errors.questions;
   const listError = (errors?.root ?? errors)?.message;
   const isFull = fields.length >= MAX_QUESTION_COUNT;
   return (
     <>
-      {fields.map(({ id, goalId, text, ownerName }, index) => {
+      {fields.map(({ id, goalId, text, goalOwner }, index) => {
         const label = t('pulseForm.questionNumber', { number: index + 1 });
         return (
           <Row key={id} gap="xs" align="flex-start">
@@ -57,7 +57,7 @@ export function QuestionsField({
                       icon="flag-outline"
                       title={text}
                       subtitle={t('pulseForm.goalRecipient', {
-                        name: ownerName,
+                        name: goalOwner?.displayName,
                       })}
                     />
                   </ListCard>
@@ -113,7 +113,7 @@ export function QuestionsField({
             append({
               goalId: goal.id,
               text: goal.name,
-              ownerName: goal.owner.displayName,
+              goalOwner: goal.owner,
             })
           }
           onClose={() => setIsPickingGoal(false)}

@@ -17,13 +17,18 @@ import type { PulseFormValues } from './pulseFormValues';
 
 const MAX_LISTED_NAMES = 6;
 
+interface RecipientsFieldProps {
+  control: Control<PulseFormValues>;
+  reports: Person[];
+  /** Called when the sheet closes. */
+  onChosen(recipientIds: string[]): void;
+}
+
 export function RecipientsField({
   control,
   reports,
-}: {
-  control: Control<PulseFormValues>;
-  reports: Person[];
-}) {
+  onChosen,
+}: RecipientsFieldProps) {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const { field, fieldState } = useController({
@@ -33,7 +38,12 @@ export function RecipientsField({
   const recipients = reports.filter(({ id }) => field.value.includes(id));
   const recipientIds = recipients.map(({ id }) => id);
   const hasEveryone = recipients.length === reports.length;
-  const closeSheet = () => setIsChoosing(false);
+
+  function closeSheet() {
+    setIsChoosing(false);
+    onChosen(recipientIds);
+  }
+
   return (
     <Field label={t('pulseForm.recipients')} error={fieldState.error?.message}>
       <ListCard>

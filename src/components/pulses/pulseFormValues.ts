@@ -25,7 +25,9 @@ export const pulseFormSchema = z.object({
     .array(
       z.object({
         goalId: z.string().nullable(),
-        ownerName: z.string(),
+        goalOwner: z
+          .object({ id: z.string(), displayName: z.string() })
+          .nullable(),
         text: buildRequiredText(MAX_COMMENT_LENGTH, () =>
           t('pulseForm.questionMissing'),
         ),
@@ -37,7 +39,7 @@ export const pulseFormSchema = z.object({
 export type PulseFormValues = z.infer<typeof pulseFormSchema>;
 
 export function buildTextQuestion(text: string) {
-  return { goalId: null, ownerName: '', text };
+  return { goalId: null, goalOwner: null, text };
 }
 
 /** Without a schedule, the form starts with everyone and two common questions. */
@@ -51,11 +53,7 @@ export function toPulseFormValues(
     active: schedule?.active ?? true,
     recipientIds: (schedule?.recipients ?? reports).map(person => person.id),
     questions:
-      schedule?.questions.map(({ goalId, goalOwner, text }) => ({
-        goalId,
-        ownerName: goalOwner?.displayName ?? '',
-        text,
-      })) ??
+      schedule?.questions ??
       [
         t('pulseForm.defaultQuestions.wins'),
         t('pulseForm.defaultQuestions.help'),

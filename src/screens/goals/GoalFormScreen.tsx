@@ -89,13 +89,17 @@ function GoalForm({
       showToast(goal ? t('goalForm.savedToast') : t('goalForm.createdToast'));
     },
   );
+  // The parent field is the last one, and cannot take focus to scroll into view.
+  const footerError = formState.errors.parentGoalId
+    ? t('validation.checkFields')
+    : formError;
 
   return (
     <Screen
       header={<ScreenHeader title={title} />}
       footer={
         <Column fill gap="sm">
-          {formError ? <Notice message={formError} /> : null}
+          {footerError ? <Notice message={footerError} /> : null}
           <Button
             label={goal ? t('common.save') : t('goalForm.create')}
             isBusy={isSubmitting}
