@@ -20,11 +20,9 @@ import { ValueField } from './ValueField';
 
 function buildSchema(type: GoalType) {
   return z.object({
-    value: z
-      .string()
-      .refine(text => !findValueError(type, text), {
-        error: ({ input }) => findValueError(type, String(input)),
-      }),
+    value: z.string().refine(text => !findValueError(type, text), {
+      error: ({ input }) => findValueError(type, String(input)),
+    }),
     confidence: z.enum(CONFIDENCES),
     comment: buildOptionalText(MAX_COMMENT_LENGTH),
   });

@@ -18,9 +18,7 @@ export function PulseHistoryScreen() {
   const isManager = useAppSelector(
     state => selectSnapshot(state)?.member.isManager,
   );
-  const [scope, setScope] = useState<PulseScope>(
-    isManager ? 'team' : 'mine',
-  );
+  const [scope, setScope] = useState<PulseScope>(isManager ? 'team' : 'mine');
   return (
     <Screen header={<ScreenHeader title={t('pulses.history')} />}>
       {isManager && (
