@@ -4,6 +4,7 @@
 `GET /accounts/{email}/events`, and changes them through `/api` with `Bearer access:{email}`.
 """
 
+import json
 from collections import defaultdict
 from dataclasses import dataclass, field
 from html import escape
@@ -12,8 +13,9 @@ from urllib.parse import urlencode
 from uuid import uuid4
 
 from fastapi import Depends, FastAPI, Form, HTTPException, Request
-from fastapi.responses import HTMLResponse, JSONResponse, RedirectResponse
+from fastapi.responses import HTMLResponse, JSONResponse, RedirectResponse, Response
 
+from throughline.calendars.service import build_app_url
 from throughline.gateways.calendar import compute_code_challenge
 
 Event = dict[str, Any]
@@ -28,7 +30,12 @@ CONSENT_PAGE = """<!doctype html>
     <input name="email" type="email" size="30" value="ingrid.berg@nordlys.example"></label><br>
   <button name="decision" value="allow">Allow</button>
   <button name="decision" value="deny">Deny</button>
-</form>"""
+  <input name="has_opener" type="hidden" value="false">
+</form>
+<script>document.forms[0].has_opener.value = Boolean(window.opener)</script>"""
+
+# A browser cannot deliver a `throughline://` URL to the preview, which opened this window.
+OPENER_PAGE = "<script>opener.postMessage({{appUrl: {app_url}}}, '*'); close()</script>"
 
 
 @dataclass
@@ -113,12 +120,16 @@ async def submit_consent(
     calendars: Calendars,
     email: Annotated[str, Form()],
     decision: Annotated[str, Form()],
-) -> RedirectResponse:
+    has_opener: Annotated[bool, Form()] = False,
+) -> Response:
     grant = dict(request.query_params)
     result = {"error": "access_denied"}
     if decision == "allow":
         result = {"code": uuid4().hex}
         calendars.grants_by_code[result["code"]] = grant | {"email": email}
+    if has_opener:
+        app_url = build_app_url(grant["state"], result.get("code", ""))
+        return HTMLResponse(OPENER_PAGE.format(app_url=json.dumps(app_url)))
     query = urlencode(result | {"state": grant["state"]})
     return RedirectResponse(f"{grant['redirect_uri']}?{query}", 303)
 

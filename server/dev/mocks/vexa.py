@@ -7,11 +7,13 @@ HTTP statuses with which the next requests are answered.
 
 import time
 from dataclasses import dataclass, field
+from datetime import datetime
 from typing import Any
 
 from fastapi import Depends, FastAPI, HTTPException, Request
 
 from dev.mocks.meeting_notes import CONVERSATION
+from throughline.core.clock import get_now
 from throughline.gateways.call_links import parse_call_link
 
 FAILING_CALL_URL = "https://meet.google.com/bad-join-now"
@@ -29,6 +31,7 @@ class MockBot:
     status: str = "requested"
     is_erased: bool = False
     started_at: float = field(default_factory=time.monotonic)
+    start_time: datetime = field(default_factory=get_now)
 
     def is_live(self) -> bool:
         if self.seconds_per_status and self.status not in ("completed", "failed"):
@@ -46,6 +49,7 @@ class MockBot:
             "native_meeting_id": self.native_meeting_id,
             "completion_reason": None if self.is_live() else reason,
             "status": self.status,
+            "start_time": self.start_time.isoformat(),
         }
 
 
@@ -113,6 +117,15 @@ async def get_transcript(request: Request, bot_id: int) -> dict[str, Any]:
     return bot.to_json() | {"segments": segments}
 
 
+async def get_newest_transcript(
+    request: Request, platform: str, native_meeting_id: str
+) -> dict[str, Any]:
+    for bot in reversed(request.app.state.bots.values()):
+        if (bot.platform, bot.native_meeting_id) == (platform, native_meeting_id):
+            return await get_transcript(request, bot.id)
+    raise HTTPException(404, "Meeting not found")
+
+
 async def erase_meeting(request: Request, bot_id: int) -> None:
     bot = get_bot(request, bot_id)
     if bot.is_live():
@@ -132,4 +145,5 @@ def create_vexa_mock(seconds_per_status: float | None = 1.75) -> FastAPI:
     app.get("/meetings/{bot_id}")(get_meeting)
     app.delete("/meetings/{bot_id}", status_code=204)(erase_meeting)
     app.get("/transcripts/by-id/{bot_id}")(get_transcript)
+    app.get("/transcripts/{platform}/{native_meeting_id}")(get_newest_transcript)
     return app

@@ -6,7 +6,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import ProgrammingError
 
 from tests.support.meetings import list_meetings, schedule_meeting
-from tests.support.responses import get_invalid_fields, read_json
+from tests.support.responses import get_error, get_invalid_fields, read_json
 from throughline.gateways.calendar import compute_code_challenge
 
 
@@ -28,33 +28,53 @@ def test_provider_that_is_not_configured_is_refused(org, calendar):
     assert get_invalid_fields(response) == ["provider"]
 
 
-def test_consent_connects_the_calendar_and_returns_to_the_app(org, client, calendar):
-    page = client.get(calendar.submit_consent(org.report))
+def test_callback_hands_the_code_and_state_to_the_app(client):
+    response = client.get("/calendar/callback?code=a%26b&state=c", follow_redirects=False)
 
-    assert "throughline://settings?calendar=connected" in page.text
-    assert get_link(org.report)["status"] == "connected"
-
-
-def test_declined_consent_connects_nothing(org, client, calendar):
-    page = client.get(calendar.submit_consent(org.report, "deny"))
-
-    assert "throughline://settings?calendar=failed" in page.text
-    assert get_link(org.report) is None
+    assert response.headers["Location"] == "throughline://calendar?code=a%26b&state=c"
 
 
-def test_altered_state_connects_nothing(org, client, calendar):
-    client.get(calendar.submit_consent(org.report).replace("state=", "state=å"))
+def test_callback_alone_connects_nothing(org, client, calendar):
+    client.get(calendar.submit_consent(org.report), follow_redirects=False)
 
     assert get_link(org.report) is None
 
 
-def test_expired_state_connects_nothing(org, client, calendar, time_machine):
-    callback_url = calendar.submit_consent(org.report)
+def test_declined_consent_returns_to_the_app_without_a_code(org, client, calendar):
+    response = client.get(calendar.submit_consent(org.report, "deny"), follow_redirects=False)
+
+    assert response.headers["Location"].startswith("throughline://calendar?code=&state=")
+
+
+def test_grant_connects_the_calendar(org, calendar):
+    response = org.report.post("/calendar/complete", calendar.request_grant(org.report))
+
+    assert read_json(response)["link"]["status"] == "connected"
+
+
+def test_grant_from_the_authorize_url_of_a_colleague_is_refused(org, calendar):
+    response = org.report.post("/calendar/complete", calendar.request_grant(org.peer))
+
+    assert get_error(response) == (403, "calendar_user_mismatch")
+    assert get_link(org.peer) is get_link(org.report) is None
+
+
+@pytest.mark.parametrize("field", ["code", "state"])
+def test_altered_grant_is_refused(org, calendar, field):
+    grant = calendar.request_grant(org.report)
+
+    response = org.report.post("/calendar/complete", grant | {field: "å" + grant[field]})
+
+    assert get_error(response) == (409, "calendar_grant_invalid")
+
+
+def test_expired_grant_is_refused(org, calendar, time_machine):
+    grant = calendar.request_grant(org.report)
     time_machine.shift(timedelta(minutes=11))
 
-    client.get(callback_url)
+    response = org.report.post("/calendar/complete", grant)
 
-    assert get_link(org.report) is None
+    assert get_error(response) == (409, "calendar_grant_invalid")
 
 
 def test_refresh_token_is_stored_encrypted(org, calendar, owner_connection):

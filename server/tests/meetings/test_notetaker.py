@@ -208,17 +208,42 @@ def test_refused_api_key_fails_at_once(call, vexa):
     assert get_outcome(call.start()) == ("failed", "join_failed")
 
 
-def test_restart_before_the_bot_id_is_stored_sends_no_second_bot(call, monkeypatch, time_machine):
+def start_without_storing_bot_id(call, monkeypatch):
     with monkeypatch.context() as patch:
         patch.setattr(vexa_gateway, "parse_body", stop_worker)
         with pytest.raises(SystemExit):
             call.start()
+
+
+def test_restart_before_the_bot_id_is_stored_sends_no_second_bot(call, monkeypatch, time_machine):
+    start_without_storing_bot_id(call, monkeypatch)
     time_machine.shift(LEASE_DURATION)
 
     call.run_worker()
 
     assert get_outcome(call.advance("completed")) == ("ready", None)
     assert len(call.bots) == 1
+
+
+def test_restart_after_the_call_recovers_the_unstored_bot(call, monkeypatch, time_machine):
+    start_without_storing_bot_id(call, monkeypatch)
+    time_machine.shift(timedelta(hours=2))
+
+    call.advance("completed")
+
+    assert get_outcome(call.run_worker()) == ("ready", None)
+    assert call.bot.is_erased
+
+
+@pytest.mark.parametrize("offset_hours", [-1, 1])
+def test_restart_never_recovers_another_call_on_the_link(
+    call, monkeypatch, time_machine, offset_hours
+):
+    start_without_storing_bot_id(call, monkeypatch)
+    call.bot.start_time += timedelta(hours=offset_hours)
+    time_machine.shift(timedelta(hours=2))
+
+    assert get_outcome(call.advance("completed")) == ("failed", "timed_out")
 
 
 def test_restart_while_summarizing_loses_no_notes(call, monkeypatch, time_machine):

@@ -1,6 +1,7 @@
 """Acts as a user of the mock calendars."""
 
 from datetime import timedelta
+from urllib.parse import parse_qsl, urlsplit
 
 from fastapi.testclient import TestClient
 
@@ -40,8 +41,12 @@ class Calendar:
         form = {"email": member.email, "decision": decision}
         return self.client.post(url, data=form).headers["Location"]
 
+    def request_grant(self, member):
+        """Returns the `code` and `state` that the app receives."""
+        return dict(parse_qsl(urlsplit(self.submit_consent(member)).query))
+
     def connect(self, member):
-        assert member.client.get(self.submit_consent(member)).status_code == 200
+        read_json(member.post("/calendar/complete", self.request_grant(member)))
         run_enqueued_jobs(member.runtime)
 
     def send_request(self, member, method, suffix="", body=None):

@@ -1,10 +1,14 @@
 from fastapi import APIRouter
-from fastapi.responses import HTMLResponse
+from fastapi.responses import RedirectResponse
 
 from throughline.auth.dependencies import CurrentMember
 from throughline.calendars import service
-from throughline.calendars.callback_page import render_callback_page
-from throughline.calendars.schemas import CalendarAuthorization, CalendarConnect, CalendarStatus
+from throughline.calendars.schemas import (
+    CalendarAuthorization,
+    CalendarConnect,
+    CalendarGrant,
+    CalendarStatus,
+)
 from throughline.core.dependencies import CurrentRuntime
 
 router = APIRouter(prefix="/calendar", tags=["calendars"])
@@ -28,8 +32,18 @@ def connect_calendar(
 
 
 @router.get("/callback", include_in_schema=False)
+def redirect_to_app(state: str = "", code: str = "") -> RedirectResponse:
+    """Exchanges nothing, because the browser does not prove which user consented.
+
+    The provider sends no `code` when the user declines.
+    """
+    headers = {"Cache-Control": "no-store", "Referrer-Policy": "no-referrer"}
+    return RedirectResponse(service.build_app_url(state, code), 303, headers)
+
+
+@router.post("/complete")
 def complete_calendar_connection(
-    runtime: CurrentRuntime, state: str = "", code: str = ""
-) -> HTMLResponse:
-    """The provider sends no `code` when the user declines."""
-    return render_callback_page(bool(code) and service.complete_authorization(runtime, state, code))
+    context: CurrentMember, runtime: CurrentRuntime, body: CalendarGrant
+) -> CalendarStatus:
+    service.complete_authorization(context, runtime.settings, body)
+    return service.get_calendar_status(context, runtime.settings)

@@ -1,5 +1,7 @@
 from datetime import datetime
 
+from pydantic import Field
+
 from throughline.core.schemas import Schema
 from throughline.models.calendars import CalendarLinkStatus, CalendarProvider
 
@@ -9,9 +11,16 @@ class CalendarConnect(Schema):
 
 
 class CalendarAuthorization(Schema):
-    """The app opens `authorizeUrl` in the browser, which returns to `throughline://settings`."""
+    """The app opens `authorizeUrl` in the browser, which returns to `throughline://calendar`."""
 
     authorize_url: str
+
+
+class CalendarGrant(Schema):
+    """The query parameters of the `throughline://calendar` URL."""
+
+    code: str = Field(min_length=1, max_length=8_192)
+    state: str = Field(min_length=1, max_length=2_048)
 
 
 class CalendarLinkRead(Schema):

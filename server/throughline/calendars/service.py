@@ -1,6 +1,7 @@
 """Connects and disconnects a user's calendar."""
 
 import secrets
+from urllib.parse import urlencode
 from uuid import UUID, uuid4
 
 import structlog
@@ -11,11 +12,16 @@ from sqlalchemy import delete, select
 from throughline.calendars.encryption import decrypt_text, encrypt_text
 from throughline.calendars.providers import get_providers
 from throughline.calendars.scheduling import SYNC_LINK_JOB
-from throughline.calendars.schemas import CalendarAuthorization, CalendarLinkRead, CalendarStatus
-from throughline.core.errors import InvalidFieldError
+from throughline.calendars.schemas import (
+    CalendarAuthorization,
+    CalendarGrant,
+    CalendarLinkRead,
+    CalendarStatus,
+)
+from throughline.core.database import use_system_role
+from throughline.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from throughline.core.member import MemberContext
 from throughline.core.outbox import enqueue_job
-from throughline.core.runtime import Runtime
 from throughline.gateways.calendar import CalendarError, build_authorize_url, request_tokens
 from throughline.models.calendars import CalendarLink, CalendarProvider
 from throughline.settings import Settings
@@ -35,6 +41,10 @@ class AuthorizationState(BaseModel):
 
 def get_redirect_uri(settings: Settings) -> str:
     return f"{settings.public_url.rstrip('/')}/calendar/callback"
+
+
+def build_app_url(state: str, code: str) -> str:
+    return f"throughline://calendar?{urlencode({'code': code, 'state': state})}"
 
 
 def get_calendar_status(context: MemberContext, settings: Settings) -> CalendarStatus:
@@ -70,14 +80,23 @@ def start_authorization(
     return CalendarAuthorization(authorize_url=url)
 
 
-def complete_authorization(runtime: Runtime, encrypted_state: str, code: str) -> bool:
-    """Replaces the user's link, and returns whether that succeeded."""
-    settings = runtime.settings
+def read_own_state(context: MemberContext, settings: Settings, text: str) -> AuthorizationState:
+    """Refuses the state of another user, whose authorize URL the caller may have been sent."""
     try:
         state = AuthorizationState.model_validate_json(
-            decrypt_text(settings, "calendar-oauth-state", encrypted_state, STATE_MAX_AGE_SECONDS)
+            decrypt_text(settings, "calendar-oauth-state", text, STATE_MAX_AGE_SECONDS)
         )
-        provider = get_providers(settings)[state.provider]
+    except InvalidToken as error:
+        raise ConflictError("calendar_grant_invalid", "state is invalid or expired") from error
+    if state.user_id != context.user_id:
+        raise ForbiddenError("calendar_user_mismatch", "state was issued to another user")
+    return state
+
+
+def exchange_code(settings: Settings, state: AuthorizationState, code: str) -> str:
+    """Returns the refresh token."""
+    provider = get_providers(settings)[state.provider]
+    try:
         tokens = request_tokens(
             provider.settings,
             grant_type="authorization_code",
@@ -85,26 +104,32 @@ def complete_authorization(runtime: Runtime, encrypted_state: str, code: str) ->
             redirect_uri=get_redirect_uri(settings),
             code_verifier=state.code_verifier,
         )
-    except (InvalidToken, CalendarError) as error:
+    except CalendarError as error:
         logger.warning("calendar_authorization_failed", reason=repr(error))
-        return False
+        raise ConflictError("calendar_grant_invalid", "The code exchange failed") from error
     is_scope_withheld = tokens.scope and provider.calendar_scope.lower() not in tokens.scope.lower()
     if tokens.refresh_token is None or is_scope_withheld:
-        return False
+        raise ConflictError("calendar_access_withheld", "The grant lacks offline calendar access")
+    return tokens.refresh_token
+
+
+def complete_authorization(
+    context: MemberContext, settings: Settings, grant: CalendarGrant
+) -> None:
+    """Replaces the caller's link."""
+    state = read_own_state(context, settings, grant.state)
+    refresh_token = exchange_code(settings, state, grant.code)
     link = CalendarLink(
         id=uuid4(),
-        user_id=state.user_id,
+        user_id=context.user_id,
         provider=state.provider,
-        encrypted_refresh_token=encrypt_text(
-            settings, "calendar-refresh-token", tokens.refresh_token
-        ),
+        encrypted_refresh_token=encrypt_text(settings, "calendar-refresh-token", refresh_token),
     )
     # The new grant can belong to another account, in which the old event IDs would read as deleted.
-    with runtime.begin_as_system() as session:
-        session.execute(delete(CalendarLink).where(CalendarLink.user_id == state.user_id))
-        session.add(link)
-        enqueue_job(session, SYNC_LINK_JOB, link_id=link.id)
-    return True
+    disconnect_calendar(context)
+    with use_system_role(context.session):
+        context.session.add(link)
+    enqueue_job(context.session, SYNC_LINK_JOB, link_id=link.id)
 
 
 def disconnect_calendar(context: MemberContext) -> None:

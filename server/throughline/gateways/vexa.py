@@ -1,10 +1,11 @@
 """The HTTP client of the operator's self-hosted Vexa notetaker."""
 
+from datetime import UTC, datetime
 from typing import Any, TypeVar
 from urllib.parse import quote
 
 import httpx2
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel, ValidationError, field_validator
 
 from throughline.gateways.call_links import CallLink
 from throughline.settings import NotetakerSettings
@@ -34,6 +35,12 @@ class Bot(BaseModel):
     platform: str
     native_meeting_id: str
     status: str
+    start_time: datetime | None = None
+
+    @field_validator("start_time")
+    @classmethod
+    def assume_utc(cls, value: datetime | None) -> datetime | None:
+        return value.replace(tzinfo=UTC) if value and value.tzinfo is None else value
 
     @property
     def is_live(self) -> bool:
@@ -100,6 +107,17 @@ def find_running_bot(settings: NotetakerSettings, link: CallLink) -> Bot | None:
     bots = parse_body(RunningBots, send_request(settings, "GET", "/bots/status")).running_bots
     call = (link.platform, link.native_meeting_id)
     return next((bot for bot in bots if (bot.platform, bot.native_meeting_id) == call), None)
+
+
+def find_newest_bot(settings: NotetakerSettings, link: CallLink) -> Bot | None:
+    """Returns None when no bot has visited `link`, or when the newest transcript is erased."""
+    path = f"/transcripts/{link.platform}/{quote(link.native_meeting_id, safe='')}"
+    try:
+        return parse_body(Bot, send_request(settings, "GET", path))
+    except VexaError as error:
+        if error.status_code in (404, 410):
+            return None
+        raise
 
 
 def fetch_bot(settings: NotetakerSettings, bot_id: int) -> Bot:

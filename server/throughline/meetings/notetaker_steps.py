@@ -10,7 +10,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 import structlog
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
 from throughline.core.clock import get_now
@@ -19,6 +19,7 @@ from throughline.core.runtime import Runtime
 from throughline.gateways import vexa
 from throughline.gateways.call_links import CallLink, parse_call_link
 from throughline.gateways.language_model import LanguageModelError
+from throughline.meetings.bot_recovery import ADMISSION_TIMEOUT, recover_bot
 from throughline.meetings.notetaker import ADVANCE_RUN_JOB, set_notetaker_status
 from throughline.meetings.pairs import get_member_ids, lock_meeting
 from throughline.meetings.summaries import MeetingFacts, Summarizer, store_generated_notes
@@ -32,7 +33,7 @@ RETRY_DELAY = timedelta(seconds=15)
 MAX_SUMMARY_ATTEMPTS = 6
 
 STATUS_TIMEOUTS: dict[NotetakerStatus, timedelta] = {
-    "requested": timedelta(minutes=20),
+    "requested": ADMISSION_TIMEOUT,
     "joined": timedelta(hours=4),
     "processing": timedelta(minutes=30),
 }
@@ -124,15 +125,6 @@ class Step:
         else:
             self.save_run(RETRY_DELAY)
 
-    def recover_bot(self, link: CallLink) -> vexa.Bot | None:
-        """Pairs can share a link, and the bot of another run must never be taken over."""
-        bot = vexa.find_running_bot(self.notetaker, link)
-        if bot is None:
-            return None
-        with self.runtime.begin_as_system() as session:
-            is_taken = session.scalar(select(exists().where(NotetakerRun.bot_id == bot.id)))
-        return None if is_taken else bot
-
     def request_bot(self, link: CallLink) -> vexa.Bot:
         with self.runtime.begin_as_system() as session:
             language = load_meeting_facts(session, self.meeting).language
@@ -148,7 +140,9 @@ class Step:
         link = parse_call_link(self.run.call_url)
         if link is None:
             return self.fail_run("join_failed")
-        bot = self.recover_bot(link) if self.run.is_start_unconfirmed else None
+        bot = None
+        if self.run.is_start_unconfirmed:
+            bot = recover_bot(self.runtime, self.notetaker, self.run, link)
         if bot is None and self.is_overdue():
             return self.fail_run("timed_out")
         bot = bot or self.request_bot(link)

@@ -12,7 +12,7 @@ from throughline.core.dependencies import CurrentRuntime
 from throughline.core.idempotency import IdempotentWrite
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageQuery
-from throughline.meetings import agenda, notes, notetaker, queries, service, templates
+from throughline.meetings import agenda, notes, notetaker, prep, queries, service, templates
 from throughline.meetings.schemas import (
     AgendaItemCreate,
     AgendaItemDeletion,
@@ -28,6 +28,7 @@ from throughline.meetings.schemas import (
     MeetingMove,
     MeetingPeriod,
     MeetingRead,
+    PrepSummary,
     SuggestedTaskAcceptance,
 )
 from throughline.settings import Settings
@@ -78,6 +79,11 @@ def schedule_meeting(writer: Writer, body: MeetingCreate) -> MeetingRead:
 @router.get("/meetings/{meeting_id}")
 def get_meeting(context: CurrentMember, runtime: CurrentRuntime, meeting_id: UUID) -> MeetingRead:
     return queries.get_meeting(context, runtime.settings, meeting_id)
+
+
+@router.get("/meetings/{meeting_id}/prep")
+def get_prep_summary(context: CurrentMember, meeting_id: UUID) -> PrepSummary:
+    return prep.build_prep_summary(context, meeting_id)
 
 
 @router.post("/meetings/{meeting_id}/move")

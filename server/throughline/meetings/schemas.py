@@ -17,8 +17,11 @@ from throughline.core.schemas import (
     Title,
 )
 from throughline.gateways.call_links import MAX_URL_LENGTH, is_web_url, parse_call_link
+from throughline.goals.schemas import GoalRead
 from throughline.models.meetings import MeetingFrequency, NotetakerFailure, NotetakerStatus
 from throughline.organizations.schemas import Person
+from throughline.pulses.schemas import PulseRead
+from throughline.tasks.schemas import TaskRead
 
 MAX_NOTES_LENGTH = 100_000
 
@@ -155,6 +158,14 @@ class GeneratedNotesRead(Schema):
     body: str
     discussion_points: list[str]
     suggested_tasks: list[SuggestedTaskRead]
+
+
+class PrepSummary(Schema):
+    """The report's latest Pulses, goals and open tasks that both members of the pair can read."""
+
+    pulses: list[PulseRead]
+    goals: list[GoalRead]
+    open_tasks: list[TaskRead]
 
 
 class AgendaCounts(Schema):
