@@ -3,10 +3,13 @@ import { AppRegistry, TextInput } from 'react-native';
 
 import { App } from '../../App';
 import { createPreviewServices } from '../services/previewServices';
+import { connectAppLinks } from './appLinks';
 
 // The bottom sheet calls this on blur, and react-native-web has it only under its former name.
 TextInput.State.currentlyFocusedInput = TextInput.State
   .currentlyFocusedField as never;
+
+connectAppLinks();
 
 const rootTag = document.getElementById('root')!;
 const services = createPreviewServices(rootTag.dataset.apiUrl!);

@@ -599,6 +599,13 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/meetings/${queryArg.meetingId}` }),
         providesTags: ["meetings"],
       }),
+      getPrepSummary: build.query<
+        GetPrepSummaryApiResponse,
+        GetPrepSummaryApiArg
+      >({
+        query: (queryArg) => ({ url: `/meetings/${queryArg.meetingId}/prep` }),
+        providesTags: ["meetings"],
+      }),
       moveMeeting: build.mutation<MoveMeetingApiResponse, MoveMeetingApiArg>({
         query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/move`,
@@ -738,6 +745,17 @@ const injectedRtkApi = api
           url: `/calendar/connect`,
           method: "POST",
           body: queryArg.calendarConnect,
+        }),
+        invalidatesTags: [],
+      }),
+      completeCalendarConnection: build.mutation<
+        CompleteCalendarConnectionApiResponse,
+        CompleteCalendarConnectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/calendar/complete`,
+          method: "POST",
+          body: queryArg.calendarGrant,
         }),
         invalidatesTags: [],
       }),
@@ -1070,6 +1088,11 @@ export type GetMeetingApiResponse =
 export type GetMeetingApiArg = {
   meetingId: string;
 };
+export type GetPrepSummaryApiResponse =
+  /** status 200 Successful Response */ PrepSummary;
+export type GetPrepSummaryApiArg = {
+  meetingId: string;
+};
 export type MoveMeetingApiResponse =
   /** status 200 Successful Response */ MeetingRead;
 export type MoveMeetingApiArg = {
@@ -1149,6 +1172,11 @@ export type ConnectCalendarApiResponse =
   /** status 200 Successful Response */ CalendarAuthorization;
 export type ConnectCalendarApiArg = {
   calendarConnect: CalendarConnect;
+};
+export type CompleteCalendarConnectionApiResponse =
+  /** status 200 Successful Response */ CalendarStatus;
+export type CompleteCalendarConnectionApiArg = {
+  calendarGrant: CalendarGrant;
 };
 export type Health = {
   status: "ok";
@@ -1865,6 +1893,11 @@ export type MeetingCreate = {
   frequency?: ("weekly" | "biweekly" | "monthly") | null;
   timezone?: string | null;
 };
+export type PrepSummary = {
+  pulses: PulseRead[];
+  goals: GoalRead[];
+  openTasks: TaskRead[];
+};
 export type MeetingMove = {
   startsAt: string;
   durationMinutes?: number | null;
@@ -1915,6 +1948,10 @@ export type CalendarAuthorization = {
 };
 export type CalendarConnect = {
   provider: "google" | "microsoft";
+};
+export type CalendarGrant = {
+  code: string;
+  state: string;
 };
 export const {
   useGetHealthQuery,
@@ -1980,6 +2017,7 @@ export const {
   useListMeetingsQuery,
   useScheduleMeetingMutation,
   useGetMeetingQuery,
+  useGetPrepSummaryQuery,
   useMoveMeetingMutation,
   useUpdateCallLinkMutation,
   useCancelMeetingMutation,
@@ -1994,4 +2032,5 @@ export const {
   useGetCalendarStatusQuery,
   useDisconnectCalendarMutation,
   useConnectCalendarMutation,
+  useCompleteCalendarConnectionMutation,
 } = injectedRtkApi;

@@ -1,3 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { NoPairs } from '../../components/meetings/NoPairs';
+import { PairCard } from '../../components/meetings/PairCard';
+import { PeriodTabs } from '../../components/meetings/PeriodTabs';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { FloatingButton } from '../../components/ui/FloatingButton';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ScreenList } from '../../components/ui/ScreenList';
+import { useMeetingGroups } from '../../hooks/useMeetingGroups';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { spacing } from '../../theme/theme';
+import type { MeetingPeriod } from '../../utils/meetings';
+
 export function MeetingsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [period, setPeriod] = useState<MeetingPeriod>('upcoming');
+  const { groups, query, loadNextPage } = useMeetingGroups(period);
+  const hasPairs = Boolean(useSnapshot().data?.pairs.length);
+  const emptyState =
+    period === 'past' ? (
+      <EmptyState
+        icon="history"
+        title={t('meetings.empty.past')}
+        message={t('meetings.noPastHint')}
+      />
+    ) : (
+      <NoPairs />
+    );
+
+  return (
+    <Screen header={<TabHeader title={t('tabs.Meetings')} />}>
+      <PeriodTabs period={period} onChange={setPeriod} />
+      <ScreenList
+        key={period}
+        data={groups}
+        keyExtractor={pair => pair.id}
+        renderItem={({ item }) => <PairCard pair={item} period={period} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <QueryState
+              query={query}
+              data={groups}
+              errorTitle={t('meetings.loadFailed')}
+            >
+              {({ length }) => length === 0 && emptyState}
+            </QueryState>
+          </View>
+        }
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <Button
+              variant="secondary"
+              label={t('meetings.loadMore')}
+              isBusy={query.isFetchingNextPage}
+              onPress={loadNextPage}
+            />
+          ) : null
+        }
+      />
+      {hasPairs && (
+        <FloatingButton
+          label={t('meetings.new')}
+          onPress={() => navigation.navigate('NewMeeting')}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { paddingTop: spacing.sm } });
