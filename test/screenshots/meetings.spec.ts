@@ -108,6 +108,9 @@ test('a 1:1 before the call', async ({ page }) => {
   await captureScreen(page, 'agenda', 'menu');
   await pressButton(page, t('agenda.delete'));
   await captureSheet(page, 'agenda', 'delete');
+  await pressButton(page, t('prep.showMore'));
+  await pressButton(page, t('prep.openTasks', { count: 3 }));
+  await captureScreen(page, 'meeting-detail', 'prep');
 });
 
 test('generated notes', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { compact } from 'lodash-es';
+import { StyleSheet } from 'react-native';
 
 import type { MeetingListItem } from '../../api/generated';
 import { formatTimestamp } from '../../i18n/formatDates';
@@ -47,7 +48,11 @@ export function MeetingRow({ meeting, showsPartner }: MeetingRowProps) {
         leading={<Avatar name={meeting.partner.displayName} />}
         title={meeting.partner.displayName}
         subtitle={agenda}
-        trailing={<Text color="textSecondary">{time}</Text>}
+        trailing={
+          <Text color="textSecondary" style={styles.time}>
+            {time}
+          </Text>
+        }
         onPress={openMeeting}
       />
     );
@@ -75,3 +80,7 @@ export function MeetingRow({ meeting, showsPartner }: MeetingRowProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  time: { maxWidth: '40%', textAlign: 'right' },
+});

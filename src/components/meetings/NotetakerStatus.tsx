@@ -30,7 +30,9 @@ export function NotetakerStatus({ meeting }: { meeting: MeetingView }) {
       ? unsentStatus
       : meeting.notetakerStatus;
 
-  if (status === 'none' || status === 'ready') {
+  const isFailureSettled =
+    status === 'failed' && meeting.manualNotes && !isUpcoming(meeting, now);
+  if (status === 'none' || status === 'ready' || isFailureSettled) {
     return null;
   }
   const { icon, tone } = APPEARANCES[status];

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  type MeetingRead,
   type PrepSummary,
   type TaskRead,
   useGetPrepSummaryQuery,
@@ -23,6 +22,7 @@ import { ListCard } from '../ui/Card';
 import { EmptyCard } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
+import type { QueryStatus } from '../ui/QueryState';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
@@ -33,15 +33,25 @@ function PrepTaskRow({ task }: { task: TaskRead }) {
   return <TaskRow task={applyTaskWrites(task, writes)} />;
 }
 
+const MAX_COLLAPSED_PULSES = 1;
+const MAX_COLLAPSED_GOALS = 3;
+
+/** The latest Pulse and the first goals show until the rest is asked for. */
 function PrepCard({
   prep: { pulses, goals, openTasks },
+  isExpanded,
 }: {
   prep: PrepSummary;
+  isExpanded: boolean;
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const [areTasksExpanded, setAreTasksExpanded] = useState(false);
+  const visiblePulses = isExpanded
+    ? pulses
+    : pulses.slice(0, MAX_COLLAPSED_PULSES);
+  const visibleGoals = isExpanded ? goals : goals.slice(0, MAX_COLLAPSED_GOALS);
   const overdueCount = openTasks.filter(task => isOverdue(task, today)).length;
 
   if (pulses.length + goals.length + openTasks.length === 0) {
@@ -51,7 +61,7 @@ function PrepCard({
   }
   return (
     <ListCard>
-      {pulses.map(({ id, submittedAt, sentAt, summary }) => (
+      {visiblePulses.map(({ id, submittedAt, sentAt, summary }) => (
         <CompactRow
           key={id}
           icon="pulse"
@@ -62,7 +72,7 @@ function PrepCard({
           onPress={() => navigation.navigate('PulseDetail', { requestId: id })}
         />
       ))}
-      {goals.map(({ id, name, progress, confidence }) => (
+      {visibleGoals.map(({ id, name, progress, confidence }) => (
         <CompactRow
           key={id}
           icon="flag-outline"
@@ -95,36 +105,48 @@ function PrepCard({
   );
 }
 
-/** A failure takes one line, so that the agenda below stays in view. */
-function PrepContent({ meetingId }: { meetingId: string }) {
+/** Not QueryState: a failure here takes one line, so that the agenda below stays in view. */
+function MissingPrep({ query }: { query: QueryStatus }) {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const { currentData, error, isFetching, refetch } = useGetPrepSummaryQuery({
-    meetingId,
-  });
-  if (currentData) {
-    return <PrepCard prep={currentData} />;
-  }
   if (!isOnline) {
     return <EmptyCard icon="cloud-off-outline" message={t('prep.offline')} />;
   }
-  if (error && !isFetching) {
+  if (query.error && !query.isFetching) {
     return (
       <Notice
         tone="warning"
         message={t('prep.loadFailed')}
-        action={{ label: t('common.tryAgain'), onPress: refetch }}
+        action={{ label: t('common.tryAgain'), onPress: query.refetch }}
       />
     );
   }
-  return <Skeleton rowCount={2} />;
+  return <Skeleton />;
 }
 
-export function PrepSection({ meeting }: { meeting: MeetingRead }) {
+export function PrepSection({ meetingId }: { meetingId: string }) {
   const { t } = useTranslation();
+  const query = useGetPrepSummaryQuery({ meetingId });
+  const [isExpanded, setIsExpanded] = useState(false);
+  const prep = query.currentData;
+  const isCollapsible =
+    prep &&
+    (prep.pulses.length > MAX_COLLAPSED_PULSES ||
+      prep.goals.length > MAX_COLLAPSED_GOALS);
+  const toggleAction = {
+    label: isExpanded ? t('prep.showLess') : t('prep.showMore'),
+    onPress: () => setIsExpanded(!isExpanded),
+  };
   return (
-    <Section title={t('prep.title')}>
-      <PrepContent meetingId={meeting.id} />
+    <Section
+      title={t('prep.title')}
+      action={isCollapsible ? toggleAction : undefined}
+    >
+      {prep ? (
+        <PrepCard prep={prep} isExpanded={isExpanded} />
+      ) : (
+        <MissingPrep query={query} />
+      )}
     </Section>
   );
 }

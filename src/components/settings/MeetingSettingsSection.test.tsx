@@ -84,12 +84,13 @@ test('declined consent is explained', async () => {
 test('Disconnect removes the link after a confirmation', async () => {
   const device = createCalendarDevice(link);
   await openSettings(device);
-  device.api.setResponse('DELETE /calendar', () =>
+  device.api.setResponse('DELETE /calendar', () => {
     device.api.setResponse('GET /calendar', {
       configuredProviders: ['google'],
       link: null,
-    }),
-  );
+    });
+    return null;
+  });
 
   await pressText('Disconnect');
   await pressLabel('Disconnect');

@@ -50,7 +50,7 @@ export function MeetingDetailScreen({ route }: ScreenProps<'MeetingDetail'>) {
         {canChange && <CallActions meeting={loadedMeeting} />}
         <NotetakerStatus meeting={loadedMeeting} />
         {isPreparing ? (
-          <PrepSection meeting={loadedMeeting} />
+          <PrepSection meetingId={loadedMeeting.id} />
         ) : (
           <NotesSections meeting={loadedMeeting} />
         )}

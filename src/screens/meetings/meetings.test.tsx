@@ -17,6 +17,7 @@ import {
   pressText,
   renderSignedInApp,
 } from '../../../test/support/renderApp';
+import { readStorageText } from '../../../test/support/startStore';
 
 const NOTES_ROUTE = 'PUT /meetings/{meeting_id}/notes';
 
@@ -157,6 +158,20 @@ test('a notes draft stays after the editor is left', async () => {
   await typeNotes('Half a thought');
 
   await pressLabel('Back');
+  await pressText('Continue');
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('a notes draft survives a restart', async () => {
+  const device = await openMeeting();
+  await typeNotes('Half a thought');
+  await waitFor(async () =>
+    expect(await readStorageText()).toContain('Half a thought'),
+  );
+  screen.unmount();
+
+  await openMeeting(device);
   await pressText('Continue');
 
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
