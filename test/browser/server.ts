@@ -28,7 +28,11 @@ export async function requestJson<Response>(
 ): Promise<Response> {
   const response = await fetch(url, {
     method,
-    headers: { 'Content-Type': 'application/json', ...headers },
+    headers: {
+      'Content-Type': 'application/json',
+      Connection: 'close',
+      ...headers,
+    },
     body: JSON.stringify(body),
   });
   const text = await response.text();

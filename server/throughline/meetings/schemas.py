@@ -1,8 +1,6 @@
 from datetime import date, datetime
-from functools import cache
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
-from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, StringConstraints, computed_field
 from pydantic_core import PydanticCustomError
@@ -14,6 +12,7 @@ from throughline.core.schemas import (
     NormalizedText,
     Schema,
     Timestamp,
+    Timezone,
     Title,
 )
 from throughline.gateways.call_links import MAX_URL_LENGTH, is_web_url, parse_call_link
@@ -25,18 +24,10 @@ from throughline.tasks.schemas import TaskRead
 
 MAX_NOTES_LENGTH = 100_000
 
-get_timezone_names = cache(available_timezones)
-
 
 def check_web_url(value: str) -> str:
     if not is_web_url(value):
         raise PydanticCustomError("invalid_call_url", "Value must be an http or https URL")
-    return value
-
-
-def check_timezone(value: str) -> str:
-    if value not in get_timezone_names():
-        raise PydanticCustomError("unknown_timezone", "Value must be an IANA timezone name")
     return value
 
 
@@ -58,7 +49,7 @@ class MeetingCreate(Schema):
     duration_minutes: DurationMinutes = 30
     call_url: CallUrl | None = None
     frequency: MeetingFrequency | None = None
-    timezone: Annotated[str, AfterValidator(check_timezone)] | None = None
+    timezone: Timezone | None = None
 
 
 class MeetingMove(Schema):

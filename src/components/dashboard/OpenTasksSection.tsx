@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../store/hooks';
 import { selectTasksByScope } from '../../store/taskSelectors';
 import { countUnfinished } from '../../utils/tasks';
-import { ApprovalPrompt } from '../cascades/ApprovalPrompt';
 import { TaskRow } from '../tasks/TaskRow';
 import { ListCard } from '../ui/Card';
 import { EmptyCard } from '../ui/EmptyState';
@@ -12,7 +11,7 @@ import { Section } from '../ui/Section';
 
 const MAX_ROWS = 5;
 
-function OpenTasks() {
+export function OpenTasksSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tasks = useAppSelector(selectTasksByScope).owned;
@@ -48,14 +47,5 @@ function OpenTasks() {
         ))}
       </ListCard>
     </Section>
-  );
-}
-
-export function OpenTasksSection() {
-  return (
-    <>
-      <ApprovalPrompt />
-      <OpenTasks />
-    </>
   );
 }

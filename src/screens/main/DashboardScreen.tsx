@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ApprovalPrompt } from '../../components/cascades/ApprovalPrompt';
 import { DashboardHeader } from '../../components/dashboard/DashboardHeader';
 import { NextMeetingsSection } from '../../components/dashboard/NextMeetingsSection';
 import { OpenTasksSection } from '../../components/dashboard/OpenTasksSection';
@@ -29,6 +30,7 @@ export function DashboardScreen() {
           {() => (
             <>
               <PendingPulsesSection />
+              <ApprovalPrompt />
               <NextMeetingsSection />
               <TeamPulseSection />
               <OpenTasksSection />
