@@ -1,4 +1,3 @@
-const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const { THROUGHLINE_API_URL, THROUGHLINE_SENTRY_DSN } = process.env;
@@ -6,9 +5,5 @@ const { THROUGHLINE_API_URL, THROUGHLINE_SENTRY_DSN } = process.env;
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // Babel inlines these variables, so a cached module is stale when they change.
   cacheVersion: [THROUGHLINE_API_URL, THROUGHLINE_SENTRY_DSN].join(),
-  resolver: {
-    blockList: ['server', 'test-results'].map(
-      directory => new RegExp(`^${path.join(__dirname, directory)}/`),
-    ),
-  },
+  resolver: { blockList: [/\/server\/(\.venv|var)\//, /\/test-results\//] },
 });

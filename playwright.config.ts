@@ -35,6 +35,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
+    { name: 'benchmarks', testDir: 'test/benchmarks', timeout: 600_000 },
     { name: 'acceptance', testDir: 'test/acceptance', fullyParallel: true },
     {
       name: 'screenshots',

@@ -30,6 +30,11 @@
       textarea {
         outline: none;
       }
+      /* Metro inlines the `native` branch of Platform.select here too, which gives the rows of
+         react-native-sortables an opaque shadow beside their own drop-shadow filter. */
+      [style*='drop-shadow'] {
+        box-shadow: none !important;
+      }
     </style>
   </head>
   <body>

@@ -9,13 +9,6 @@ import { connectAppLinks } from './appLinks';
 TextInput.State.currentlyFocusedInput = TextInput.State
   .currentlyFocusedField as never;
 
-// Metro inlines the `native` branch of Platform.select here too, which gives the rows of
-// react-native-sortables an opaque shadow beside their own drop-shadow filter.
-document.head.insertAdjacentHTML(
-  'beforeend',
-  '<style>[style*="drop-shadow"] { box-shadow: none !important }</style>',
-);
-
 connectAppLinks();
 
 const rootTag = document.getElementById('root')!;

@@ -1,4 +1,4 @@
-/** Serves the browser preview. With --release it serves the release build of React. */
+/** Serves the browser preview. `/?release` loads the release build of the JavaScript. */
 const fs = require('node:fs');
 const Metro = require('metro');
 
@@ -6,21 +6,20 @@ const metroConfig = require('./metro.config');
 
 const apiPort = Number(process.env.DEV_PORT ?? 8100);
 const previewPort = apiPort + 3;
-const isDevelopmentBuild = !process.argv.includes('--release');
 
 const page = fs
   .readFileSync(require.resolve('./index.html'), 'utf8')
-  .replace('{{apiUrl}}', `http://localhost:${apiPort}`)
-  .replace('{{dev}}', String(isDevelopmentBuild));
+  .replace('{{apiUrl}}', `http://localhost:${apiPort}`);
 
 const iconFont = fs.readFileSync(
   require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 );
 
 function servePage(request, response, next) {
-  const { pathname } = new URL(request.url, 'http://localhost');
+  const { pathname, searchParams } = new URL(request.url, 'http://localhost');
   if (pathname === '/' || pathname === '/sign-in') {
-    response.writeHead(200, { 'Content-Type': 'text/html' }).end(page);
+    const html = page.replace('{{dev}}', String(!searchParams.has('release')));
+    response.writeHead(200, { 'Content-Type': 'text/html' }).end(html);
   } else if (pathname === '/icons.ttf') {
     response.writeHead(200, { 'Content-Type': 'font/ttf' }).end(iconFont);
   } else {
@@ -36,6 +35,7 @@ const config = {
 
 Metro.runServer(config, {
   host: 'localhost',
+  watch: true,
   unstable_extraMiddleware: [servePage],
   onReady: () => console.log(`Preview: http://localhost:${previewPort}`),
 });

@@ -37,6 +37,19 @@ export function isAccessRefusal({ code }: ApiError): boolean {
   ].includes(code);
 }
 
+/** `token` is the request's: a late answer to an earlier session must not end the current one. */
+export function reportAccessRefusal(
+  error: ApiError,
+  token: string | null,
+  orgId: string | null,
+): AppThunk {
+  return (dispatch, getState) => {
+    if (token && token === getState().session.token && isAccessRefusal(error)) {
+      dispatch(accessRefused({ error, orgId }));
+    }
+  };
+}
+
 /** Rejects with an ApiError. */
 export function sendRequest<Response>(
   { body, ...request }: ApiRequest,
@@ -60,14 +73,7 @@ export function sendRequest<Response>(
       return response.data;
     } catch (cause) {
       const error = toApiError(cause);
-      // A late answer to an earlier session must not end the current one.
-      if (
-        token &&
-        token === getState().session.token &&
-        isAccessRefusal(error)
-      ) {
-        dispatch(accessRefused({ error, orgId }));
-      }
+      dispatch(reportAccessRefusal(error, token, orgId));
       throw error;
     }
   };

@@ -9,7 +9,7 @@ import type { RootState } from '../store/store';
 import type { QueuedWrite } from '../sync/writeTypes';
 
 /** Increase it, and migrate in `readStoredState`, when a stored value changes shape. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const MAX_CACHED_QUERIES = 200;
 

@@ -35,5 +35,9 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
     enableCaptureFailedRequests: false,
     beforeSend: removeUserContent,
   });
-  return { reportError: error => Sentry.captureException(error) };
+  return {
+    reportError(error) {
+      Sentry.captureException(error);
+    },
+  };
 }

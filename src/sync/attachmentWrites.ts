@@ -3,12 +3,11 @@ import { attempt, unionBy } from 'lodash-es';
 
 import {
   buildAuthHeaders,
-  isAccessRefusal,
+  reportAccessRefusal,
   type RequestScope,
 } from '../api/client';
 import { createApiError, parseErrorResponse } from '../api/errors';
 import type { AttachmentRead } from '../api/generated';
-import { accessRefused } from '../store/sessionSlice';
 import type { AppThunk } from '../store/store';
 import { getTaskEntityKey, updateCachedTask } from './taskWrites';
 import { setUploadProgress } from './uploadProgress';
@@ -64,10 +63,7 @@ function sendUpload(
       status === STATUS_TOO_LARGE && !text.startsWith('{')
         ? createApiError('file_too_large', status)
         : parseErrorResponse(status, attempt(JSON.parse, text));
-    // A late answer to an earlier session must not end the current one.
-    if (token === getState().session.token && isAccessRefusal(error)) {
-      dispatch(accessRefused({ error, orgId }));
-    }
+    dispatch(reportAccessRefusal(error, token, orgId));
     // In a 409, `current` is the task, which `storeResponse` would take for an attachment.
     throw { ...error, current: null };
   };

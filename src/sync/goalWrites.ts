@@ -8,7 +8,8 @@ import {
   type GoalUpdateRead,
 } from '../api/generated';
 import { formatValueWithUnit } from '../i18n/formatGoalValues';
-import { selectMembershipId, selectSnapshot } from '../store/selectors';
+import { selectMembershipId } from '../store/selectors';
+import { replaceRow, updateSnapshot } from '../store/snapshotCache';
 import type { AppThunk } from '../store/store';
 import type { GoalMeasure } from '../utils/goals';
 import type { WriteDefinition, WriteDefinitions } from './writeTypes';
@@ -22,40 +23,23 @@ export interface GoalWritePayloads {
   };
 }
 
-function replaceSnapshotGoals(
-  replaceGoals: (goals: GoalDetail[]) => GoalDetail[],
-): AppThunk {
-  return (dispatch, getState) => {
-    const goals = selectSnapshot(getState())?.goals;
-    if (goals) {
-      dispatch(
-        api.util.patchQueryData('getSnapshot', undefined, [
-          { op: 'replace', path: ['goals'], value: replaceGoals(goals) },
-        ]),
-      );
-    }
-  };
-}
-
 export function removeOwnGoal(goalId: string): AppThunk {
-  return replaceSnapshotGoals(goals => goals.filter(({ id }) => id !== goalId));
+  return updateSnapshot(({ goals }) => ({
+    goals: goals.filter(({ id }) => id !== goalId),
+  }));
 }
 
 /** Replaces the goal in its detail entry when that is cached, and an own goal in the snapshot. */
 export function storeGoal(goal: GoalDetail): AppThunk {
   return (dispatch, getState) => {
-    if (goal.owner.id === selectMembershipId(getState())) {
-      dispatch(
-        replaceSnapshotGoals(goals => [
-          ...goals.filter(({ id }) => id !== goal.id),
-          goal,
-        ]),
-      );
-    }
+    const isOwn = goal.owner.id === selectMembershipId(getState());
     dispatch(
-      api.util.patchQueryData('getGoal', { goalId: goal.id }, [
-        { op: 'replace', path: [], value: goal },
-      ]),
+      updateSnapshot(({ goals }) => ({
+        goals: replaceRow(goals, goal, isOwn),
+      })),
+    );
+    dispatch(
+      api.util.updateQueryData('getGoal', { goalId: goal.id }, () => goal),
     );
   };
 }

@@ -12,7 +12,7 @@ import {
   api,
   type MeetingRead,
 } from '../api/generated';
-import { selectSnapshot } from '../store/selectors';
+import { replaceRow, updateSnapshot } from '../store/snapshotCache';
 import type { AppThunk } from '../store/store';
 import { isUpcoming } from '../utils/meetings';
 import type {
@@ -44,19 +44,13 @@ export type AgendaWrite = QueuedWrite<keyof AgendaWritePayloads>;
 
 /** Replaces the meeting in the snapshot and in its detail entry. */
 export function storeMeeting(meeting: MeetingRead): AppThunk {
-  return (dispatch, getState) => {
-    const snapshot = selectSnapshot(getState());
-    if (snapshot) {
-      const meetings = snapshot.meetings.filter(({ id }) => id !== meeting.id);
-      if (isUpcoming(meeting, Date.now())) {
-        meetings.push(meeting);
-      }
-      dispatch(
-        api.util.patchQueryData('getSnapshot', undefined, [
-          { op: 'replace', path: ['meetings'], value: meetings },
-        ]),
-      );
-    }
+  return dispatch => {
+    const isIncluded = isUpcoming(meeting, Date.now());
+    dispatch(
+      updateSnapshot(({ meetings }) => ({
+        meetings: replaceRow(meetings, meeting, isIncluded),
+      })),
+    );
     dispatch(
       api.util.upsertQueryEntries([
         {

@@ -9,7 +9,7 @@ import {
   type PulseSubmission,
 } from '../api/generated';
 import { formatValueWithUnit } from '../i18n/formatGoalValues';
-import { selectSnapshot } from '../store/selectors';
+import { replaceRow, updateSnapshot } from '../store/snapshotCache';
 import type { AppThunk } from '../store/store';
 import type { WriteDefinition, WriteDefinitions } from './writeTypes';
 
@@ -19,19 +19,12 @@ export interface PulseWritePayloads {
 }
 
 function storeAnsweredPulse(pulse: PulseDetail): AppThunk {
-  return (dispatch, getState) => {
-    const pendingPulses = selectSnapshot(getState())?.pendingPulses;
-    if (pendingPulses) {
-      dispatch(
-        api.util.patchQueryData('getSnapshot', undefined, [
-          {
-            op: 'replace',
-            path: ['pendingPulses'],
-            value: pendingPulses.filter(({ id }) => id !== pulse.id),
-          },
-        ]),
-      );
-    }
+  return dispatch => {
+    dispatch(
+      updateSnapshot(({ pendingPulses }) => ({
+        pendingPulses: replaceRow(pendingPulses, pulse, false),
+      })),
+    );
     dispatch(
       api.util.upsertQueryEntries([
         {

@@ -10,7 +10,8 @@ import {
   type TaskStatusChange,
 } from '../api/generated';
 import { formatDate } from '../i18n/formatDates';
-import { selectMembershipId, selectSnapshot } from '../store/selectors';
+import { selectMembershipId } from '../store/selectors';
+import { replaceRow, updateSnapshot } from '../store/snapshotCache';
 import type { AppThunk } from '../store/store';
 import { isInWorkingSet } from '../utils/tasks';
 import type { WriteDefinition, WriteDefinitions } from './writeTypes';
@@ -30,22 +31,14 @@ export interface TaskWritePayloads {
 /** Replaces the task in the snapshot, and in its detail entry when that is cached. */
 export function storeTask(task: TaskRead): AppThunk {
   return (dispatch, getState) => {
-    const snapshot = selectSnapshot(getState());
-    if (snapshot) {
-      const tasks = snapshot.tasks.filter(({ id }) => id !== task.id);
-      if (isInWorkingSet(task, selectMembershipId(getState()))) {
-        tasks.push(task);
-      }
-      dispatch(
-        api.util.patchQueryData('getSnapshot', undefined, [
-          { op: 'replace', path: ['tasks'], value: tasks },
-        ]),
-      );
-    }
+    const isIncluded = isInWorkingSet(task, selectMembershipId(getState()));
     dispatch(
-      api.util.patchQueryData('getTask', { taskId: task.id }, [
-        { op: 'replace', path: [], value: task },
-      ]),
+      updateSnapshot(({ tasks }) => ({
+        tasks: replaceRow(tasks, task, isIncluded),
+      })),
+    );
+    dispatch(
+      api.util.updateQueryData('getTask', { taskId: task.id }, () => task),
     );
   };
 }

@@ -94,13 +94,11 @@ test('an organization goes from the command line to a manager’s Dashboard', as
   await pressButton(page, 'Sign in');
   await page.getByRole('link', { name: 'Import' }).click();
   const csv = `Name;Email;Manager email\nRob Ek;${reportEmail};${managerEmail}\nMia Ås;${managerEmail};`;
-  await page
-    .getByLabel('CSV file')
-    .setInputFiles({
-      name: 'people.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(csv, 'latin1'),
-    });
+  await page.getByLabel('CSV file').setInputFiles({
+    name: 'people.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csv, 'latin1'),
+  });
   await pressButton(page, 'Preview changes');
   await pressButton(page, 'Save and send invitations');
   await expect(page.getByRole('link', { name: 'Mia Ås' })).toBeVisible();

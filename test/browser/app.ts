@@ -89,8 +89,9 @@ export async function submitSignIn(
 export async function signIn(
   page: Page,
   credentials: Credentials,
+  path = '/',
 ): Promise<void> {
-  await page.goto('/');
+  await page.goto(path);
   await submitSignIn(page, credentials);
   await expect(findText(page, t('dashboard.openTasks'))).toBeVisible();
 }

@@ -30,13 +30,11 @@ async function openLink(page: Page, name: string) {
 
 async function previewImport(page: Page, csv: string) {
   await openLink(page, 'Import');
-  await page
-    .getByLabel('CSV file')
-    .setInputFiles({
-      name: 'people.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(csv),
-    });
+  await page.getByLabel('CSV file').setInputFiles({
+    name: 'people.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csv),
+  });
   await pressButton(page, 'Preview changes');
 }
 
