@@ -2,7 +2,6 @@ import '@shopify/flash-list/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { notificationStorage } from '../../src/repositories/notificationLog';
@@ -30,8 +29,6 @@ for (const level of ['warn', 'error'] as const) {
   console[level] = (...args) =>
     LIBRARY_NOTICES.test(String(args[0])) || log(...args);
 }
-
-jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });

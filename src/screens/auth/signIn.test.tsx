@@ -61,6 +61,7 @@ test('Try again repeats a sign-in that did not reach the server', async () => {
   device.api.setResponse('POST /auth/login', NO_RESPONSE);
   renderApp(device);
   await submitPassword();
+  await screen.findByText('Couldn’t reach the server.');
   device.api.setResponse('POST /auth/login', buildSession());
 
   await pressText('Try again');
