@@ -8,6 +8,13 @@ import {
   SERVER_ENVIRONMENT,
 } from './test/browser/addresses';
 
+const FIRST_RUN_FILE = 'firstRun.spec.ts';
+
+// Only the screenshots show the demo organizations. Every other test creates its own data.
+const demoOption = process.argv.includes('screenshots')
+  ? '--demo'
+  : '--no-demo';
+
 // With DEV_PORT set, the tests use the stack that is already running on that port.
 const reuseExistingServer = Boolean(process.env.DEV_PORT);
 const gracefulShutdown = { signal: 'SIGTERM', timeout: 15_000 } as const;
@@ -36,7 +43,18 @@ export default defineConfig({
   },
   projects: [
     { name: 'benchmarks', testDir: 'test/benchmarks', timeout: 600_000 },
-    { name: 'acceptance', testDir: 'test/acceptance', fullyParallel: true },
+    {
+      name: 'first-run',
+      testDir: 'test/acceptance',
+      testMatch: FIRST_RUN_FILE,
+    },
+    {
+      name: 'acceptance',
+      testDir: 'test/acceptance',
+      testIgnore: FIRST_RUN_FILE,
+      dependencies: ['first-run'],
+      fullyParallel: true,
+    },
     {
       name: 'screenshots',
       testDir: 'test/screenshots',
@@ -45,11 +63,10 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'npm run dev:server -- --reset',
+      command: `npm run dev:server -- --reset ${demoOption}`,
       url: `${API_URL}/health`,
       env: SERVER_ENVIRONMENT,
       timeout: 240_000,
-      stderr: 'ignore',
       reuseExistingServer,
       gracefulShutdown,
     },

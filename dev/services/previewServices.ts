@@ -1,3 +1,5 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
 import { version } from '../../package.json';
 import type { NetworkMonitor } from '../../src/services/networkMonitor';
 import {
@@ -23,12 +25,14 @@ import { createBrowserNotifier } from './browserNotifier';
 import { createFakePushGateway } from './fakePushGateway';
 import { popupIdentityProvider } from './popupIdentityProvider';
 
-const TOKEN_KEY = 'preview-token';
+// A database of its own, because the app removes keys that it does not know from its storage.
+const keychain = createAsyncStorage('keychain');
+const TOKEN_KEY = 'token';
 
 const browserTokenStore: TokenStore = {
-  readToken: async () => localStorage.getItem(TOKEN_KEY),
-  writeToken: async token => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  readToken: () => keychain.getItem(TOKEN_KEY),
+  writeToken: token => keychain.setItem(TOKEN_KEY, token),
+  deleteToken: () => keychain.removeItem(TOKEN_KEY),
 };
 
 const browserNetworkMonitor: NetworkMonitor = {

@@ -10,6 +10,18 @@ import { type ApiRequest, sendRequest } from './client';
 import { type ApiError, toApiError } from './errors';
 
 const MAX_READ_RETRIES = 2;
+const REPLAY_IDLE_MS = 150;
+
+/** Resolves once no write has been confirmed for REPLAY_IDLE_MS. */
+async function waitForIdleReplay(
+  getConfirmedCount: () => number,
+): Promise<void> {
+  let confirmedCount;
+  while (confirmedCount !== getConfirmedCount()) {
+    confirmedCount = getConfirmedCount();
+    await new Promise(resolve => setTimeout(resolve, REPLAY_IDLE_MS));
+  }
+}
 
 const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   request,
@@ -20,10 +32,12 @@ const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   const confirmedCount = getConfirmedCount();
   try {
     const data = await (api.dispatch as AppDispatch)(sendRequest(request));
+    if (api.type !== 'query' || confirmedCount === getConfirmedCount()) {
+      return { data };
+    }
     // A read that overlapped a confirmed write may predate it, and would undo it on screen.
-    const isStale =
-      api.type === 'query' && confirmedCount !== getConfirmedCount();
-    return isStale ? sendQuery(request, api, {}) : { data };
+    await waitForIdleReplay(getConfirmedCount);
+    return sendQuery(request, api, {});
   } catch (error) {
     return { error: toApiError(error) };
   }

@@ -44,8 +44,9 @@ export function reportAccessRefusal(
   orgId: string | null,
 ): AppThunk {
   return (dispatch, getState) => {
-    if (token && token === getState().session.token && isAccessRefusal(error)) {
-      dispatch(accessRefused({ error, orgId }));
+    const { user, token: currentToken } = getState().session;
+    if (user && token === currentToken && isAccessRefusal(error)) {
+      dispatch(accessRefused({ error, userId: user.id, orgId }));
     }
   };
 }

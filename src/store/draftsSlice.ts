@@ -27,7 +27,9 @@ export const draftsSlice = createSlice({
       )
       .addCase(accessRefused, (state, { payload }) =>
         payload.error.code === 'membership_inactive'
-          ? omitBy(state, (_value, key) => key.includes(`/${payload.orgId}/`))
+          ? omitBy(state, (_value, key) =>
+              key.startsWith(`${payload.userId}/${payload.orgId}/`),
+            )
           : state,
       ),
 });

@@ -49,7 +49,11 @@ export const queueSlice = createSlice({
       )
       .addCase(accessRefused, (state, { payload }) => {
         if (payload.error.code === 'membership_inactive') {
-          removeWrites(state, write => write.orgId === payload.orgId);
+          removeWrites(
+            state,
+            write =>
+              write.userId === payload.userId && write.orgId === payload.orgId,
+          );
         }
       }),
 });

@@ -30,6 +30,7 @@ export const initialSessionState: SessionState = {
 
 export const accessRefused = createAction<{
   error: ApiError;
+  userId: string;
   orgId: string | null;
 }>('session/accessRefused');
 

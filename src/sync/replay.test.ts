@@ -299,6 +299,24 @@ describe('the queue', () => {
     expect(device.api.getRequests(COMPLETE)).toHaveLength(1);
   });
 
+  test('outlives the deactivation of another user of this phone', async () => {
+    const { device, store } = await expireSession();
+    const user = { ...buildSession().user, id: 'user-jonas' };
+    device.api.setResponse(
+      'POST /auth/login',
+      buildSession({ user, token: 'token-jonas' }),
+    );
+    device.api.setResponse(
+      'GET /me/snapshot',
+      answerError(403, 'membership_inactive'),
+    );
+    await store.dispatch(signInWithPassword('jonas@acme.example', 'password'));
+
+    await store.dispatch(api.endpoints.getSnapshot.initiate());
+
+    expect(store.getState().queue.writes).toHaveLength(1);
+  });
+
   test('replays with its own organization after a switch', async () => {
     const { device, store } = await startWithOfflineCompletion();
     store.dispatch(organizationSelected(VESTKAFFE.orgId));
