@@ -4,6 +4,7 @@ const { mergeConfig } = require('@react-native/metro-config');
 const phoneConfig = require('../../metro.config');
 
 module.exports = mergeConfig(phoneConfig, {
+  watchFolders: [phoneConfig.projectRoot],
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],

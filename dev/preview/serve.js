@@ -35,7 +35,6 @@ const config = {
 
 Metro.runServer(config, {
   host: 'localhost',
-  watch: true,
   unstable_extraMiddleware: [servePage],
   onReady: () => console.log(`Preview: http://localhost:${previewPort}`),
 });
