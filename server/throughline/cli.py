@@ -1,6 +1,8 @@
 """The `throughline` command. Every subcommand reads its settings from the environment."""
 
 import json
+import os
+import signal
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -10,6 +12,7 @@ from uuid import UUID
 
 import typer
 import uvicorn
+from celery.signals import beat_init
 from pydantic import ValidationError
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -52,10 +55,17 @@ def run_worker(processes: int = 4) -> None:
     create_worker(create_runtime(Settings())).start(["--quiet", "worker", f"-c{processes}"])
 
 
+def install_exit_handlers(**_arguments: object) -> None:
+    """Celery's handler raises SystemExit, which Python discards when it interrupts a finalizer."""
+    for signal_number in (signal.SIGTERM, signal.SIGINT):
+        signal.signal(signal_number, lambda *_: os._exit(0))
+
+
 @cli.command("scheduler")
 def run_scheduler() -> None:
     """Enqueue the periodic jobs."""
     configure_logging()
+    beat_init.connect(install_exit_handlers)
     create_worker(create_runtime(Settings())).start(["--quiet", "beat"])
 
 

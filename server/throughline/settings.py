@@ -71,6 +71,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
     database_pool_size: int = Field(default=10, ge=1, le=32)
+    database_timeout_seconds: int = Field(default=60, ge=1)
     storage_url: str | None = None
 
     smtp: SmtpSettings | None = None

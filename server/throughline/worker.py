@@ -1,5 +1,7 @@
 """The Celery application that runs and schedules jobs."""
 
+from datetime import UTC, datetime
+
 import structlog
 from celery import Celery
 
@@ -55,6 +57,9 @@ def create_worker(runtime: Runtime) -> Celery:
             job.name: {
                 "task": job.name,
                 "schedule": job.interval_seconds,
+                # The schedule is not stored, so every job is due at the start. Otherwise frequent
+                # restarts would postpone an hourly job indefinitely.
+                "last_run_at": datetime.fromtimestamp(0, UTC),
                 "options": {"expires": job.interval_seconds},
             }
             for job in JOBS

@@ -6,11 +6,11 @@ from contextlib import contextmanager
 import uvicorn
 
 
-def wait_until(condition, timeout_seconds=20):
+def wait_until(condition, timeout_seconds=20, interval_seconds=0.02):
     deadline = time.monotonic() + timeout_seconds
     while not (result := condition()):
         assert time.monotonic() < deadline, f"Condition was false for {timeout_seconds} s"
-        time.sleep(0.02)
+        time.sleep(interval_seconds)
     return result
 
 

@@ -10,7 +10,7 @@ from fastapi import APIRouter, Depends, Request, Response
 
 from throughline.admin.pages import FORM_ERRORS, SESSION_COOKIE, PageRoute, redirect_to, render_page
 from throughline.auth.sessions import authenticate_member
-from throughline.core.dependencies import CurrentRuntime
+from throughline.core.dependencies import CurrentRuntime, ReservedConnection
 from throughline.core.errors import ForbiddenError
 from throughline.core.member import MemberContext
 from throughline.core.runtime import Runtime
@@ -78,7 +78,9 @@ class AdminRequest:
         return self.redirect_with_notice(next_path, notice)
 
 
-def get_admin_request(request: Request, runtime: CurrentRuntime, org_id: UUID) -> AdminRequest:
+def get_admin_request(
+    request: Request, runtime: CurrentRuntime, org_id: UUID, _connection: ReservedConnection
+) -> AdminRequest:
     """Refuses anyone but an admin before a body is read."""
     admin = AdminRequest(request, runtime, org_id)
     with admin.begin_transaction():

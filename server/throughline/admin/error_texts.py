@@ -29,6 +29,7 @@ TEXT_BY_CODE = {
     "email_not_verified": "Your provider doesn’t confirm your email address. "
     "Sign in from the link in your invitation.",
     "too_many_attempts": "Too many attempts. Wait a few minutes and try again.",
+    "unavailable": "The server is busy. Wait a moment and try again.",
     "already_member": "This person is already in the organization.",
     "unknown_person": "Nobody active in the organization has this email address.",
     "reporting_cycle": "This would make someone their own manager, directly or through others.",

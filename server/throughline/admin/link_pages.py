@@ -97,7 +97,7 @@ def show_invitation(request: Request, session: DatabaseSession, token: str) -> R
 
 @router.post("/invitations/{token}")
 def accept_invitation(
-    request: Request, session: DatabaseSession, token: str, form: SubmittedForm
+    request: Request, form: SubmittedForm, session: DatabaseSession, token: str
 ) -> Response:
     invitation = find_invitation_by_token(session, get_settings(request), token)
     if invitation is None:
@@ -120,7 +120,7 @@ def show_password_reset(request: Request, session: DatabaseSession, token: str) 
 
 @router.post("/password-resets/{token}")
 def submit_password_reset(
-    request: Request, session: DatabaseSession, token: str, form: SubmittedForm
+    request: Request, form: SubmittedForm, session: DatabaseSession, token: str
 ) -> Response:
     user = find_reset_user(session, get_settings(request), token)
     if user is None:

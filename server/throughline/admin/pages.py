@@ -76,6 +76,7 @@ async def read_form(request: Request) -> FormData:
     return form
 
 
+# Precedes DatabaseSession in a route's parameters, so that a slow body holds no connection.
 SubmittedForm = Annotated[FormData, Depends(read_form)]
 
 

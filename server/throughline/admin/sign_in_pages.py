@@ -20,6 +20,7 @@ from throughline.admin.pages import (
 from throughline.auth import sessions
 from throughline.auth.attempts import count_anonymous_request
 from throughline.auth.dependencies import ClientAddress
+from throughline.auth.password_sign_in import sign_in_with_password
 from throughline.auth.passwords import request_password_reset
 from throughline.auth.provider_sign_in import sign_in_with_provider, start_authorization
 from throughline.auth.schemas import (
@@ -28,8 +29,7 @@ from throughline.auth.schemas import (
     ProviderSignIn,
     SessionRead,
 )
-from throughline.auth.service import sign_in_with_password
-from throughline.core.dependencies import CurrentRuntime, DatabaseSession
+from throughline.core.dependencies import CurrentRuntime, DatabaseSession, ReservedConnection
 from throughline.core.errors import ApiError, UnauthorizedError
 from throughline.gateways.identity_providers import (
     Provider,
@@ -82,15 +82,12 @@ def show_sign_in(request: Request) -> Response:
 
 
 @router.post("/sign-in")
-def submit_password(
-    request: Request, runtime: CurrentRuntime, address: ClientAddress, form: SubmittedForm
+async def submit_password(
+    request: Request, address: ClientAddress, form: SubmittedForm
 ) -> Response:
     try:
         credentials = PasswordSignIn.model_validate(dict(form))
-        with runtime.begin_transaction() as session:
-            return store_session(
-                request, sign_in_with_password(session, runtime.settings, credentials, address)
-            )
+        return store_session(request, await sign_in_with_password(request, credentials, address))
     except (ValidationError, ApiError) as error:
         return render_sign_in(request, error, form)
 
@@ -125,7 +122,12 @@ def start_provider_sign_in(
 
 @router.get("/sign-in/{provider}/callback")
 def complete_provider_sign_in(
-    request: Request, runtime: CurrentRuntime, provider: Provider, state: str = "", code: str = ""
+    request: Request,
+    runtime: CurrentRuntime,
+    _connection: ReservedConnection,
+    provider: Provider,
+    state: str = "",
+    code: str = "",
 ) -> Response:
     code_verifier, _, invitation_token = request.cookies.get(FLOW_COOKIE, "").partition(":")
     try:
@@ -150,7 +152,7 @@ def show_forgot_password(request: Request) -> Response:
 
 @router.post("/forgot-password")
 def submit_forgot_password(
-    request: Request, session: DatabaseSession, address: ClientAddress, form: SubmittedForm
+    request: Request, form: SubmittedForm, session: DatabaseSession, address: ClientAddress
 ) -> Response:
     try:
         count_anonymous_request(get_settings(request), address)
@@ -164,7 +166,7 @@ def submit_forgot_password(
 
 
 @router.post("/sign-out")
-def sign_out(request: Request, session: DatabaseSession, _form: SubmittedForm) -> Response:
+def sign_out(request: Request, _form: SubmittedForm, session: DatabaseSession) -> Response:
     token = request.cookies.get(SESSION_COOKIE, "")
     sessions.sign_out(sessions.authenticate_user(session, get_settings(request), token))
     response = redirect_to("/admin/sign-in")

@@ -27,23 +27,25 @@ RESET_LIFETIME = timedelta(hours=1)
 password_context = CryptContext(schemes=["bcrypt_sha256"])
 
 
-def find_user_by_password(
-    session: Session, settings: Settings, email: str, password: str
-) -> User | None:
-    """Takes the same time for an unknown email as for a wrong password."""
+def find_password_hash(session: Session, email: str) -> str | None:
+    with use_role(session, AUTH_ROLE):
+        return session.scalar(
+            select(Identity.password_hash)
+            .join(User, Identity.user_id == User.id)
+            .where(User.email == email, Identity.provider == "password")
+        )
+
+
+def verify_password(
+    settings: Settings, email: str, password: str, password_hash: str | None
+) -> bool:
+    """Takes the same time without a `password_hash` as for a wrong password."""
     attempts = AttemptCounter(settings, PASSWORD_ATTEMPTS_PER_EMAIL, email)
     attempts.count_attempt()
-    with use_role(session, AUTH_ROLE):
-        row = session.execute(
-            select(User, Identity.password_hash)
-            .join(Identity, Identity.user_id == User.id)
-            .where(User.email == email, Identity.provider == "password")
-        ).one_or_none()
-    user, password_hash = row or (None, None)
     if not password_context.verify(password, password_hash):
-        return None
+        return False
     attempts.reset_attempts()
-    return user
+    return True
 
 
 def store_password_hash(session: Session, user_id: UUID, password_hash: str) -> None:
@@ -64,7 +66,8 @@ def change_password(context: UserContext, settings: Settings, body: PasswordChan
     """Signs out the user's other devices."""
     session = context.session
     email = session.get_one(User, context.user_id).email
-    if find_user_by_password(session, settings, email, body.current_password) is None:
+    password_hash = find_password_hash(session, email)
+    if not verify_password(settings, email, body.current_password, password_hash):
         raise InvalidFieldError("currentPassword", "wrong_password", "currentPassword is incorrect")
     with use_role(session, AUTH_ROLE):
         store_password_hash(session, context.user_id, password_context.hash(body.new_password))

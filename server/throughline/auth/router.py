@@ -1,6 +1,6 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
-from throughline.auth import passwords, provider_sign_in, service, sessions
+from throughline.auth import password_sign_in, passwords, provider_sign_in, service, sessions
 from throughline.auth.attempts import count_anonymous_request
 from throughline.auth.dependencies import ClientAddress, CurrentUser
 from throughline.auth.schemas import (
@@ -28,10 +28,10 @@ def list_sign_in_methods(runtime: CurrentRuntime) -> SignInMethods:
 
 
 @router.post("/auth/login")
-def sign_in_with_password(
-    session: DatabaseSession, runtime: CurrentRuntime, address: ClientAddress, body: PasswordSignIn
+async def sign_in_with_password(
+    request: Request, address: ClientAddress, body: PasswordSignIn
 ) -> SessionRead:
-    return service.sign_in_with_password(session, runtime.settings, body, address)
+    return await password_sign_in.sign_in_with_password(request, body, address)
 
 
 @router.post("/auth/oauth/{provider}/start")

@@ -4,12 +4,10 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from throughline.auth.attempts import count_anonymous_request
 from throughline.auth.invitations import delete_invitations
-from throughline.auth.passwords import find_user_by_password
-from throughline.auth.schemas import PasswordSignIn, SessionRead, UserRead, UserUpdate
+from throughline.auth.schemas import SessionRead, UserRead, UserUpdate
 from throughline.auth.sessions import UserContext, create_session_token
-from throughline.core.errors import SignInPolicyError, UnauthorizedError
+from throughline.core.errors import SignInPolicyError
 from throughline.core.schemas import SignInMethod
 from throughline.models.accounts import User
 from throughline.organizations.schemas import MembershipRead
@@ -39,16 +37,6 @@ def start_session(
         user=UserRead.model_validate(user),
         memberships=memberships,
     )
-
-
-def sign_in_with_password(
-    session: Session, settings: Settings, credentials: PasswordSignIn, client_address: str
-) -> SessionRead:
-    count_anonymous_request(settings, client_address)
-    user = find_user_by_password(session, settings, credentials.email, credentials.password)
-    if user is None:
-        raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
-    return start_session(session, settings, user, "password", credentials.org_id)
 
 
 def update_user(context: UserContext, changes: UserUpdate) -> UserRead:

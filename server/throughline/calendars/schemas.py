@@ -1,9 +1,14 @@
 from datetime import datetime
+from typing import Annotated
 
-from pydantic import Field
+from pydantic import BeforeValidator, StringConstraints
 
-from throughline.core.schemas import Schema
+from throughline.core.schemas import Schema, reject_unstorable_text
 from throughline.models.calendars import CalendarLinkStatus, CalendarProvider
+
+GrantParameter = Annotated[
+    str, StringConstraints(min_length=1, max_length=8_192), BeforeValidator(reject_unstorable_text)
+]
 
 
 class CalendarConnect(Schema):
@@ -19,8 +24,8 @@ class CalendarAuthorization(Schema):
 class CalendarGrant(Schema):
     """The query parameters of the `throughline://calendar` URL."""
 
-    code: str = Field(min_length=1, max_length=8_192)
-    state: str = Field(min_length=1, max_length=2_048)
+    code: GrantParameter
+    state: GrantParameter
 
 
 class CalendarLinkRead(Schema):

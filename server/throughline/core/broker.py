@@ -15,8 +15,19 @@ def get_namespace(settings: Settings) -> str:
 
 def create_celery(settings: Settings) -> Celery:
     celery = Celery("throughline", broker=settings.redis_url, set_as_current=False)
+    namespace = get_namespace(settings)
     celery.conf.update(
-        task_default_queue=f"{get_namespace(settings)}:jobs",
+        broker_transport_options={
+            "socket_timeout": 5,
+            "socket_connect_timeout": 5,
+            "socket_keepalive": True,
+            # The worker replaces a connection on which BRPOP gets no reply for this long.
+            "health_check_interval": 5,
+            "unacked_key": f"{namespace}:unacked",
+            "unacked_index_key": f"{namespace}:unacked_index",
+            "unacked_mutex_key": f"{namespace}:unacked_mutex",
+        },
+        task_default_queue=f"{namespace}:jobs",
         task_ignore_result=True,
         worker_enable_remote_control=False,
     )
@@ -26,8 +37,6 @@ def create_celery(settings: Settings) -> Celery:
 def create_job_publisher(settings: Settings) -> Celery:
     """Returns a Celery client that fails within half a second when Redis is down or stalled."""
     celery = create_celery(settings)
-    celery.conf.update(
-        task_publish_retry=False,
-        broker_transport_options={"max_retries": 0, **REDIS_TIMEOUTS},
-    )
+    celery.conf.task_publish_retry = False
+    celery.conf.broker_transport_options |= {"max_retries": 0, **REDIS_TIMEOUTS}
     return celery

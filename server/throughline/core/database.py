@@ -2,8 +2,12 @@
 
 from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager
+from typing import Any, TypeVar
 
-from sqlalchemy import Engine, create_engine, func, select, text
+import psycopg
+from psycopg.abc import PQGen
+from psycopg.pq import TransactionStatus
+from sqlalchemy import Engine, create_engine, event, func, select, text
 from sqlalchemy.orm import Session
 
 from throughline.settings import Settings
@@ -12,6 +16,26 @@ MEMBER_ROLE = "throughline_member"
 AUTH_ROLE = "throughline_auth"
 SYSTEM_ROLE = "throughline_system"
 
+Result = TypeVar("Result")
+
+
+class TimeLimitedConnection(psycopg.Connection):
+    """Closes itself when the server does not reply within `reply_timeout_seconds`.
+
+    TCP timeouts miss a frozen server or proxy, whose kernel still acknowledges every packet.
+    """
+
+    reply_timeout_seconds: float | None = None
+
+    def wait(self, gen: PQGen[Result], *args: Any, **options: Any) -> Result:
+        options.setdefault("timeout", self.reply_timeout_seconds)
+        try:
+            return super().wait(gen, *args, **options)
+        except psycopg.OperationalError:
+            if self.pgconn.transaction_status == TransactionStatus.ACTIVE:
+                self.pgconn.finish()
+            raise
+
 
 def create_restricted_engine(settings: Settings) -> Engine:
     """Returns an engine whose connections hold MEMBER_ROLE from the start.
@@ -19,7 +43,16 @@ def create_restricted_engine(settings: Settings) -> Engine:
     The role is a connection option because a commit or rollback undoes `SET ROLE`, which would
     leave the login role reading every row.
     """
-    return create_engine(
+    timeout_seconds = settings.database_timeout_seconds
+    parameters = {
+        "role": MEMBER_ROLE,
+        "jit": "off",
+        "timezone": "UTC",
+        "statement_timeout": f"{timeout_seconds}s",
+        # Releases the locks of a client that vanished without closing its connection.
+        "idle_in_transaction_session_timeout": f"{2 * timeout_seconds}s",
+    }
+    engine = create_engine(
         settings.database_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -27,11 +60,24 @@ def create_restricted_engine(settings: Settings) -> Engine:
         pool_pre_ping=True,
         hide_parameters=True,
         connect_args={
-            "options": f"-c role={MEMBER_ROLE} -c jit=off -c timezone=UTC",
+            "options": " ".join(f"-c {name}={value}" for name, value in parameters.items()),
             "connect_timeout": 3,
+            "keepalives_idle": 10,
+            "keepalives_interval": 5,
             "tcp_user_timeout": 10_000,
         },
     )
+
+    @event.listens_for(engine, "do_connect")
+    def open_connection(
+        _dialect: object, _record: object, arguments: list[Any], options: dict[str, Any]
+    ) -> TimeLimitedConnection:
+        connection = TimeLimitedConnection.connect(*arguments, **options)
+        # Longer than statement_timeout, so that a responsive server reports its own error.
+        connection.reply_timeout_seconds = timeout_seconds + 1
+        return connection
+
+    return engine
 
 
 def verify_row_security(engine: Engine) -> None:

@@ -2,10 +2,10 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends, FastAPI, Request
 from fastapi.concurrency import contextmanager_in_threadpool
 from sqlalchemy.orm import Session
 
@@ -21,23 +21,39 @@ async def get_runtime(request: Request) -> Runtime:
 
 
 @asynccontextmanager
-async def begin_request_transaction(request: Request) -> AsyncIterator[Session]:
-    """Waits for a connection on the event loop.
+async def acquire_slot(slots: asyncio.Semaphore, timeout_seconds: float) -> AsyncIterator[None]:
+    """Waits on the event loop, and answers 503 after `timeout_seconds`.
 
-    Waiting inside the pool would occupy the threads that open transactions need to finish.
+    Waiting in a thread would occupy the threads that open transactions need to finish.
     """
-    connection_slots: asyncio.Semaphore = request.app.state.connection_slots
     try:
-        async with asyncio.timeout(CONNECTION_WAIT_SECONDS):
-            await connection_slots.acquire()
+        async with asyncio.timeout(timeout_seconds):
+            await slots.acquire()
     except TimeoutError:
-        raise UnavailableError("unavailable", "All database connections are busy") from None
+        raise UnavailableError("unavailable", "The server is busy; retry the request") from None
     try:
-        runtime = await get_runtime(request)
-        async with contextmanager_in_threadpool(runtime.begin_transaction()) as session:
-            yield session
+        yield
     finally:
-        connection_slots.release()
+        slots.release()
+
+
+@asynccontextmanager
+async def begin_app_transaction(app: FastAPI) -> AsyncIterator[Session]:
+    runtime: Runtime = app.state.runtime
+    async with (
+        acquire_slot(app.state.connection_slots, CONNECTION_WAIT_SECONDS),
+        contextmanager_in_threadpool(runtime.begin_transaction()) as session,
+    ):
+        yield session
+
+
+def begin_request_transaction(request: Request) -> AbstractAsyncContextManager[Session]:
+    return begin_app_transaction(request.app)
+
+
+async def reserve_connection(request: Request) -> AsyncIterator[None]:
+    async with acquire_slot(request.app.state.connection_slots, CONNECTION_WAIT_SECONDS):
+        yield
 
 
 async def get_session(request: Request) -> AsyncIterator[Session]:
@@ -48,3 +64,5 @@ async def get_session(request: Request) -> AsyncIterator[Session]:
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 # With scope="function" the commit precedes the response, so a failed commit is never a 200.
 DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
+# For a route that opens its own transactions, one at a time.
+ReservedConnection = Annotated[None, Depends(reserve_connection, scope="function")]

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
+from threading import BoundedSemaphore
 from typing import Protocol
 
 import structlog
@@ -11,6 +12,8 @@ from throughline.core.outbox import AccessChange, Event, JobRequest, OutboxMessa
 from throughline.core.realtime import EventEmitter
 from throughline.settings import Settings
 
+MAX_BACKLOG_SIZE = 20_000
+
 logger = structlog.get_logger()
 
 
@@ -19,16 +22,23 @@ class Dispatcher(Protocol):
 
 
 class RedisDispatcher:
-    """Publishes on its own threads, so that a Redis outage neither fails nor delays the caller."""
+    """Publishes on its own threads, so that a Redis outage neither fails nor delays the caller.
 
-    def __init__(self, settings: Settings) -> None:
+    Messages beyond `max_backlog_size` are dropped, like those that Redis refuses.
+    """
+
+    def __init__(self, settings: Settings, max_backlog_size: int = MAX_BACKLOG_SIZE) -> None:
+        self.backlog_slots = BoundedSemaphore(max_backlog_size)
         self.job_publisher = create_job_publisher(settings)
         self.event_emitter = EventEmitter(settings)
         self.executor = ThreadPoolExecutor(max_workers=4, thread_name_prefix="dispatch")
 
     def dispatch(self, messages: Sequence[OutboxMessage]) -> None:
         for message in messages:
-            self.executor.submit(self.publish_message, message)
+            if self.backlog_slots.acquire(blocking=False):
+                self.executor.submit(self.publish_message, message)
+            else:
+                logger.warning("dispatch_backlog_full", message_type=type(message).__name__)
 
     def publish_message(self, message: OutboxMessage) -> None:
         try:
@@ -43,3 +53,5 @@ class RedisDispatcher:
                     )
         except Exception:
             logger.exception("dispatch_failed", message_type=type(message).__name__)
+        finally:
+            self.backlog_slots.release()

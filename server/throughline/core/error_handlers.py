@@ -6,7 +6,7 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -49,8 +49,14 @@ async def handle_database_outage(_request: Request, error: Exception) -> JSONRes
     return create_error_response(503, body)
 
 
+async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
+    if isinstance(error, OperationalError) or error.connection_invalidated:
+        return await handle_database_outage(request, error)
+    raise error
+
+
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
-    app.exception_handler(OperationalError)(handle_database_outage)
+    app.exception_handler(DBAPIError)(handle_database_error)
     app.exception_handler(PoolTimeoutError)(handle_database_outage)

@@ -1,16 +1,27 @@
 """Socket.IO: one room per membership, shared between processes through Redis."""
 
-from collections.abc import Callable
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from typing import Any
 from uuid import UUID
 
 import socketio
-from starlette.concurrency import run_in_threadpool
+import structlog
+from redis.asyncio import Redis
+from redis.asyncio.client import PubSub
+from redis.exceptions import RedisError
+from sqlalchemy.exc import DBAPIError
 from starlette.types import ASGIApp
 
 from throughline.core.broker import REDIS_TIMEOUTS, get_namespace
 from throughline.core.errors import ApiError
 from throughline.core.outbox import AccessChange, Event
 from throughline.settings import Settings
+
+PING_INTERVAL_SECONDS = 3
+RESUBSCRIBE_DELAY_SECONDS = 1
+
+logger = structlog.get_logger()
 
 
 def get_channel(settings: Settings) -> str:
@@ -37,15 +48,61 @@ class EventEmitter:
             self.manager.close_room(room)
 
 
+async def receive_message(subscription: PubSub) -> dict[str, Any]:
+    """Pings an idle subscription, and raises TimeoutError when no reply follows."""
+    message: dict[str, Any] | None = await subscription.get_message(timeout=PING_INTERVAL_SECONDS)
+    if message is None:
+        await subscription.ping()
+        message = await subscription.get_message(timeout=PING_INTERVAL_SECONDS)
+    if message is None:
+        raise TimeoutError("Redis did not answer PING")
+    return message
+
+
+class EventSubscriber(socketio.AsyncRedisManager):  # type: ignore[misc]
+    """Replaces the library's listener, which waits forever on a stalled connection."""
+
+    async def _listen(self) -> AsyncIterator[bytes]:
+        has_missed_messages = False
+        while True:
+            redis = Redis.from_url(
+                self.redis_url,
+                socket_timeout=PING_INTERVAL_SECONDS,
+                socket_connect_timeout=PING_INTERVAL_SECONDS,
+            )
+            try:
+                async with redis, redis.pubsub() as subscription:
+                    await subscription.subscribe(self.channel)
+                    while True:
+                        message = await receive_message(subscription)
+                        if message["type"] == "message":
+                            yield message["data"]
+                        elif message["type"] == "subscribe":
+                            if has_missed_messages:
+                                await self.require_authentication()
+                            has_missed_messages = True
+            except (RedisError, OSError):
+                logger.warning("event_subscription_lost", exc_info=True)
+                has_missed_messages = True
+                await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
+
+    async def require_authentication(self) -> None:
+        """Makes this process's clients reconnect and refetch: a revocation may have been missed."""
+        await self.emit("access:changed", {"id": None}, namespace="/", ignore_queue=True)
+        for room in list(self.rooms.get("/", {})):
+            if room is not None:
+                self.basic_close_room(room, "/")
+
+
 def mount_realtime(
-    http_app: ASGIApp, settings: Settings, authenticate_socket: Callable[[str, str], UUID]
+    http_app: ASGIApp,
+    settings: Settings,
+    authenticate_socket: Callable[[str, str], Awaitable[UUID]],
 ) -> ASGIApp:
     """`authenticate_socket(token, org_id)` returns the membership ID or raises ApiError."""
     server = socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=socketio.AsyncRedisManager(
-            settings.redis_url, channel=get_channel(settings)
-        ),
+        client_manager=EventSubscriber(settings.redis_url, channel=get_channel(settings)),
         transports=["websocket"],
         # The handshake carries a bearer token and no cookie, so the origin grants nothing.
         cors_allowed_origins="*",
@@ -54,11 +111,13 @@ def mount_realtime(
     async def handle_connect(socket_id: str, _environ: object, auth: object = None) -> None:
         credentials = auth if isinstance(auth, dict) else {}
         try:
-            membership_id = await run_in_threadpool(
-                authenticate_socket, str(credentials.get("token")), str(credentials.get("orgId"))
+            membership_id = await authenticate_socket(
+                str(credentials.get("token")), str(credentials.get("orgId"))
             )
         except ApiError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.body.code) from error
+        except DBAPIError as error:
+            raise socketio.exceptions.ConnectionRefusedError("unavailable") from error
         await server.enter_room(socket_id, str(membership_id))
 
     server.on("connect", handle_connect)
