@@ -1,15 +1,21 @@
 import json
+import socket
 import time
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing
+from contextlib import ExitStack, closing
 from http.client import HTTPConnection
 from itertools import chain
+from urllib.parse import urlsplit
 from uuid import uuid4
+
+import httpx2
 
 from dev.people import PASSWORD
 from tests.support.installation import TIMEOUT_SECONDS
+from tests.support.servers import serve_in_thread
 from tests.support.tasks import build_task_body
 from throughline.admin.pages import SESSION_COOKIE
+from throughline.app import create_app
 from throughline.auth.passwords import password_context
 from throughline.core.dispatch import RedisDispatcher
 from throughline.core.outbox import JobRequest
@@ -68,6 +74,20 @@ def test_sign_in_holds_no_connection_while_it_verifies_the_password(
     response = client.post("/auth/login", json={"email": org.report.email, "password": PASSWORD})
 
     assert (response.status_code, connection_counts) == (200, [0])
+
+
+def test_unfinished_form_uploads_hold_no_connection(runtime):
+    request_head = (
+        b"POST /admin/forgot-password HTTP/1.1\r\nHost: localhost\r\nContent-Length: 9\r\n"
+        b"Content-Type: application/x-www-form-urlencoded\r\nExpect: 100-continue\r\n\r\n"
+    )
+    with serve_in_thread(create_app(runtime)) as url, ExitStack() as stack:
+        for _ in range(runtime.settings.database_pool_size):
+            connection = socket.create_connection(("127.0.0.1", urlsplit(url).port))
+            stack.enter_context(connection).sendall(request_head)
+            assert connection.recv(100).startswith(b"HTTP/1.1 100")
+
+        assert httpx2.get(f"{url}/health", timeout=TIMEOUT_SECONDS).status_code == 200
 
 
 def test_dispatcher_drops_messages_beyond_its_backlog(installation, runtime):

@@ -88,6 +88,8 @@ class ReadChecks:
             body = self.read_body(build_path(row))
             if path_template.endswith("/prep"):
                 self.check_prep_summary(body, row["pair_id"])
+            elif path_template == "/tasks/{task_id}":
+                self.check_outstanding_count(body)
             elif table == "cascades":
                 self.check_cascade_totals(body["node"])
 
@@ -95,6 +97,11 @@ class ReadChecks:
         [partner_id] = self.readers.get_pair_readers(pair_id) - {self.id}
         if self.readers.row_by_id[partner_id]["active"]:
             assert_only_readable_content(body, self.readers.list_readable_rows(partner_id))
+
+    def check_outstanding_count(self, task):
+        unfinished_tasks = [row for row in self.readable["tasks"] if row["status"] != "done"]
+        child_ids = get_ids(unfinished_tasks, parent_task_id=task["id"], cancelled_at=None)
+        assert task["outstandingCount"] == len(child_ids)
 
     def list_descendant_ids(self, task_id):
         child_ids = get_ids(self.readers.rows["tasks"], parent_task_id=task_id)

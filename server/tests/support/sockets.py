@@ -1,4 +1,7 @@
-"""A minimal Socket.IO client: Engine.IO packet 4 carries connect (0), event (2) and refusal (4)."""
+"""A minimal Socket.IO client.
+
+Engine.IO packet 4 carries connect (0), disconnect (1), event (2) and refusal (4).
+"""
 
 import json
 import time

@@ -14,12 +14,16 @@ from sqlalchemy.exc import DBAPIError
 from starlette.types import ASGIApp
 
 from throughline.core.broker import REDIS_TIMEOUTS, get_namespace
-from throughline.core.errors import ApiError
+from throughline.core.errors import ApiError, ForbiddenError, UnauthorizedError
 from throughline.core.outbox import AccessChange, Event
 from throughline.settings import Settings
 
 PING_INTERVAL_SECONDS = 3
 RESUBSCRIBE_DELAY_SECONDS = 1
+VERIFICATION_INTERVAL_SECONDS = 300
+
+# Takes a token and an organization ID, and returns the membership ID or raises ApiError.
+SocketAuthenticator = Callable[[str, str], Awaitable[UUID]]
 
 logger = structlog.get_logger()
 
@@ -94,12 +98,56 @@ class EventSubscriber(socketio.AsyncRedisManager):  # type: ignore[misc]
                 self.basic_close_room(room, "/")
 
 
+class SocketAccess:
+    """Admits sockets to their member's room, and verifies their credentials periodically.
+
+    The periodic check covers an AccessChange that was lost before it reached Redis.
+    """
+
+    def __init__(self, server: socketio.AsyncServer, authenticate: SocketAuthenticator) -> None:
+        self.server = server
+        self.authenticate = authenticate
+        self.credentials_by_socket_id: dict[str, tuple[str, str]] = {}
+        self.verification_task: asyncio.Task[None] | None = None
+
+    async def handle_connect(self, socket_id: str, _environ: object, auth: object = None) -> None:
+        fields = auth if isinstance(auth, dict) else {}
+        credentials = str(fields.get("token")), str(fields.get("orgId"))
+        try:
+            membership_id = await self.authenticate(*credentials)
+        except ApiError as error:
+            raise socketio.exceptions.ConnectionRefusedError(error.body.code) from error
+        except DBAPIError as error:
+            raise socketio.exceptions.ConnectionRefusedError("unavailable") from error
+        await self.server.enter_room(socket_id, str(membership_id))
+        self.credentials_by_socket_id[socket_id] = credentials
+        if self.verification_task is None:
+            self.verification_task = asyncio.create_task(self.verify_sockets())
+
+    async def verify_sockets(self) -> None:
+        """Checks one socket at a time, so that it occupies at most one connection."""
+        while True:
+            await asyncio.sleep(VERIFICATION_INTERVAL_SECONDS)
+            for socket_id in list(self.credentials_by_socket_id):
+                try:
+                    await self.verify_socket(socket_id)
+                except Exception:
+                    logger.warning("socket_verification_failed", exc_info=True)
+
+    async def verify_socket(self, socket_id: str) -> None:
+        if not self.server.manager.is_connected(socket_id, "/"):
+            del self.credentials_by_socket_id[socket_id]
+            return
+        try:
+            await self.authenticate(*self.credentials_by_socket_id[socket_id])
+        except (UnauthorizedError, ForbiddenError):
+            await self.server.emit("access:changed", {"id": None}, to=socket_id, ignore_queue=True)
+            await self.server.disconnect(socket_id, ignore_queue=True)
+
+
 def mount_realtime(
-    http_app: ASGIApp,
-    settings: Settings,
-    authenticate_socket: Callable[[str, str], Awaitable[UUID]],
+    http_app: ASGIApp, settings: Settings, authenticate_socket: SocketAuthenticator
 ) -> ASGIApp:
-    """`authenticate_socket(token, org_id)` returns the membership ID or raises ApiError."""
     server = socketio.AsyncServer(
         async_mode="asgi",
         client_manager=EventSubscriber(settings.redis_url, channel=get_channel(settings)),
@@ -107,19 +155,6 @@ def mount_realtime(
         # The handshake carries a bearer token and no cookie, so the origin grants nothing.
         cors_allowed_origins="*",
     )
-
-    async def handle_connect(socket_id: str, _environ: object, auth: object = None) -> None:
-        credentials = auth if isinstance(auth, dict) else {}
-        try:
-            membership_id = await authenticate_socket(
-                str(credentials.get("token")), str(credentials.get("orgId"))
-            )
-        except ApiError as error:
-            raise socketio.exceptions.ConnectionRefusedError(error.body.code) from error
-        except DBAPIError as error:
-            raise socketio.exceptions.ConnectionRefusedError("unavailable") from error
-        await server.enter_room(socket_id, str(membership_id))
-
-    server.on("connect", handle_connect)
+    server.on("connect", SocketAccess(server, authenticate_socket).handle_connect)
     app: ASGIApp = socketio.ASGIApp(server, other_asgi_app=http_app)
     return app
