@@ -141,11 +141,13 @@ def create_cascade_policies() -> None:
     enable_row_security("cascades", "approvals")
     allow_member("SELECT", "cascades", CAN_READ_CASCADE)
     allow_member("SELECT", "approvals", CAN_READ_PARENT_TASK)
+    # A table owner who is no superuser inherits MEMBER, and with it these restrictions.
+    is_permitted = f"cascade_id IS NULL OR current_user <> '{MEMBER}'"
     op.execute(f"""
         CREATE POLICY member_insert_outside_cascades ON tasks AS RESTRICTIVE
-            FOR INSERT TO {MEMBER} WITH CHECK (cascade_id IS NULL);
+            FOR INSERT TO {MEMBER} WITH CHECK ({is_permitted});
         CREATE POLICY member_delete_outside_cascades ON tasks AS RESTRICTIVE
-            FOR DELETE TO {MEMBER} USING (cascade_id IS NULL);
+            FOR DELETE TO {MEMBER} USING ({is_permitted});
     """)
     allow_all_rows(SYSTEM, "cascades", "SELECT, INSERT, UPDATE")
     allow_all_rows(SYSTEM, "approvals", "SELECT, INSERT, UPDATE, DELETE")
