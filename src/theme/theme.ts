@@ -61,6 +61,8 @@ export const spacing = {
 export const radii = { sm: 6, md: 8, lg: 12, xl: 16, round: 999 } as const;
 export const iconSizes = { sm: 14, md: 20, lg: 24, xl: 48 } as const;
 
+export const avatarSizes = { sm: 28, md: 36, lg: 52 } as const;
+
 export const sizes = {
   border: 1,
   stripe: 4,
@@ -74,6 +76,13 @@ export const sizes = {
   floatingButton: 56,
   multilineInput: 96,
   formWidth: 400,
+  minRowText: 120,
+  shutter: 76,
+  logo: 80,
+  tile: 92,
+  chart: 180,
+  connector: 44,
+  line: 1.5,
 } as const;
 
 export const typography = {

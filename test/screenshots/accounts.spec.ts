@@ -16,6 +16,7 @@ test('sign-in', async ({ page }) => {
   });
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'sign-in', 'invalid');
+  await page.reload();
   await pressButton(page, t('passwords.forgot'));
   await captureScreen(page, 'forgot-password');
   await signIn(page, getDemoLogin('petter.as'));
@@ -30,13 +31,11 @@ async function openLink(page: Page, name: string) {
 
 async function previewImport(page: Page, csv: string) {
   await openLink(page, 'Import');
-  await page
-    .getByLabel('CSV file')
-    .setInputFiles({
-      name: 'people.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(csv),
-    });
+  await page.getByLabel('CSV file').setInputFiles({
+    name: 'people.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csv),
+  });
   await pressButton(page, 'Preview changes');
 }
 

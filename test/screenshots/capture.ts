@@ -2,12 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { test } from '../browser/app';
 import type { Credentials } from '../browser/server';
+import { expectAccessibleControls } from './controls';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'docs/screenshots';
 const VIEWPORT = {
   width: Number(process.env.SCREENSHOT_WIDTH ?? 390),
   height: 844,
 };
+
+/** react-native-web ignores `thumbColor` while a Switch is on, and paints the thumb teal. */
+const SWITCH_THUMB_STYLE =
+  'div:has(+ input[role="switch"]) { background-color: white !important }';
 
 export const screenshotTest = test.extend({
   viewport: VIEWPORT,
@@ -21,9 +26,9 @@ export function getDemoLogin(name: string): Credentials {
 
 /** Repeats the screenshot until two in a row are equal, so that no transition is captured. */
 async function saveStableScreenshot(page: Page, path: string): Promise<void> {
-  let previous = await page.screenshot();
+  let previous = await page.screenshot({ style: SWITCH_THUMB_STYLE });
   for (let attempt = 0; attempt < 10; attempt += 1) {
-    const current = await page.screenshot({ path });
+    const current = await page.screenshot({ path, style: SWITCH_THUMB_STYLE });
     if (current.equals(previous)) {
       return;
     }
@@ -31,7 +36,7 @@ async function saveStableScreenshot(page: Page, path: string): Promise<void> {
   }
 }
 
-/** Writes `<screen>-<state>-<theme>.png` for both themes. */
+/** Writes `<screen>-<state>-<theme>.png` for both themes, and checks the screen's controls. */
 export async function captureScreen(
   page: Page,
   screen: string,
@@ -44,6 +49,7 @@ export async function captureScreen(
       `${OUTPUT_DIRECTORY}/${screen}-${state}-${colorScheme}.png`,
     );
   }
+  await expectAccessibleControls(page, `${screen}-${state}`);
 }
 
 /** Captures the loading and error states of the screen that `openScreen` opens. */

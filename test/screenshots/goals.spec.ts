@@ -42,7 +42,13 @@ test('goal lists and details', async ({ page }) => {
   await captureScreen(page, 'goal-detail', 'currency');
   await pressButton(page, t('common.moreActions'));
   await captureScreen(page, 'goal-detail', 'menu');
+  await pressButton(page, t('goals.delete'));
+  await captureScreen(page, 'goal-detail', 'delete');
   await closeSheet(page);
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('goals.edit'));
+  await captureScreen(page, 'goal-form', 'edit');
+  await goBack(page);
   await goBack(page);
   await selectSegment(page, t('goals.scopes.public'));
   await findText(page, 'Quarterly revenue').waitFor();
@@ -65,7 +71,6 @@ test('the goal form', async ({ page }) => {
 
 test('answering a Pulse', async ({ page }) => {
   await signIn(page, getDemoLogin('ingrid.berg'));
-  await captureScreen(page, 'dashboard', 'pulses');
   await pressExactButton(page, t('pulses.answer'));
   await fillField(page, t('goals.newValue'), '5');
   await fillField(
@@ -86,7 +91,7 @@ test('answering a Pulse', async ({ page }) => {
 test('the team and its Pulses', async ({ page }) => {
   await signIn(page, getDemoLogin('ingrid.berg'));
   await openTab(page, 'Team');
-  await findText(page, t('team.cascades')).waitFor();
+  await findText(page, t('cascades.title')).waitFor();
   await captureScreen(page, 'team');
   await pressButton(page, 'Sara Nyberg');
   await captureScreen(page, 'person');

@@ -57,7 +57,6 @@ async function amendMeeting(page: Page, fields: Partial<MeetingRead>) {
 
 test('1:1 lists and scheduling', async ({ page }) => {
   await signIn(page, getDemoLogin('ingrid.berg'));
-  await captureScreen(page, 'dashboard', 'meetings');
   await openTab(page, 'Meetings');
   await page
     .getByRole('button', { name: `${t('common.seeAll')}, Jonas Lie` })
@@ -102,6 +101,7 @@ test('a 1:1 before the call', async ({ page }) => {
   await pressButton(page, t('agenda.applyTemplate'));
   await captureSheet(page, 'agenda', 'templates');
   await pressButton(page, t('agenda.add'));
+  await captureScreen(page, 'agenda', 'add');
   await pressButton(page, t('agenda.submit'));
   await captureSheet(page, 'agenda', 'invalid');
   await pressButton(page, 'Development plan');

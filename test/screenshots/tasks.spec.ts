@@ -20,6 +20,8 @@ import {
 test('dashboard and settings', async ({ page }) => {
   await signIn(page, getDemoLogin('ingrid.berg'));
   await captureScreen(page, 'dashboard');
+  await findText(page, 'Book safety training').hover();
+  await captureScreen(page, 'dashboard', 'scrolled');
   await pressButton(page, 'Nordlys Retail');
   await captureScreen(page, 'organization-switcher');
   await closeSheet(page);
@@ -87,6 +89,10 @@ test('offline and rejected changes', async ({ page, context }) => {
   await captureScreen(page, 'task-detail', 'long-title');
   await pressButton(page, t('common.moreActions'));
   await captureScreen(page, 'task-detail', 'menu');
+  await pressButton(page, t('tasks.delete'));
+  await captureScreen(page, 'task-detail', 'delete');
+  await closeSheet(page);
+  await pressButton(page, t('common.moreActions'));
   await pressButton(page, t('tasks.edit'));
   await captureScreen(page, 'edit-task');
   await goBack(page);

@@ -4,6 +4,8 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import uuid4
 
+from sqlalchemy import update
+
 from dev.demo.goals import NORDLYS_GOALS, get_goal_id
 from dev.demo.organizations import NORDLYS_REPORTS, DemoOrganizations
 from dev.people import SeededPerson
@@ -13,6 +15,8 @@ from throughline.core.member import MemberContext
 from throughline.core.outbox import get_outbox
 from throughline.core.pagination import PageRequest
 from throughline.core.runtime import Runtime
+from throughline.models.notifications import Notification
+from throughline.models.pulses import PulseRequest
 from throughline.pulses import service
 from throughline.pulses.answers import submit_answers
 from throughline.pulses.queries import get_pulse, list_pulses
@@ -118,10 +122,21 @@ def answer_past_pulses(runtime: Runtime, person: SeededPerson, person_index: int
         get_outbox(context.session).clear()
 
 
+def backdate_request_notifications(runtime: Runtime) -> None:
+    """Marks the notification of each past request as created and read when it was sent."""
+    with runtime.begin_as_system() as session:
+        session.execute(
+            update(Notification)
+            .where(Notification.resource_id == PulseRequest.id, PulseRequest.due_at < get_now())
+            .values(created_at=PulseRequest.sent_at, read_at=PulseRequest.sent_at)
+        )
+
+
 def seed_pulses(runtime: Runtime, demo: DemoOrganizations) -> None:
     people = demo.nordlys
     for manager_name, report_names in NORDLYS_REPORTS.items():
         seed_team(runtime, people[manager_name], [people[name] for name in report_names])
     for index, name in enumerate(PULSE_GOAL_BY_OWNER):
         answer_past_pulses(runtime, people[name], index)
+    backdate_request_notifications(runtime)
     refresh_statistics(runtime)

@@ -54,9 +54,12 @@ NORDLYS_TASKS = [
     DemoTask("Leena Koski", "Close the monthly accounts", 2),
 ]
 
+# Vestkaffe's notes language is Norwegian, and so is what its people write.
 VESTKAFFE_TASKS = [
-    DemoTask("Ingrid Berg", "Read the roastery's budget", 4, creator="Kari Moen"),
-    DemoTask("Petter Ås", "Service the espresso machine", 1, creator="Kari Moen"),
+    DemoTask("Ingrid Berg", "Gå gjennom budsjettet for brenneriet", 4, creator="Kari Moen"),
+    DemoTask("Ingrid Berg", "Smak på prøvene fra Kenya", 8),
+    DemoTask("Petter Ås", "Bestill service på espressomaskinen", 1, creator="Kari Moen"),
+    DemoTask("Kari Moen", "Forny leieavtalen på Bryggen", 10),
 ]
 
 

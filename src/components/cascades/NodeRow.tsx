@@ -11,15 +11,13 @@ import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { touchTargetStyle } from '../ui/IconButton';
 import { MetaLine } from '../ui/MetaLine';
+import { RowLink } from '../ui/RowLink';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ApprovalButtons } from './ApprovalButtons';
 import { countTasks, describeProgress } from './cascadeText';
 import { NodeBadges } from './NodeBadges';
-
-/** With less room than this for the name, the badges wrap below it. */
-const MIN_TEXT_WIDTH = 104;
 
 function NodeMeta({ node }: { node: CascadeNode }) {
   const { t } = useTranslation();
@@ -78,21 +76,16 @@ export function NodeRow({ node, depth, isExpanded, onToggle }: NodeRowProps) {
         ) : (
           <View style={touchTargetStyle} />
         )}
-        <Touchable
-          style={styles.content}
+        <RowLink
+          leading={<Avatar name={name} size="sm" />}
+          badges={<NodeBadges node={node} />}
           onPress={() => navigation.navigate('TaskDetail', { taskId: node.id })}
         >
-          <Avatar name={name} size="sm" />
-          <Row fill wrap gap="xs">
-            <Column gap="xxs" style={styles.text}>
-              <Text variant="rowTitle" numberOfLines={2}>
-                {name}
-              </Text>
-              <NodeMeta node={node} />
-            </Column>
-            <NodeBadges node={node} />
-          </Row>
-        </Touchable>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <NodeMeta node={node} />
+        </RowLink>
       </Row>
       {node.permissions.canApprove && (
         <Column key={node.id} gap="md" style={styles.approval}>
@@ -108,15 +101,6 @@ export function NodeRow({ node, depth, isExpanded, onToggle }: NodeRowProps) {
 
 const styles = StyleSheet.create({
   row: { gap: 0 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
-    paddingRight: spacing.md,
-  },
   approval: {
     paddingLeft: sizes.touchTarget,
     paddingRight: spacing.md,

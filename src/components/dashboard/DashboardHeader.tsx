@@ -51,7 +51,10 @@ export function DashboardHeader() {
             {orgName}
           </Text>
           <Icon name="chevron-down" size="sm" />
-          <Text variant="meta">{` · ${formatLongDate(today)}`}</Text>
+          <Text
+            variant="meta"
+            style={styles.date}
+          >{` · ${formatLongDate(today)}`}</Text>
         </Row>
         <Text variant="pageTitle" numberOfLines={2}>
           {t(`dashboard.greeting.${dayPeriod}`, {
@@ -82,4 +85,5 @@ const styles = StyleSheet.create({
   },
   switcher: { flex: 1, minHeight: sizes.touchTarget },
   orgName: { flexShrink: 1 },
+  date: { flexShrink: 0 },
 });

@@ -11,14 +11,13 @@ import {
   formatCompactNumber,
   formatValueWithUnit,
 } from '../../i18n/formatGoalValues';
-import { spacing, type Tone } from '../../theme/theme';
+import { sizes, spacing, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CONFIDENCE_TONES } from './ConfidenceBadge';
 
-const CHART_HEIGHT = 180;
 const SYSTEM_FONT = Platform.OS === 'ios' ? 'System' : 'sans-serif';
 const DOT_RADIUS = 4.5;
 const PACE_DASHES = [4, 4];
@@ -99,7 +98,7 @@ export function GoalChart({ goal }: { goal: GoalDetail }) {
               {
                 yKey: 'pace',
                 color: tones.neutral.solid,
-                strokeWidth: 1.5,
+                strokeWidth: sizes.line,
                 strokeDasharray: PACE_DASHES,
                 dot: false,
               },
@@ -111,7 +110,7 @@ export function GoalChart({ goal }: { goal: GoalDetail }) {
               },
             ]}
             width={width}
-            height={CHART_HEIGHT}
+            height={sizes.chart}
             theme={{
               background: colors.card,
               plotBackground: colors.card,
@@ -138,7 +137,7 @@ export function GoalChart({ goal }: { goal: GoalDetail }) {
                     r={DOT_RADIUS}
                     fill={tones[tone].solid}
                     stroke={colors.card}
-                    strokeWidth={1.5}
+                    strokeWidth={sizes.line}
                   />
                 )
               );
@@ -153,7 +152,7 @@ export function GoalChart({ goal }: { goal: GoalDetail }) {
             y1={1}
             y2={1}
             stroke={tones.neutral.solid}
-            strokeWidth={1.5}
+            strokeWidth={sizes.line}
             strokeDasharray={PACE_DASHES}
           />
         </Svg>
@@ -164,4 +163,4 @@ export function GoalChart({ goal }: { goal: GoalDetail }) {
 }
 
 // The chart pads its own plot, so it may extend into the card's padding.
-const frameStyle = { height: CHART_HEIGHT, marginHorizontal: -spacing.sm };
+const frameStyle = { height: sizes.chart, marginHorizontal: -spacing.sm };

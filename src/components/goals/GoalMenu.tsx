@@ -13,20 +13,18 @@ import { useAppDispatch } from '../../store/hooks';
 import { removeOwnGoal, storeGoal } from '../../sync/goalWrites';
 import { showToast } from '../../utils/toasts';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { IconButton } from '../ui/IconButton';
-import { MenuSheet } from '../ui/MenuSheet';
+import { MenuButton } from '../ui/MenuButton';
 
 export function GoalMenu({ goal }: { goal: GoalDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'delete'>();
+  const [isConfirming, setIsConfirming] = useState(false);
   const [deleteGoal] = useDeleteGoalMutation();
   const [markPrimary] = useMarkPrimaryGoalMutation();
   const [unmarkPrimary] = useUnmarkPrimaryGoalMutation();
   const [runAction, isRunning] = useOnlineAction();
   const { canEdit, canDelete, canSetPrimary } = goal.permissions;
-  const closeSheet = () => setOpenSheet(undefined);
 
   async function deleteAndLeave() {
     await deleteGoal({ goalId: goal.id }).unwrap();
@@ -40,43 +38,32 @@ export function GoalMenu({ goal }: { goal: GoalDetail }) {
     dispatch(storeGoal(await sendChange({ goalId: goal.id }).unwrap()));
   }
 
-  if (!canEdit && !canDelete && !canSetPrimary) {
-    return null;
-  }
   return (
     <>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setOpenSheet('menu')}
+      <MenuButton
+        title={goal.name}
+        items={[
+          canSetPrimary && {
+            icon: goal.isPrimary ? 'star-off-outline' : 'star-outline',
+            label: goal.isPrimary
+              ? t('goals.unmarkPrimary')
+              : t('goals.markPrimary'),
+            onPress: () => runAction(togglePrimary),
+          },
+          canEdit && {
+            icon: 'pencil-outline',
+            label: t('goals.edit'),
+            onPress: () => navigation.navigate('GoalForm', { goal }),
+          },
+          canDelete && {
+            icon: 'trash-can-outline',
+            label: t('goals.delete'),
+            isDestructive: true,
+            onPress: () => setIsConfirming(true),
+          },
+        ]}
       />
-      {openSheet === 'menu' && (
-        <MenuSheet
-          title={goal.name}
-          onClose={closeSheet}
-          items={[
-            canSetPrimary && {
-              icon: goal.isPrimary ? 'star-off-outline' : 'star-outline',
-              label: goal.isPrimary
-                ? t('goals.unmarkPrimary')
-                : t('goals.markPrimary'),
-              onPress: () => runAction(togglePrimary),
-            },
-            canEdit && {
-              icon: 'pencil-outline',
-              label: t('goals.edit'),
-              onPress: () => navigation.navigate('GoalForm', { goal }),
-            },
-            canDelete && {
-              icon: 'trash-can-outline',
-              label: t('goals.delete'),
-              isDestructive: true,
-              onPress: () => setOpenSheet('delete'),
-            },
-          ]}
-        />
-      )}
-      {openSheet === 'delete' && (
+      {isConfirming && (
         <ConfirmSheet
           title={t('goals.deleteTitle')}
           message={
@@ -87,7 +74,7 @@ export function GoalMenu({ goal }: { goal: GoalDetail }) {
           confirmLabel={t('common.delete')}
           isBusy={isRunning}
           onConfirm={() => runAction(deleteAndLeave)}
-          onClose={closeSheet}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -5,8 +5,6 @@ import { radii, sizes, spacing } from '../../theme/theme';
 import { createStyles } from '../../theme/useTheme';
 import { Touchable } from '../ui/Touchable';
 
-const DIAMETER = 76;
-
 export function ShutterButton({
   disabled,
   onPress,
@@ -30,8 +28,8 @@ export function ShutterButton({
 
 const useStyles = createStyles(({ colors }) => ({
   ring: {
-    width: DIAMETER,
-    height: DIAMETER,
+    width: sizes.shutter,
+    height: sizes.shutter,
     padding: spacing.xs,
     borderRadius: radii.round,
     borderWidth: sizes.stripe,

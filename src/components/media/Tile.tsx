@@ -7,8 +7,6 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const TILE_HEIGHT = 92;
-
 const ICONS_BY_MIME: [RegExp, IconName][] = [
   [/^image\//, 'file-image-outline'],
   [/pdf/, 'file-pdf-box'],
@@ -92,7 +90,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   cell: { width: '33.33%', padding: spacing.xs },
   tile: {
     flexGrow: 1,
-    minHeight: TILE_HEIGHT,
+    minHeight: sizes.tile,
     borderRadius: radii.lg,
     borderWidth: sizes.border,
     borderColor: colors.border,

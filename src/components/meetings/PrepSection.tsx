@@ -8,6 +8,7 @@ import {
   useGetPrepSummaryQuery,
 } from '../../api/generated';
 import { formatDate } from '../../i18n/formatDates';
+import { formatPercent } from '../../i18n/formatGoalValues';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
@@ -76,7 +77,7 @@ function PrepCard({
         <CompactRow
           key={id}
           icon="flag-outline"
-          text={t('prep.goal', { name, percent: Math.round(progress) })}
+          text={t('prep.goal', { name, percent: formatPercent(progress) })}
           trailing={confidence && <ConfidenceBadge confidence={confidence} />}
           onPress={() => navigation.navigate('GoalDetail', { goalId: id })}
         />

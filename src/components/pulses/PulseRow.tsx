@@ -46,7 +46,7 @@ export function PulseRow({ pulse: listedPulse }: { pulse: PulseRead }) {
       />
       {summary && (
         <View style={styles.summary}>
-          <SummaryText summary={summary} />
+          <SummaryText summary={summary} numberOfLines={3} />
         </View>
       )}
     </View>

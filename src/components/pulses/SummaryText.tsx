@@ -4,10 +4,16 @@ import type { PulseSummaryRead } from '../../api/generated';
 import { Text } from '../ui/Text';
 
 /** A Pulse summary, in which each mentioned goal is a link. */
-export function SummaryText({ summary }: { summary: PulseSummaryRead }) {
+export function SummaryText({
+  summary,
+  numberOfLines,
+}: {
+  summary: PulseSummaryRead;
+  numberOfLines?: number;
+}) {
   const navigation = useNavigation();
   return (
-    <Text color="textSecondary">
+    <Text color="textSecondary" numberOfLines={numberOfLines}>
       {summary.segments.map(({ text, goalId }, index) =>
         goalId ? (
           <Text

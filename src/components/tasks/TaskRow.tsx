@@ -18,9 +18,9 @@ import { Badge } from '../ui/Badge';
 import { Stripe } from '../ui/Card';
 import { touchTargetStyle } from '../ui/IconButton';
 import { MetaLine } from '../ui/MetaLine';
-import { Column, Row } from '../ui/Stack';
+import { RowLink } from '../ui/RowLink';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { PostponeSheet } from './PostponeSheet';
 import { SwipeActions } from './SwipeActions';
 import { getAttentionBadges } from './taskBadges';
@@ -95,29 +95,24 @@ function TaskRowContent({ task }: { task: TaskView }) {
             <Avatar name={task.owner.displayName} size="sm" />
           </View>
         )}
-        <Touchable
-          style={styles.content}
+        <RowLink
+          badges={badges.map(badge => (
+            <Badge key={badge.label} {...badge} />
+          ))}
           onPress={() =>
             navigation.navigate('TaskDetail', { taskId: task.id, task })
           }
         >
-          <Column fill gap="xxs">
-            <Text
-              variant="rowTitle"
-              numberOfLines={2}
-              color={isDone ? 'textMuted' : 'text'}
-              style={isDone && styles.done}
-            >
-              {task.title}
-            </Text>
-            <TaskMeta task={task} today={today} />
-          </Column>
-          <Column gap="xs" align="flex-end">
-            {badges.map(badge => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </Column>
-        </Touchable>
+          <Text
+            variant="rowTitle"
+            numberOfLines={2}
+            color={isDone ? 'textMuted' : 'text'}
+            style={isDone && styles.done}
+          >
+            {task.title}
+          </Text>
+          <TaskMeta task={task} today={today} />
+        </RowLink>
       </Row>
       {taskToPostpone && (
         <PostponeSheet
@@ -134,13 +129,5 @@ export const TaskRow = memo(TaskRowContent, isEqual);
 
 const useStyles = createStyles(({ colors }) => ({
   row: { paddingLeft: spacing.sm, backgroundColor: colors.card },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
-    paddingRight: spacing.md,
-  },
   done: { textDecorationLine: 'line-through' },
 }));

@@ -33,7 +33,10 @@ export function getDetailBadges(task: TaskRead, today: string): BadgeProps[] {
     task.cancelledAt !== null && { label: t('tasks.cancelled') },
     ...getAttentionBadges(task, today),
     count > 0 && {
-      label: t('tasks.postponeCount', { count }),
+      label:
+        count === 2
+          ? t('tasks.postponedTwice')
+          : t('tasks.postponeCount', { count }),
       tone: 'warning',
     },
   ]);

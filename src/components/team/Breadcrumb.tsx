@@ -9,9 +9,11 @@ import { Text } from '../ui/Text';
 
 /** The last of `people` is the current level, and stays in view. */
 export function Breadcrumb({
+  organizationName,
   people,
   onPress,
 }: {
+  organizationName?: string;
   people: Person[];
   onPress(person: Person): void;
 }) {
@@ -27,6 +29,8 @@ export function Breadcrumb({
         scrollRef.current?.scrollToEnd({ animated: false })
       }
     >
+      <Text color="textMuted">{organizationName}</Text>
+      <Icon name="chevron-right" size="sm" />
       {people.slice(0, -1).map(person => (
         <Fragment key={person.id}>
           <Button

@@ -57,7 +57,7 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
         <Column gap="xs">
           <Row gap="xs">
             <Column fill>
-              <Text variant="meta" numberOfLines={1}>
+              <Text variant="meta" numberOfLines={2}>
                 {goalName}
               </Text>
             </Column>

@@ -15,8 +15,6 @@ import { useTheme } from '../../theme/useTheme';
 import { Column, Row } from '../ui/Stack';
 import { OrgChartCard } from './OrgChartCard';
 
-const CONNECTOR_HEIGHT = 44;
-const LINE_WIDTH = 1.5;
 const COLUMN_GAP = spacing.lg;
 
 interface ConnectorProps {
@@ -29,20 +27,20 @@ interface ConnectorProps {
 function Connector({ cardWidth, cardCount, hasNextRow }: ConnectorProps) {
   const { tones } = useTheme();
   const trunkX = cardWidth + COLUMN_GAP / 2;
-  const branchY = CONNECTOR_HEIGHT / 2;
+  const branchY = sizes.connector / 2;
   const branchLength = (cardWidth + COLUMN_GAP) / 2 - radii.md;
-  const trunk = `M${trunkX} 0 V${hasNextRow || cardCount === 1 ? CONNECTOR_HEIGHT : branchY}`;
+  const trunk = `M${trunkX} 0 V${hasNextRow || cardCount === 1 ? sizes.connector : branchY}`;
   const branches = (cardCount === 1 ? [] : [-1, 1]).map(
     side =>
-      `M${trunkX} ${branchY} h${side * branchLength} q${side * radii.md} 0 ${side * radii.md} ${radii.md} V${CONNECTOR_HEIGHT}`,
+      `M${trunkX} ${branchY} h${side * branchLength} q${side * radii.md} 0 ${side * radii.md} ${radii.md} V${sizes.connector}`,
   );
   return (
-    <Svg width={trunkX * 2} height={CONNECTOR_HEIGHT}>
+    <Svg width={trunkX * 2} height={sizes.connector}>
       <Path
         d={[trunk, ...branches].join(' ')}
         fill="none"
         stroke={tones.neutral.solid}
-        strokeWidth={LINE_WIDTH}
+        strokeWidth={sizes.line}
       />
     </Svg>
   );
@@ -132,8 +130,8 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     left: '50%',
-    width: LINE_WIDTH,
-    marginLeft: -LINE_WIDTH / 2,
+    width: sizes.line,
+    marginLeft: -sizes.line / 2,
   },
   spinner: { padding: spacing.lg },
 });

@@ -1,13 +1,12 @@
 import { sumBy } from 'lodash-es';
 
-import { radii, type Tone } from '../../theme/theme';
+import { avatarSizes, radii, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { getInitials } from '../../utils/people';
 import { Column } from './Stack';
 import { Text } from './Text';
 
 const TONES: Tone[] = ['primary', 'success', 'warning'];
-const DIAMETERS = { sm: 28, md: 36, lg: 52 };
 const TEXT_VARIANTS = { sm: 'tab', md: 'label', lg: 'header' } as const;
 
 export function Avatar({
@@ -15,14 +14,14 @@ export function Avatar({
   size = 'md',
 }: {
   name: string;
-  size?: keyof typeof DIAMETERS;
+  size?: keyof typeof avatarSizes;
 }) {
   const { tones } = useTheme();
   const tone =
     TONES[sumBy([...name], letter => letter.charCodeAt(0)) % TONES.length]!;
   const circle = {
-    width: DIAMETERS[size],
-    height: DIAMETERS[size],
+    width: avatarSizes[size],
+    height: avatarSizes[size],
     borderRadius: radii.round,
     backgroundColor: tones[tone].tint,
   };

@@ -81,13 +81,13 @@ const useStyles = createStyles(({ colors }) => {
     card: { ...surface, borderRadius: radii.lg, boxShadow: shadows.card },
     padded: { padding: spacing.lg, gap: spacing.sm },
     divider: { height: sizes.border, backgroundColor: colors.border },
-    item: { ...surface, borderTopWidth: 0 },
+    item: { ...surface, borderBottomWidth: 0 },
     firstItem: {
-      borderTopWidth: sizes.border,
       borderTopLeftRadius: radii.lg,
       borderTopRightRadius: radii.lg,
     },
     lastItem: {
+      borderBottomWidth: sizes.border,
       borderBottomLeftRadius: radii.lg,
       borderBottomRightRadius: radii.lg,
     },

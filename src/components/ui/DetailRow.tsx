@@ -15,19 +15,23 @@ interface DetailRowProps {
   value?: string;
 }
 
-/** An icon, a label and a value on the right, inside a ListCard. */
+/** An icon, a label and a value on the right, inside a ListCard. A long value wraps below. */
 export function DetailRow({ icon, label, children, value }: DetailRowProps) {
   return (
     <View style={[rowStyle, styles.row]}>
       <Icon name={icon} />
-      <Text color="textSecondary">{label}</Text>
-      <Row fill justify="flex-end">
-        {children}
-        {value ? (
-          <Text variant="input" style={styles.value}>
-            {value}
-          </Text>
-        ) : null}
+      <Row fill wrap justify="space-between" style={styles.content}>
+        <Text color="textSecondary" style={styles.text}>
+          {label}
+        </Text>
+        <Row style={styles.value}>
+          {children}
+          {value ? (
+            <Text variant="input" style={styles.text}>
+              {value}
+            </Text>
+          ) : null}
+        </Row>
       </Row>
     </View>
   );
@@ -35,5 +39,7 @@ export function DetailRow({ icon, label, children, value }: DetailRowProps) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs },
-  value: { flexShrink: 1, textAlign: 'right' },
+  content: { rowGap: 0 },
+  value: { maxWidth: '100%' },
+  text: { flexShrink: 1, paddingVertical: spacing.xs },
 });

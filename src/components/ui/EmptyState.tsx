@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/theme';
 import { Button } from './Button';
@@ -28,7 +28,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
             {message}
           </Text>
         ) : null}
-        {action && <Button variant="tinted" compact {...action} />}
+        {action && (
+          <View style={styles.action}>
+            <Button variant="tinted" compact {...action} />
+          </View>
+        )}
       </Column>
     </Card>
   );
@@ -56,5 +60,6 @@ export function EmptyCard({
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.md },
+  action: { marginTop: spacing.xs },
   line: { paddingVertical: spacing.xs },
 });

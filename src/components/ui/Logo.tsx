@@ -1,6 +1,6 @@
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
-import { themes } from '../../theme/theme';
+import { sizes, themes } from '../../theme/theme';
 
 const { colors, tones } = themes.light;
 const POINTS = [
@@ -11,7 +11,7 @@ const POINTS = [
 
 export function Logo() {
   return (
-    <Svg width={80} height={80} viewBox="0 0 80 80">
+    <Svg width={sizes.logo} height={sizes.logo} viewBox="0 0 80 80">
       <Circle cx={40} cy={40} r={40} fill={tones.primary.solid} />
       <Polyline
         points={POINTS.join(' ')}

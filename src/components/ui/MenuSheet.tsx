@@ -12,7 +12,7 @@ interface MenuItem {
   onPress(): void;
 }
 
-interface MenuSheetProps {
+export interface MenuSheetProps {
   title: string;
   items: (MenuItem | false | null | undefined)[];
   onClose(): void;

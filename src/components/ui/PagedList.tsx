@@ -16,6 +16,9 @@ interface PagedListProps<Item> {
   renderItem(item: Item): ReactElement;
   /** `rows` joins the items into one card; with `cards`, each item renders its own. */
   layout?: 'rows' | 'cards';
+  /** Shown first, in every state. */
+  notice?: ReactNode;
+  /** Shown directly above the loaded items. */
   header?: ReactNode;
 }
 
@@ -26,6 +29,7 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   renderItem,
   layout = 'rows',
+  notice,
   header,
 }: PagedListProps<Item>) {
   const { items, loadNextPage } = usePagedItems(query);
@@ -44,16 +48,21 @@ export function PagedList<Item extends { id: string }>({
         )
       }
       ListHeaderComponent={
-        <Column gap="md" style={styles.spacer}>
-          {header}
+        <Column gap="md" style={styles.header}>
+          {notice}
           <QueryState query={query} data={items} errorTitle={errorTitle}>
-            {({ length }) => length === 0 && <EmptyState {...emptyState} />}
+            {({ length }) => (
+              <View>
+                {header}
+                {length === 0 && <EmptyState {...emptyState} />}
+              </View>
+            )}
           </QueryState>
         </Column>
       }
       ListFooterComponent={
         query.hasNextPage && query.isFetching ? (
-          <ActivityIndicator style={styles.spacer} />
+          <ActivityIndicator style={styles.spinner} />
         ) : null
       }
     />
@@ -61,6 +70,7 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  spacer: { paddingVertical: spacing.xs },
+  header: { paddingTop: spacing.xs },
+  spinner: { paddingVertical: spacing.md },
   card: { paddingBottom: spacing.md },
 });

@@ -99,7 +99,7 @@ export function Sheet({
         >
           <Row style={styles.header}>
             <Column fill gap="xxs">
-              <Text role="heading" variant="header">
+              <Text role="heading" variant="header" numberOfLines={2}>
                 {title}
               </Text>
               {subtitle ? <Text variant="meta">{subtitle}</Text> : null}

@@ -50,7 +50,12 @@ export function ToastHost() {
   const bottomOffset =
     insets.bottom + sizes.tabBar + sizes.floatingButton + spacing.xxl;
   return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />
+    <Toast
+      type="message"
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={bottomOffset}
+    />
   );
 }
 

@@ -74,7 +74,7 @@ export function CascadesScreen() {
       <PagedList
         query={query}
         layout="cards"
-        header={<ApprovalPrompt />}
+        notice={<ApprovalPrompt />}
         errorTitle={t('cascades.loadFailed')}
         emptyState={{
           icon: 'file-tree',

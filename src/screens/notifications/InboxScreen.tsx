@@ -37,7 +37,7 @@ export function InboxScreen() {
     >
       <PagedList
         query={query}
-        header={<PermissionPrompt />}
+        notice={<PermissionPrompt />}
         errorTitle={t('inbox.loadFailed')}
         emptyState={{
           icon: 'bell-outline',

@@ -12,11 +12,14 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Column } from '../../components/ui/Stack';
 import { usePagedItems } from '../../hooks/usePagedItems';
 import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectMembership } from '../../store/sessionSlice';
 
 /** Each level is its own screen, so that Back goes up one level. */
 export function OrgChartScreen({ route, navigation }: ScreenProps<'OrgChart'>) {
   const { t } = useTranslation();
   const { leadId } = route.params;
+  const orgName = useAppSelector(state => selectMembership(state)?.orgName);
   const query = useOrgChartPagesInfiniteQuery(leadId);
   const { items: reports = [], loadNextPage } = usePagedItems(query);
   const level = query.currentData?.pages[0];
@@ -44,6 +47,7 @@ export function OrgChartScreen({ route, navigation }: ScreenProps<'OrgChart'>) {
       {level && !isNotFound(query.error) && (
         <>
           <Breadcrumb
+            organizationName={orgName}
             people={level.breadcrumb}
             onPress={({ id }) => navigation.popTo('OrgChart', { leadId: id })}
           />

@@ -40,7 +40,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
             <Button
               fill
               variant="secondary"
-              label={t('team.newMeeting')}
+              label={t('meetings.new')}
               onPress={() =>
                 navigation.navigate('NewMeeting', { pairId: pair.id })
               }

@@ -30,13 +30,15 @@ function TeamSummary({ team }: { team: TeamPage }) {
             <ListRow
               stripe="warning"
               leading={<Icon name="clipboard-check-outline" color="warning" />}
-              title={t('team.approvals', { count: team.pendingApprovalCount })}
+              title={t('approvals.prompt', {
+                count: team.pendingApprovalCount,
+              })}
               onPress={() => navigation.navigate('Approvals')}
             />
           )}
           <ListRow
             icon="file-tree-outline"
-            title={t('team.cascades')}
+            title={t('cascades.title')}
             onPress={() => navigation.navigate('Cascades')}
           />
         </ListCard>
