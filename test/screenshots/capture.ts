@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { PREVIEW_URL } from '../browser/addresses';
 import { test } from '../browser/app';
 import type { Credentials } from '../browser/server';
 import { expectAccessibleControls } from './controls';
@@ -26,9 +27,13 @@ export function getDemoLogin(name: string): Credentials {
 
 /** Repeats the screenshot until two in a row are equal, so that no transition is captured. */
 async function saveStableScreenshot(page: Page, path: string): Promise<void> {
-  let previous = await page.screenshot({ style: SWITCH_THUMB_STYLE });
+  // The admin pages' Content Security Policy forbids inline styles.
+  const style = page.url().startsWith(PREVIEW_URL)
+    ? SWITCH_THUMB_STYLE
+    : undefined;
+  let previous = await page.screenshot({ style });
   for (let attempt = 0; attempt < 10; attempt += 1) {
-    const current = await page.screenshot({ path, style: SWITCH_THUMB_STYLE });
+    const current = await page.screenshot({ path, style });
     if (current.equals(previous)) {
       return;
     }

@@ -28,10 +28,9 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
   const progress = primaryGoal && formatPercent(primaryGoal.progress);
   const teamSize =
     peopleLedCount > 0 && t('team.leads', { count: peopleLedCount });
-  const regularity = t('orgChart.regularity', {
-    percent:
-      figures.regularity === null ? '–' : formatPercent(figures.regularity),
-  });
+  const regularity =
+    figures.regularity !== null &&
+    t('orgChart.regularity', { percent: formatPercent(figures.regularity) });
   return (
     <Touchable
       aria-label={compact([
@@ -74,7 +73,9 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
       )}
       <Column gap="xs">
         <StatusCountsLine counts={figures} />
-        <MetaLine items={[{ icon: 'pulse', text: regularity }]} />
+        {regularity && (
+          <MetaLine items={[{ icon: 'pulse', text: regularity }]} />
+        )}
         {teamSize && (
           <MetaLine
             items={[{ icon: 'account-group-outline', text: teamSize }]}
