@@ -16,6 +16,7 @@ test('sign-in', async ({ page }) => {
   });
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'sign-in', 'invalid');
+  await page.reload();
   await pressButton(page, t('passwords.forgot'));
   await captureScreen(page, 'forgot-password');
   await signIn(page, getDemoLogin('petter.as'));
