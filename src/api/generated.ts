@@ -1,43 +1,43 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'health',
-  'auth',
-  'organizations',
-  'dashboard',
-  'tasks',
-  'attachments',
-  'cascades',
-  'notifications',
-  'goals',
-  'pulses',
-  'teams',
-  'meetings',
-  'calendars',
+  "health",
+  "auth",
+  "organizations",
+  "dashboard",
+  "tasks",
+  "attachments",
+  "cascades",
+  "notifications",
+  "goals",
+  "pulses",
+  "teams",
+  "meetings",
+  "calendars",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
+    endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['health'],
+        providesTags: ["health"],
       }),
       listSignInMethods: build.query<
         ListSignInMethodsApiResponse,
         ListSignInMethodsApiArg
       >({
         query: () => ({ url: `/auth/methods` }),
-        providesTags: ['auth'],
+        providesTags: ["auth"],
       }),
       signInWithPassword: build.mutation<
         SignInWithPasswordApiResponse,
         SignInWithPasswordApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/login`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.passwordSignIn,
         }),
         invalidatesTags: [],
@@ -46,9 +46,9 @@ const injectedRtkApi = api
         StartAuthorizationApiResponse,
         StartAuthorizationApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/oauth/${queryArg.provider}/start`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.authorizationStart,
         }),
         invalidatesTags: [],
@@ -57,9 +57,9 @@ const injectedRtkApi = api
         SignInWithProviderApiResponse,
         SignInWithProviderApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/oauth/${queryArg.provider}`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.providerSignIn,
         }),
         invalidatesTags: [],
@@ -68,9 +68,9 @@ const injectedRtkApi = api
         RequestPasswordResetApiResponse,
         RequestPasswordResetApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/password-resets`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.passwordResetCreate,
         }),
         invalidatesTags: [],
@@ -79,28 +79,28 @@ const injectedRtkApi = api
         ChangePasswordApiResponse,
         ChangePasswordApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me/password`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.passwordChange,
         }),
         invalidatesTags: [],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/logout`, method: 'POST' }),
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
         invalidatesTags: [],
       }),
       signOutAllDevices: build.mutation<
         SignOutAllDevicesApiResponse,
         SignOutAllDevicesApiArg
       >({
-        query: () => ({ url: `/auth/logout-all`, method: 'POST' }),
+        query: () => ({ url: `/auth/logout-all`, method: "POST" }),
         invalidatesTags: [],
       }),
       updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.userUpdate,
         }),
         invalidatesTags: [],
@@ -109,33 +109,33 @@ const injectedRtkApi = api
         GetSignInPolicyApiResponse,
         GetSignInPolicyApiArg
       >({
-        query: queryArg => ({ url: `/orgs/${queryArg.orgId}/signin-policy` }),
-        providesTags: ['organizations'],
+        query: (queryArg) => ({ url: `/orgs/${queryArg.orgId}/signin-policy` }),
+        providesTags: ["organizations"],
       }),
       listMemberships: build.query<
         ListMembershipsApiResponse,
         ListMembershipsApiArg
       >({
         query: () => ({ url: `/me/memberships` }),
-        providesTags: ['organizations'],
+        providesTags: ["organizations"],
       }),
       updateOrganization: build.mutation<
         UpdateOrganizationApiResponse,
         UpdateOrganizationApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/organization`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.organizationUpdate,
         }),
         invalidatesTags: [],
       }),
       getSnapshot: build.query<GetSnapshotApiResponse, GetSnapshotApiArg>({
         query: () => ({ url: `/me/snapshot` }),
-        providesTags: ['dashboard'],
+        providesTags: ["dashboard"],
       }),
       listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks`,
           params: {
             scope: queryArg.scope,
@@ -146,75 +146,75 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['tasks'],
+        providesTags: ["tasks"],
       }),
       createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.taskCreate,
         }),
         invalidatesTags: [],
       }),
       getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
-        query: queryArg => ({ url: `/tasks/${queryArg.taskId}` }),
-        providesTags: ['tasks'],
+        query: (queryArg) => ({ url: `/tasks/${queryArg.taskId}` }),
+        providesTags: ["tasks"],
       }),
       updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks/${queryArg.taskId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.taskUpdate,
         }),
         invalidatesTags: [],
       }),
       deleteTask: build.mutation<DeleteTaskApiResponse, DeleteTaskApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks/${queryArg.taskId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
         invalidatesTags: [],
       }),
       completeTask: build.mutation<CompleteTaskApiResponse, CompleteTaskApiArg>(
         {
-          query: queryArg => ({
+          query: (queryArg) => ({
             url: `/tasks/${queryArg.taskId}/complete`,
-            method: 'POST',
+            method: "POST",
             body: queryArg.taskStatusChange,
           }),
           invalidatesTags: [],
         },
       ),
       reopenTask: build.mutation<ReopenTaskApiResponse, ReopenTaskApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks/${queryArg.taskId}/reopen`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.taskStatusChange,
         }),
         invalidatesTags: [],
       }),
       postponeTask: build.mutation<PostponeTaskApiResponse, PostponeTaskApiArg>(
         {
-          query: queryArg => ({
+          query: (queryArg) => ({
             url: `/tasks/${queryArg.taskId}/postpones`,
-            method: 'POST',
+            method: "POST",
             body: queryArg.postponeCreate,
           }),
           invalidatesTags: [],
         },
       ),
       followTask: build.mutation<FollowTaskApiResponse, FollowTaskApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks/${queryArg.taskId}/follow`,
-          method: 'PUT',
+          method: "PUT",
         }),
         invalidatesTags: [],
       }),
       unfollowTask: build.mutation<UnfollowTaskApiResponse, UnfollowTaskApiArg>(
         {
-          query: queryArg => ({
+          query: (queryArg) => ({
             url: `/tasks/${queryArg.taskId}/follow`,
-            method: 'DELETE',
+            method: "DELETE",
           }),
           invalidatesTags: [],
         },
@@ -223,9 +223,9 @@ const injectedRtkApi = api
         UploadAttachmentApiResponse,
         UploadAttachmentApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks/${queryArg.taskId}/attachments`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           params: {
             id: queryArg.id,
@@ -237,47 +237,47 @@ const injectedRtkApi = api
         DownloadAttachmentApiResponse,
         DownloadAttachmentApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/attachments/${queryArg.attachmentId}/file`,
         }),
-        providesTags: ['attachments'],
+        providesTags: ["attachments"],
       }),
       downloadThumbnail: build.query<
         DownloadThumbnailApiResponse,
         DownloadThumbnailApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/attachments/${queryArg.attachmentId}/thumbnail`,
         }),
-        providesTags: ['attachments'],
+        providesTags: ["attachments"],
       }),
       deleteAttachment: build.mutation<
         DeleteAttachmentApiResponse,
         DeleteAttachmentApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/attachments/${queryArg.attachmentId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
         invalidatesTags: [],
       }),
       listCascades: build.query<ListCascadesApiResponse, ListCascadesApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/cascades`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['cascades'],
+        providesTags: ["cascades"],
       }),
       createCascade: build.mutation<
         CreateCascadeApiResponse,
         CreateCascadeApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/cascades`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.cascadeCreate,
         }),
         invalidatesTags: [],
@@ -287,24 +287,24 @@ const injectedRtkApi = api
         CountCascadeRecipientsApiArg
       >({
         query: () => ({ url: `/cascades/recipients` }),
-        providesTags: ['cascades'],
+        providesTags: ["cascades"],
       }),
       getCascade: build.query<GetCascadeApiResponse, GetCascadeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/cascades/${queryArg.cascadeId}`,
           params: {
             taskId: queryArg.taskId,
           },
         }),
-        providesTags: ['cascades'],
+        providesTags: ["cascades"],
       }),
       withdrawCascade: build.mutation<
         WithdrawCascadeApiResponse,
         WithdrawCascadeApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/cascades/${queryArg.cascadeId}/withdraw`,
-          method: 'POST',
+          method: "POST",
         }),
         invalidatesTags: [],
       }),
@@ -312,39 +312,39 @@ const injectedRtkApi = api
         ListTaskChildrenApiResponse,
         ListTaskChildrenApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks/${queryArg.taskId}/children`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['cascades'],
+        providesTags: ["cascades"],
       }),
       listPendingApprovals: build.query<
         ListPendingApprovalsApiResponse,
         ListPendingApprovalsApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/approvals`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['cascades'],
+        providesTags: ["cascades"],
       }),
       approveTask: build.mutation<ApproveTaskApiResponse, ApproveTaskApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks/${queryArg.taskId}/approve`,
-          method: 'POST',
+          method: "POST",
         }),
         invalidatesTags: [],
       }),
       rejectTask: build.mutation<RejectTaskApiResponse, RejectTaskApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/tasks/${queryArg.taskId}/reject`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.rejection,
         }),
         invalidatesTags: [],
@@ -353,7 +353,7 @@ const injectedRtkApi = api
         ListNotificationsApiResponse,
         ListNotificationsApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/notifications`,
           params: {
             unread: queryArg.unread,
@@ -361,22 +361,22 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['notifications'],
+        providesTags: ["notifications"],
       }),
       markAllNotificationsRead: build.mutation<
         MarkAllNotificationsReadApiResponse,
         MarkAllNotificationsReadApiArg
       >({
-        query: () => ({ url: `/notifications/read-all`, method: 'POST' }),
+        query: () => ({ url: `/notifications/read-all`, method: "POST" }),
         invalidatesTags: [],
       }),
       markNotificationRead: build.mutation<
         MarkNotificationReadApiResponse,
         MarkNotificationReadApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/notifications/${queryArg.notificationId}/read`,
-          method: 'POST',
+          method: "POST",
         }),
         invalidatesTags: [],
       }),
@@ -385,21 +385,21 @@ const injectedRtkApi = api
         GetNotificationPreferencesApiArg
       >({
         query: () => ({ url: `/me/notification-preferences` }),
-        providesTags: ['notifications'],
+        providesTags: ["notifications"],
       }),
       updateNotificationPreferences: build.mutation<
         UpdateNotificationPreferencesApiResponse,
         UpdateNotificationPreferencesApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me/notification-preferences`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.notificationPreferences,
         }),
         invalidatesTags: [],
       }),
       listGoals: build.query<ListGoalsApiResponse, ListGoalsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/goals`,
           params: {
             scope: queryArg.scope,
@@ -409,32 +409,32 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['goals'],
+        providesTags: ["goals"],
       }),
       createGoal: build.mutation<CreateGoalApiResponse, CreateGoalApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/goals`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.goalCreate,
         }),
         invalidatesTags: [],
       }),
       getGoal: build.query<GetGoalApiResponse, GetGoalApiArg>({
-        query: queryArg => ({ url: `/goals/${queryArg.goalId}` }),
-        providesTags: ['goals'],
+        query: (queryArg) => ({ url: `/goals/${queryArg.goalId}` }),
+        providesTags: ["goals"],
       }),
       editGoal: build.mutation<EditGoalApiResponse, EditGoalApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/goals/${queryArg.goalId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.goalEdit,
         }),
         invalidatesTags: [],
       }),
       deleteGoal: build.mutation<DeleteGoalApiResponse, DeleteGoalApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/goals/${queryArg.goalId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
         invalidatesTags: [],
       }),
@@ -442,35 +442,35 @@ const injectedRtkApi = api
         ListGoalChildrenApiResponse,
         ListGoalChildrenApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/goals/${queryArg.goalId}/children`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['goals'],
+        providesTags: ["goals"],
       }),
       listGoalUpdates: build.query<
         ListGoalUpdatesApiResponse,
         ListGoalUpdatesApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/goals/${queryArg.goalId}/updates`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['goals'],
+        providesTags: ["goals"],
       }),
       recordGoalValue: build.mutation<
         RecordGoalValueApiResponse,
         RecordGoalValueApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/goals/${queryArg.goalId}/updates`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.goalUpdateCreate,
         }),
         invalidatesTags: [],
@@ -479,9 +479,9 @@ const injectedRtkApi = api
         MarkPrimaryGoalApiResponse,
         MarkPrimaryGoalApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/goals/${queryArg.goalId}/primary`,
-          method: 'PUT',
+          method: "PUT",
         }),
         invalidatesTags: [],
       }),
@@ -489,14 +489,14 @@ const injectedRtkApi = api
         UnmarkPrimaryGoalApiResponse,
         UnmarkPrimaryGoalApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/goals/${queryArg.goalId}/primary`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
         invalidatesTags: [],
       }),
       listPulses: build.query<ListPulsesApiResponse, ListPulsesApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/pulses`,
           params: {
             recipientId: queryArg.recipientId,
@@ -504,27 +504,27 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['pulses'],
+        providesTags: ["pulses"],
       }),
       requestPulses: build.mutation<
         RequestPulsesApiResponse,
         RequestPulsesApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/pulses`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.pulseBatchCreate,
         }),
         invalidatesTags: [],
       }),
       getPulse: build.query<GetPulseApiResponse, GetPulseApiArg>({
-        query: queryArg => ({ url: `/pulses/${queryArg.requestId}` }),
-        providesTags: ['pulses'],
+        query: (queryArg) => ({ url: `/pulses/${queryArg.requestId}` }),
+        providesTags: ["pulses"],
       }),
       submitPulse: build.mutation<SubmitPulseApiResponse, SubmitPulseApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/pulses/${queryArg.requestId}/answers`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.pulseSubmission,
         }),
         invalidatesTags: [],
@@ -533,22 +533,22 @@ const injectedRtkApi = api
         GetPulseOverviewApiResponse,
         GetPulseOverviewApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/pulse-overview`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['pulses'],
+        providesTags: ["pulses"],
       }),
       createPulseSchedule: build.mutation<
         CreatePulseScheduleApiResponse,
         CreatePulseScheduleApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/pulse-schedules`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.pulseScheduleCreate,
         }),
         invalidatesTags: [],
@@ -557,9 +557,9 @@ const injectedRtkApi = api
         EditPulseScheduleApiResponse,
         EditPulseScheduleApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/pulse-schedules/${queryArg.scheduleId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.pulseScheduleEdit,
         }),
         invalidatesTags: [],
@@ -568,9 +568,9 @@ const injectedRtkApi = api
         DeletePulseScheduleApiResponse,
         DeletePulseScheduleApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/pulse-schedules/${queryArg.scheduleId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
         invalidatesTags: [],
       }),
@@ -578,9 +578,9 @@ const injectedRtkApi = api
         PausePulseRecipientApiResponse,
         PausePulseRecipientApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/pulse-pauses/${queryArg.recipientId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.pulsePauseEdit,
         }),
         invalidatesTags: [],
@@ -589,24 +589,24 @@ const injectedRtkApi = api
         ResumePulseRecipientApiResponse,
         ResumePulseRecipientApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/pulse-pauses/${queryArg.recipientId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
         invalidatesTags: [],
       }),
       getTeam: build.query<GetTeamApiResponse, GetTeamApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/team`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['teams'],
+        providesTags: ["teams"],
       }),
       getOrgChart: build.query<GetOrgChartApiResponse, GetOrgChartApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/org-chart`,
           params: {
             leadId: queryArg.leadId,
@@ -614,17 +614,17 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['teams'],
+        providesTags: ["teams"],
       }),
       listAgendaTemplates: build.query<
         ListAgendaTemplatesApiResponse,
         ListAgendaTemplatesApiArg
       >({
         query: () => ({ url: `/agenda-templates` }),
-        providesTags: ['meetings'],
+        providesTags: ["meetings"],
       }),
       listMeetings: build.query<ListMeetingsApiResponse, ListMeetingsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings`,
           params: {
             period: queryArg.period,
@@ -633,34 +633,34 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['meetings'],
+        providesTags: ["meetings"],
       }),
       scheduleMeeting: build.mutation<
         ScheduleMeetingApiResponse,
         ScheduleMeetingApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.meetingCreate,
         }),
         invalidatesTags: [],
       }),
       getMeeting: build.query<GetMeetingApiResponse, GetMeetingApiArg>({
-        query: queryArg => ({ url: `/meetings/${queryArg.meetingId}` }),
-        providesTags: ['meetings'],
+        query: (queryArg) => ({ url: `/meetings/${queryArg.meetingId}` }),
+        providesTags: ["meetings"],
       }),
       getPrepSummary: build.query<
         GetPrepSummaryApiResponse,
         GetPrepSummaryApiArg
       >({
-        query: queryArg => ({ url: `/meetings/${queryArg.meetingId}/prep` }),
-        providesTags: ['meetings'],
+        query: (queryArg) => ({ url: `/meetings/${queryArg.meetingId}/prep` }),
+        providesTags: ["meetings"],
       }),
       moveMeeting: build.mutation<MoveMeetingApiResponse, MoveMeetingApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/move`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.meetingMove,
         }),
         invalidatesTags: [],
@@ -669,9 +669,9 @@ const injectedRtkApi = api
         UpdateCallLinkApiResponse,
         UpdateCallLinkApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/call-link`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.callLinkUpdate,
         }),
         invalidatesTags: [],
@@ -680,9 +680,9 @@ const injectedRtkApi = api
         CancelMeetingApiResponse,
         CancelMeetingApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/cancel`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.meetingCancellation,
         }),
         invalidatesTags: [],
@@ -691,9 +691,9 @@ const injectedRtkApi = api
         AddAgendaItemApiResponse,
         AddAgendaItemApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/agenda`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.agendaItemCreate,
         }),
         invalidatesTags: [],
@@ -702,9 +702,9 @@ const injectedRtkApi = api
         UpdateAgendaItemApiResponse,
         UpdateAgendaItemApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/agenda/${queryArg.itemId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.agendaItemUpdate,
         }),
         invalidatesTags: [],
@@ -713,9 +713,9 @@ const injectedRtkApi = api
         DeleteAgendaItemApiResponse,
         DeleteAgendaItemApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/agenda/${queryArg.itemId}/delete`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.agendaItemDeletion,
         }),
         invalidatesTags: [],
@@ -724,9 +724,9 @@ const injectedRtkApi = api
         TickAgendaItemApiResponse,
         TickAgendaItemApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/agenda/${queryArg.itemId}/tick`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.agendaItemTick,
         }),
         invalidatesTags: [],
@@ -735,9 +735,9 @@ const injectedRtkApi = api
         MoveAgendaItemApiResponse,
         MoveAgendaItemApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/agenda/${queryArg.itemId}/move`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.agendaItemMove,
         }),
         invalidatesTags: [],
@@ -746,9 +746,9 @@ const injectedRtkApi = api
         SaveManualNotesApiResponse,
         SaveManualNotesApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/notes`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.manualNotesUpdate,
         }),
         invalidatesTags: [],
@@ -757,9 +757,9 @@ const injectedRtkApi = api
         AcceptSuggestedTaskApiResponse,
         AcceptSuggestedTaskApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/suggested-tasks/${queryArg.suggestionId}/accept`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.suggestedTaskAcceptance,
         }),
         invalidatesTags: [],
@@ -768,9 +768,9 @@ const injectedRtkApi = api
         RequestNotetakerApiResponse,
         RequestNotetakerApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/meetings/${queryArg.meetingId}/notetaker`,
-          method: 'POST',
+          method: "POST",
         }),
         invalidatesTags: [],
       }),
@@ -779,22 +779,22 @@ const injectedRtkApi = api
         GetCalendarStatusApiArg
       >({
         query: () => ({ url: `/calendar` }),
-        providesTags: ['calendars'],
+        providesTags: ["calendars"],
       }),
       disconnectCalendar: build.mutation<
         DisconnectCalendarApiResponse,
         DisconnectCalendarApiArg
       >({
-        query: () => ({ url: `/calendar`, method: 'DELETE' }),
+        query: () => ({ url: `/calendar`, method: "DELETE" }),
         invalidatesTags: [],
       }),
       connectCalendar: build.mutation<
         ConnectCalendarApiResponse,
         ConnectCalendarApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/calendar/connect`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.calendarConnect,
         }),
         invalidatesTags: [],
@@ -803,9 +803,9 @@ const injectedRtkApi = api
         CompleteCalendarConnectionApiResponse,
         CompleteCalendarConnectionApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/calendar/complete`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.calendarGrant,
         }),
         invalidatesTags: [],
@@ -827,13 +827,13 @@ export type SignInWithPasswordApiArg = {
 export type StartAuthorizationApiResponse =
   /** status 200 Successful Response */ AuthorizationRead;
 export type StartAuthorizationApiArg = {
-  provider: 'google' | 'microsoft';
+  provider: "google" | "microsoft";
   authorizationStart: AuthorizationStart;
 };
 export type SignInWithProviderApiResponse =
   /** status 200 Successful Response */ SessionRead;
 export type SignInWithProviderApiArg = {
-  provider: 'google' | 'microsoft';
+  provider: "google" | "microsoft";
   providerSignIn: ProviderSignIn;
 };
 export type RequestPasswordResetApiResponse = unknown;
@@ -872,8 +872,8 @@ export type GetSnapshotApiArg = void;
 export type ListTasksApiResponse =
   /** status 200 Successful Response */ PageTaskRead;
 export type ListTasksApiArg = {
-  scope?: 'owned' | 'following';
-  status?: 'unfinished' | 'done' | 'all';
+  scope?: "owned" | "following";
+  status?: "unfinished" | "done" | "all";
   ownerId?: string | null;
   search?: string;
   cursor?: string | null;
@@ -1020,7 +1020,7 @@ export type UpdateNotificationPreferencesApiArg = {
 export type ListGoalsApiResponse =
   /** status 200 Successful Response */ PageGoalRead;
 export type ListGoalsApiArg = {
-  scope?: 'mine' | 'team' | 'public';
+  scope?: "mine" | "team" | "public";
   ownerId?: string | null;
   search?: string;
   cursor?: string | null;
@@ -1147,7 +1147,7 @@ export type ListAgendaTemplatesApiArg = void;
 export type ListMeetingsApiResponse =
   /** status 200 Successful Response */ PageMeetingListItem;
 export type ListMeetingsApiArg = {
-  period?: 'upcoming' | 'past';
+  period?: "upcoming" | "past";
   pairId?: string | null;
   cursor?: string | null;
   limit?: number;
@@ -1253,7 +1253,7 @@ export type CompleteCalendarConnectionApiArg = {
   calendarGrant: CalendarGrant;
 };
 export type Health = {
-  status: 'ok';
+  status: "ok";
 };
 export type FieldError = {
   field: string;
@@ -1264,26 +1264,26 @@ export type ErrorBody = {
   code: string;
   message: string;
   fields: FieldError[];
-  allowedMethods: ('password' | 'google' | 'microsoft')[];
+  allowedMethods: ("password" | "google" | "microsoft")[];
   current: {
     [key: string]: unknown;
   } | null;
 };
 export type SignInMethods = {
-  methods: ('password' | 'google' | 'microsoft')[];
+  methods: ("password" | "google" | "microsoft")[];
 };
 export type UserRead = {
   id: string;
   email: string;
   displayName: string;
-  locale: 'en' | 'nb' | 'sv' | 'fi';
+  locale: "en" | "nb" | "sv" | "fi";
 };
 export type MembershipRead = {
   id: string;
   orgId: string;
   orgName: string;
-  role: 'member' | 'manager' | 'admin';
-  allowedSignIn: ('password' | 'google' | 'microsoft')[];
+  role: "member" | "manager" | "admin";
+  allowedSignIn: ("password" | "google" | "microsoft")[];
 };
 export type SessionRead = {
   token: string;
@@ -1303,7 +1303,7 @@ export type AuthorizationRead = {
   nonce: string;
 };
 export type AuthorizationStart = {
-  platform: 'ios' | 'android';
+  platform: "ios" | "android";
 };
 export type ProviderSignIn = {
   idToken: string;
@@ -1318,20 +1318,20 @@ export type PasswordChange = {
   newPassword: string;
 };
 export type UserUpdate = {
-  locale: 'en' | 'nb' | 'sv' | 'fi';
+  locale: "en" | "nb" | "sv" | "fi";
 };
 export type SignInPolicyRead = {
   orgName: string;
-  allowedSignIn: ('password' | 'google' | 'microsoft')[];
+  allowedSignIn: ("password" | "google" | "microsoft")[];
 };
 export type OrganizationRead = {
   id: string;
   name: string;
   timezone: string;
-  notesLanguage: 'en' | 'nb' | 'sv' | 'fi';
+  notesLanguage: "en" | "nb" | "sv" | "fi";
 };
 export type OrganizationUpdate = {
-  notesLanguage: 'en' | 'nb' | 'sv' | 'fi';
+  notesLanguage: "en" | "nb" | "sv" | "fi";
 };
 export type MemberRead = {
   id: string;
@@ -1347,7 +1347,7 @@ export type Person = {
 export type PairRead = {
   id: string;
   partner: Person;
-  partnerRole: 'manager' | 'report';
+  partnerRole: "manager" | "report";
 };
 export type PostponeRead = {
   id: string;
@@ -1368,7 +1368,7 @@ export type AttachmentRead = {
   sizeBytes: number;
   isPhoto: boolean;
   /** Only a ready attachment can be downloaded */
-  status: 'processing' | 'ready' | 'failed';
+  status: "processing" | "ready" | "failed";
   uploader: Person;
   createdAt: string;
   permissions: AttachmentPermissions;
@@ -1378,7 +1378,7 @@ export type AttachmentRead = {
 export type ApprovalRead = {
   id: string;
   approver: Person;
-  decision: 'pending' | 'approved' | 'rejected';
+  decision: "pending" | "approved" | "rejected";
   comment: string | null;
   submittedAt: string;
   decidedAt: string | null;
@@ -1403,7 +1403,7 @@ export type TaskRead = {
   pairId: string | null;
   pairPartner: Person | null;
   dueDate: string;
-  status: 'open' | 'pending_approval' | 'done';
+  status: "open" | "pending_approval" | "done";
   completedAt: string | null;
   cancelledAt: string | null;
   createdAt: string;
@@ -1429,13 +1429,13 @@ export type GoalReference = {
 export type GoalRow = {
   id: string;
   name: string;
-  type: 'number' | 'currency' | 'percent' | 'boolean';
+  type: "number" | "currency" | "percent" | "boolean";
   unit: string | null;
   currencyCode: string | null;
   startValue: string;
   targetValue: string;
   currentValue: string;
-  confidence: ('on_track' | 'uncertain' | 'at_risk') | null;
+  confidence: ("on_track" | "uncertain" | "at_risk") | null;
   dueDate: string;
   owner: Person;
   isPrimary: boolean;
@@ -1447,7 +1447,7 @@ export type GoalUpdateRead = {
   id: string;
   value: string;
   change: string;
-  confidence: 'on_track' | 'uncertain' | 'at_risk';
+  confidence: "on_track" | "uncertain" | "at_risk";
   comment: string;
   author: Person;
   recordedAt: string;
@@ -1461,13 +1461,13 @@ export type GoalPermissions = {
 export type GoalDetail = {
   id: string;
   name: string;
-  type: 'number' | 'currency' | 'percent' | 'boolean';
+  type: "number" | "currency" | "percent" | "boolean";
   unit: string | null;
   currencyCode: string | null;
   startValue: string;
   targetValue: string;
   currentValue: string;
-  confidence: ('on_track' | 'uncertain' | 'at_risk') | null;
+  confidence: ("on_track" | "uncertain" | "at_risk") | null;
   dueDate: string;
   owner: Person;
   isPrimary: boolean;
@@ -1492,31 +1492,31 @@ export type SummarySegment = {
 export type PulseSummaryRead = {
   segments: SummarySegment[];
   linkedGoalIds: string[];
-  confidence: ('on_track' | 'uncertain' | 'at_risk') | null;
-  source: 'model' | 'composed';
+  confidence: ("on_track" | "uncertain" | "at_risk") | null;
+  source: "model" | "composed";
   createdAt: string;
 };
 export type GoalState = {
   id: string;
   name: string;
-  type: 'number' | 'currency' | 'percent' | 'boolean';
+  type: "number" | "currency" | "percent" | "boolean";
   unit: string | null;
   currencyCode: string | null;
   startValue: string;
   targetValue: string;
   currentValue: string;
-  confidence: ('on_track' | 'uncertain' | 'at_risk') | null;
+  confidence: ("on_track" | "uncertain" | "at_risk") | null;
   /** 0 to 100, not rounded. */
   progress: number;
 };
 export type AnswerRead = {
   value: string | null;
-  confidence: ('on_track' | 'uncertain' | 'at_risk') | null;
+  confidence: ("on_track" | "uncertain" | "at_risk") | null;
   text: string;
 };
 export type PulseQuestionRead = {
   id: string;
-  kind: 'goal' | 'text';
+  kind: "goal" | "text";
   text: string;
   goal: GoalState | null;
   answer: AnswerRead | null;
@@ -1526,14 +1526,14 @@ export type PulsePermissions = {
 };
 export type PulseDetail = {
   id: string;
-  status: 'pending' | 'answered' | 'missed';
+  status: "pending" | "answered" | "missed";
   sentAt: string;
   dueAt: string;
   submittedAt: string | null;
   pairId: string;
   manager: Person;
   recipient: Person;
-  frequency: ('weekly' | 'biweekly' | 'monthly') | null;
+  frequency: ("weekly" | "biweekly" | "monthly") | null;
   summary: PulseSummaryRead | null;
   missedAt: string;
   editableUntil: string | null;
@@ -1542,14 +1542,14 @@ export type PulseDetail = {
 };
 export type PulseRead = {
   id: string;
-  status: 'pending' | 'answered' | 'missed';
+  status: "pending" | "answered" | "missed";
   sentAt: string;
   dueAt: string;
   submittedAt: string | null;
   pairId: string;
   manager: Person;
   recipient: Person;
-  frequency: ('weekly' | 'biweekly' | 'monthly') | null;
+  frequency: ("weekly" | "biweekly" | "monthly") | null;
   summary: PulseSummaryRead | null;
 };
 export type MeetingReference = {
@@ -1576,7 +1576,7 @@ export type SuggestedTaskRead = {
   taskId: string | null;
 };
 export type GeneratedNotesRead = {
-  language: 'en' | 'nb' | 'sv' | 'fi';
+  language: "en" | "nb" | "sv" | "fi";
   body: string;
   discussionPoints: string[];
   suggestedTasks: SuggestedTaskRead[];
@@ -1588,20 +1588,20 @@ export type MeetingRead = {
   id: string;
   pairId: string;
   partner: Person;
-  partnerRole: 'manager' | 'report';
+  partnerRole: "manager" | "report";
   startsAt: string;
   endsAt: string;
   cancelledAt: string | null;
-  frequency: ('weekly' | 'biweekly' | 'monthly') | null;
+  frequency: ("weekly" | "biweekly" | "monthly") | null;
   callUrl: string | null;
   notetakerStatus:
-    'none' | 'requested' | 'joined' | 'processing' | 'ready' | 'failed';
+    "none" | "requested" | "joined" | "processing" | "ready" | "failed";
   agenda: AgendaItemRead[];
   manualNotes: ManualNotesRead | null;
   generatedNotes: GeneratedNotesRead | null;
   previousMeetingWithNotes: MeetingReference | null;
   notetakerFailure:
-    ('join_failed' | 'timed_out' | 'no_speech' | 'summary_failed') | null;
+    ("join_failed" | "timed_out" | "no_speech" | "summary_failed") | null;
   isNotetakerConfigured: boolean;
   permissions: MeetingPermissions;
   isCallUrlSupported: boolean;
@@ -1641,7 +1641,7 @@ export type TaskUpdate = {
   expectedText: TaskText;
 };
 export type TaskStatusChange = {
-  expectedStatus: 'open' | 'pending_approval' | 'done';
+  expectedStatus: "open" | "pending_approval" | "done";
   clientTimestamp?: string;
 };
 export type PostponeCreate = {
@@ -1664,8 +1664,8 @@ export type CascadeNode = {
   parentTaskId: string | null;
   owner: Person;
   dueDate: string;
-  status: 'open' | 'pending_approval' | 'done';
-  state: 'overdue' | 'not_done' | 'done' | 'cancelled';
+  status: "open" | "pending_approval" | "done";
+  state: "overdue" | "not_done" | "done" | "cancelled";
   completedAt: string | null;
   latestApproval: ApprovalRead | null;
   photoCount: number;
@@ -1725,17 +1725,17 @@ export type Rejection = {
 export type NotificationRead = {
   id: string;
   kind:
-    | 'task_overdue'
-    | 'cascade_overdue'
-    | 'task_postponed_twice'
-    | 'goal_at_risk'
-    | 'task_assigned'
-    | 'approval_requested'
-    | 'approval_decided'
-    | 'pulse_requested'
-    | 'meeting_upcoming'
-    | 'notetaker_requested'
-    | 'notes_ready';
+    | "task_overdue"
+    | "cascade_overdue"
+    | "task_postponed_twice"
+    | "goal_at_risk"
+    | "task_assigned"
+    | "approval_requested"
+    | "approval_decided"
+    | "pulse_requested"
+    | "meeting_upcoming"
+    | "notetaker_requested"
+    | "notes_ready";
   /** A cascade for cascade_overdue; a task for the task and approval kinds */
   resourceId: string;
   /** For task_overdue, the task's owner */
@@ -1751,17 +1751,17 @@ export type PageNotificationRead = {
 };
 export type NotificationPreference = {
   kind:
-    | 'task_overdue'
-    | 'cascade_overdue'
-    | 'task_postponed_twice'
-    | 'goal_at_risk'
-    | 'task_assigned'
-    | 'approval_requested'
-    | 'approval_decided'
-    | 'pulse_requested'
-    | 'meeting_upcoming'
-    | 'notetaker_requested'
-    | 'notes_ready';
+    | "task_overdue"
+    | "cascade_overdue"
+    | "task_postponed_twice"
+    | "goal_at_risk"
+    | "task_assigned"
+    | "approval_requested"
+    | "approval_decided"
+    | "pulse_requested"
+    | "meeting_upcoming"
+    | "notetaker_requested"
+    | "notes_ready";
   enabled: boolean;
 };
 export type NotificationPreferences = {
@@ -1770,13 +1770,13 @@ export type NotificationPreferences = {
 export type GoalRead = {
   id: string;
   name: string;
-  type: 'number' | 'currency' | 'percent' | 'boolean';
+  type: "number" | "currency" | "percent" | "boolean";
   unit: string | null;
   currencyCode: string | null;
   startValue: string;
   targetValue: string;
   currentValue: string;
-  confidence: ('on_track' | 'uncertain' | 'at_risk') | null;
+  confidence: ("on_track" | "uncertain" | "at_risk") | null;
   dueDate: string;
   owner: Person;
   isPrimary: boolean;
@@ -1801,7 +1801,7 @@ export type GoalCreate = {
   dueDate: string;
   parentGoalId?: string | null;
   id?: string;
-  type: 'number' | 'currency' | 'percent' | 'boolean';
+  type: "number" | "currency" | "percent" | "boolean";
   currencyCode?: string | null;
   ownerId: string;
   pairId?: string | null;
@@ -1822,7 +1822,7 @@ export type PageGoalUpdateRead = {
 export type GoalUpdateCreate = {
   id?: string;
   value: number | string;
-  confidence: 'on_track' | 'uncertain' | 'at_risk';
+  confidence: "on_track" | "uncertain" | "at_risk";
   comment?: string;
   clientTimestamp?: string;
 };
@@ -1846,7 +1846,7 @@ export type PulseBatchCreate = {
 export type AnswerInput = {
   questionId: string;
   value?: number | string | null;
-  confidence?: ('on_track' | 'uncertain' | 'at_risk') | null;
+  confidence?: ("on_track" | "uncertain" | "at_risk") | null;
   text?: string;
 };
 export type PulseSubmission = {
@@ -1860,7 +1860,7 @@ export type ScheduleQuestionRead = {
 };
 export type PulseScheduleRead = {
   id: string;
-  frequency: 'weekly' | 'biweekly' | 'monthly';
+  frequency: "weekly" | "biweekly" | "monthly";
   weekday: number;
   active: boolean;
   nextSendDate: string | null;
@@ -1869,7 +1869,7 @@ export type PulseScheduleRead = {
 };
 export type PulseState = {
   id: string;
-  status: 'pending' | 'answered' | 'missed';
+  status: "pending" | "answered" | "missed";
   sentAt: string;
   dueAt: string;
   submittedAt: string | null;
@@ -1891,7 +1891,7 @@ export type PulseOverview = {
 export type PulseScheduleCreate = {
   questions: QuestionInput[];
   recipientIds: string[];
-  frequency: 'weekly' | 'biweekly' | 'monthly';
+  frequency: "weekly" | "biweekly" | "monthly";
   weekday: number;
   active?: boolean;
   id?: string;
@@ -1899,7 +1899,7 @@ export type PulseScheduleCreate = {
 export type PulseScheduleEdit = {
   questions: QuestionInput[];
   recipientIds: string[];
-  frequency: 'weekly' | 'biweekly' | 'monthly';
+  frequency: "weekly" | "biweekly" | "monthly";
   weekday: number;
   active?: boolean;
 };
@@ -1968,14 +1968,14 @@ export type MeetingListItem = {
   id: string;
   pairId: string;
   partner: Person;
-  partnerRole: 'manager' | 'report';
+  partnerRole: "manager" | "report";
   startsAt: string;
   endsAt: string;
   cancelledAt: string | null;
-  frequency: ('weekly' | 'biweekly' | 'monthly') | null;
+  frequency: ("weekly" | "biweekly" | "monthly") | null;
   callUrl: string | null;
   notetakerStatus:
-    'none' | 'requested' | 'joined' | 'processing' | 'ready' | 'failed';
+    "none" | "requested" | "joined" | "processing" | "ready" | "failed";
   agendaCounts: AgendaCounts;
   hasNotes: boolean;
 };
@@ -1989,7 +1989,7 @@ export type MeetingCreate = {
   startsAt: string;
   durationMinutes?: number;
   callUrl?: string | null;
-  frequency?: ('weekly' | 'biweekly' | 'monthly') | null;
+  frequency?: ("weekly" | "biweekly" | "monthly") | null;
   timezone?: string | null;
 };
 export type PrepSummary = {
@@ -2003,10 +2003,10 @@ export type MeetingMove = {
 };
 export type CallLinkUpdate = {
   callUrl: string | null;
-  scope?: 'this' | 'following';
+  scope?: "this" | "following";
 };
 export type MeetingCancellation = {
-  scope?: 'this' | 'following';
+  scope?: "this" | "following";
 };
 export type AgendaItemCreate = {
   id?: string;
@@ -2034,19 +2034,19 @@ export type SuggestedTaskAcceptance = {
   dueDate?: string | null;
 };
 export type CalendarLinkRead = {
-  provider: 'google' | 'microsoft';
-  status: 'connected' | 'expired';
+  provider: "google" | "microsoft";
+  status: "connected" | "expired";
   syncedAt: string | null;
 };
 export type CalendarStatus = {
-  configuredProviders: ('google' | 'microsoft')[];
+  configuredProviders: ("google" | "microsoft")[];
   link: CalendarLinkRead | null;
 };
 export type CalendarAuthorization = {
   authorizeUrl: string;
 };
 export type CalendarConnect = {
-  provider: 'google' | 'microsoft';
+  provider: "google" | "microsoft";
 };
 export type CalendarGrant = {
   code: string;
