@@ -35,6 +35,10 @@
       [style*='drop-shadow'] {
         box-shadow: none !important;
       }
+      /* react-native-web ignores `thumbColor` while a Switch is on, and paints the thumb teal. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { PREVIEW_URL } from '../browser/addresses';
 import { test } from '../browser/app';
 import type { Credentials } from '../browser/server';
 import { expectAccessibleControls } from './controls';
@@ -10,10 +9,6 @@ const VIEWPORT = {
   width: Number(process.env.SCREENSHOT_WIDTH ?? 390),
   height: 844,
 };
-
-/** react-native-web ignores `thumbColor` while a Switch is on, and paints the thumb teal. */
-const SWITCH_THUMB_STYLE =
-  'div:has(+ input[role="switch"]) { background-color: white !important }';
 
 export const screenshotTest = test.extend({
   viewport: VIEWPORT,
@@ -27,13 +22,9 @@ export function getDemoLogin(name: string): Credentials {
 
 /** Repeats the screenshot until two in a row are equal, so that no transition is captured. */
 async function saveStableScreenshot(page: Page, path: string): Promise<void> {
-  // The admin pages' Content Security Policy forbids inline styles.
-  const style = page.url().startsWith(PREVIEW_URL)
-    ? SWITCH_THUMB_STYLE
-    : undefined;
-  let previous = await page.screenshot({ style });
+  let previous = await page.screenshot();
   for (let attempt = 0; attempt < 10; attempt += 1) {
-    const current = await page.screenshot({ path, style });
+    const current = await page.screenshot({ path });
     if (current.equals(previous)) {
       return;
     }

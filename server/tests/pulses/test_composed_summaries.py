@@ -80,6 +80,7 @@ def test_summary_is_in_the_notes_language(create_members, language, expected):
     [
         ({"type": "percent", "startValue": "8", "targetValue": "3"}, "5.4", "5.4% (target 3%)"),
         ({"type": "currency", "currencyCode": "EUR"}, "0.3", "€0.30 of €200.00"),
+        ({"type": "currency", "currencyCode": "NOK"}, "5", "NOK\xa05.00 of NOK\xa0200.00"),
         ({"type": "boolean", "targetValue": "1"}, "0", "no"),
     ],
 )

@@ -105,7 +105,9 @@ def format_value(goal: GoalState, value: Decimal, language: Language) -> str:
     if goal.type == "percent":
         return format_percent(value / 100, locale=language, decimal_quantization=False)
     if goal.currency_code:
-        return format_currency(value, goal.currency_code, locale=language, currency_digits=False)
+        amount = format_currency(value, goal.currency_code, locale=language, currency_digits=False)
+        # Babel omits the no-break space that CLDR puts between a currency code and a digit.
+        return re.sub(r"(?<=[A-Z])(?=\d)", "\u00a0", amount)
     return format_decimal(value, locale=language, decimal_quantization=False)
 
 

@@ -30,7 +30,7 @@ export function AgendaTextSheet({
   onClose,
 }: AgendaTextSheetProps) {
   const dispatch = useAppDispatch();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { text: item?.text ?? '' },
   });
@@ -47,6 +47,7 @@ export function AgendaTextSheet({
     <Sheet
       title={item ? t('agenda.edit') : t('agenda.add')}
       hasTypedText={formState.isDirty}
+      onOpened={() => setFocus('text')}
       onClose={onClose}
     >
       <TextField
@@ -55,7 +56,6 @@ export function AgendaTextSheet({
         label={t('agenda.text')}
         placeholder={t('agenda.textPlaceholder')}
         multiline
-        autoFocus
       />
       <Button
         label={item ? t('common.save') : t('agenda.submit')}

@@ -20,6 +20,8 @@ interface SheetProps {
   subtitle?: string;
   /** While text is typed, only the close button and Android's back button close the sheet. */
   hasTypedText?: boolean;
+  /** Focus a field here: `autoFocus` raises the keyboard before the sheet has its position. */
+  onOpened?(): void;
   onClose(): void;
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function Sheet({
   title,
   subtitle,
   hasTypedText,
+  onOpened,
   onClose,
   children,
 }: SheetProps) {
@@ -83,6 +86,7 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={index => index === 0 && onOpened?.()}
       // The closing animation outlives this component, and another sheet may be open by then.
       onDismiss={() => isMountedRef.current && onClose()}
     >
