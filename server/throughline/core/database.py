@@ -7,7 +7,8 @@ from typing import Any, TypeVar
 import psycopg
 from psycopg.abc import PQGen
 from psycopg.pq import TransactionStatus
-from sqlalchemy import Engine, create_engine, event, func, select, text
+from pydantic_core import from_json
+from sqlalchemy import Engine, create_engine, event, func, select
 from sqlalchemy.orm import Session
 
 from throughline.settings import Settings
@@ -15,6 +16,9 @@ from throughline.settings import Settings
 MEMBER_ROLE = "throughline_member"
 AUTH_ROLE = "throughline_auth"
 SYSTEM_ROLE = "throughline_system"
+
+# The API has more distinct statements than psycopg's default of 100 per connection.
+MAX_PREPARED_STATEMENTS = 300
 
 Result = TypeVar("Result")
 
@@ -59,6 +63,7 @@ def create_restricted_engine(settings: Settings) -> Engine:
         pool_timeout=5,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={
             "options": " ".join(f"-c {name}={value}" for name, value in parameters.items()),
             "connect_timeout": 3,
@@ -75,6 +80,7 @@ def create_restricted_engine(settings: Settings) -> Engine:
         connection = TimeLimitedConnection.connect(*arguments, **options)
         # Longer than statement_timeout, so that a responsive server reports its own error.
         connection.reply_timeout_seconds = timeout_seconds + 1
+        connection.prepared_max = MAX_PREPARED_STATEMENTS
         return connection
 
     return engine
@@ -90,7 +96,7 @@ def set_role(session: Session, role: str) -> None:
     """Switches role until the transaction ends. Pending ORM changes keep the previous role."""
     session.flush()
     if session.info.get("role", MEMBER_ROLE) != role:
-        session.execute(text(f"SET LOCAL ROLE {role}"))
+        session.connection().exec_driver_sql(f"SET LOCAL ROLE {role}")
         session.info["role"] = role
 
 

@@ -11,6 +11,8 @@ from throughline.core.errors import InvalidFieldError
 from throughline.core.member import MemberContext
 from throughline.models.idempotency import IdempotencyKey
 
+INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
+
 
 @dataclass(frozen=True)
 class IdempotentWrite:
@@ -36,7 +38,6 @@ class IdempotentWrite:
         return stored.resource_id
 
     def insert_key(self, resource_id: UUID) -> bool:
-        statement = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
         values = {
             "membership_id": self.context.membership_id,
             "key": self.key,
@@ -44,4 +45,4 @@ class IdempotentWrite:
             "resource_id": resource_id,
             "created_at": get_now(),
         }
-        return self.context.session.connection().scalar(statement, values) is not None
+        return self.context.session.connection().scalar(INSERT_KEY, values) is not None

@@ -1,22 +1,23 @@
 """Keyset paging. A cursor is the sort key of the previous page's last row."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
-from typing import Annotated, Any, Generic, TypeVar
+from functools import lru_cache
+from typing import Annotated, Any, Generic
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from throughline.core.errors import InvalidFieldError
 from throughline.core.schemas import Schema, reject_unstorable_text
+from throughline.core.sql import Item, convert_rows, fetch_rows, inline_number
 
 MAX_PAGE_SIZE = 100
 
-Item = TypeVar("Item", bound=Schema)
-SortKey = Sequence[InstrumentedAttribute[Any]]
+
+SortKey = tuple[InstrumentedAttribute[Any], ...]
 
 
 class Page(Schema, Generic[Item]):
@@ -49,6 +50,28 @@ def decode_cursor(cursor: str, sort_key: SortKey) -> tuple[Any, ...]:
         raise InvalidFieldError("cursor", "invalid_cursor", "cursor is malformed") from None
 
 
+@lru_cache(maxsize=256)
+def build_page_statement(
+    statement: Select[*tuple[Any, ...]],
+    sort_key: SortKey,
+    descending: bool,
+    limit: int,
+    has_cursor: bool,
+) -> Select[*tuple[Any, ...]]:
+    """Selects one row more than `limit`, which shows whether another page follows."""
+    if has_cursor:
+        key = tuple_(*sort_key)
+        boundary = tuple_(
+            *(
+                bindparam(f"cursor_{index}", type_=column.type)
+                for index, column in enumerate(sort_key)
+            )
+        )
+        statement = statement.where(key < boundary if descending else key > boundary)
+    ordering = [column.desc() if descending else column.asc() for column in sort_key]
+    return statement.order_by(*ordering).limit(inline_number(limit + 1))
+
+
 def fetch_page(
     session: Session,
     statement: Select[*tuple[Any, ...]],
@@ -57,16 +80,16 @@ def fetch_page(
     *,
     sort_key: SortKey,
     descending: bool = False,
+    **parameters: object,
 ) -> Page[Item]:
     """`sort_key` must be unique and non-null, and `statement` must select its columns by name."""
     if page.cursor:
-        key, boundary = tuple_(*sort_key), decode_cursor(page.cursor, sort_key)
-        statement = statement.where(key < boundary if descending else key > boundary)
-    ordering = [column.desc() if descending else column.asc() for column in sort_key]
-    rows = session.execute(statement.order_by(*ordering).limit(page.limit + 1)).all()
+        boundary = decode_cursor(page.cursor, sort_key)
+        parameters |= {f"cursor_{index}": value for index, value in enumerate(boundary)}
+    statement = build_page_statement(statement, sort_key, descending, page.limit, bool(page.cursor))
+    rows = fetch_rows(session, statement, **parameters)
     next_cursor = None
     if len(rows) > page.limit:
         last_key = [getattr(rows[page.limit - 1], column.key) for column in sort_key]
         next_cursor = urlsafe_b64encode(to_json(last_key)).decode()
-    items = [item_type.model_validate(row) for row in rows[: page.limit]]
-    return Page(items=items, next_cursor=next_cursor)
+    return Page(items=convert_rows(rows[: page.limit], item_type), next_cursor=next_cursor)
