@@ -18,7 +18,8 @@ from throughline.core.errors import UnavailableError
 from throughline.settings import Settings
 
 DEFAULT_DIRECTORY = "~/.local/share/throughline/attachments"
-READ_CHUNK_BYTES = 256 * 1024
+CHUNK_BYTES = 256 * 1024
+MIN_S3_PART_BYTES = 5 * 1024 * 1024
 
 logger = structlog.get_logger()
 
@@ -52,8 +53,9 @@ class Storage:
             )
 
     def write_file(self, path: str, content: IO[bytes] | bytes) -> None:
+        chunk_size = CHUNK_BYTES if isinstance(self.store, LocalStore) else MIN_S3_PART_BYTES
         with convert_storage_errors():
-            self.store.put(path, content, max_concurrency=1)
+            self.store.put(path, content, chunk_size=chunk_size, max_concurrency=1)
             # obstore does not call fsync, so a power failure could lose an acknowledged file.
             if isinstance(self.store, LocalStore) and self.store.prefix:
                 flush_to_disk(self.store.prefix / path)
@@ -62,7 +64,7 @@ class Storage:
     def stream_file(self, path: str) -> Iterator[bytes]:
         """Fails at once, not at the first chunk."""
         with convert_storage_errors():
-            chunks = self.store.get(path).stream(min_chunk_size=READ_CHUNK_BYTES)
+            chunks = self.store.get(path).stream(min_chunk_size=CHUNK_BYTES)
         return (bytes(chunk) for chunk in chunks)
 
     def delete_file(self, path: str) -> None:
