@@ -12,6 +12,14 @@ CALLER_USER = "(SELECT current_user_id())"
 CALLER_ORG = "(SELECT current_org_id())"
 
 
+def match_row(table: str, condition: str) -> str:
+    """Tests for a readable row with one index lookup per checked row.
+
+    Without OFFSET 0, PostgreSQL also plans, and can choose, hashing every readable row of `table`.
+    """
+    return f"EXISTS (SELECT FROM {table} WHERE {condition} OFFSET 0)"
+
+
 def enable_row_security(*tables: str) -> None:
     """The owner's policy lets data migrations, backups and definer functions see every row."""
     for table in tables:

@@ -9,6 +9,7 @@ from migrations.row_security import (
     allow_all_rows,
     allow_member,
     enable_row_security,
+    match_row,
 )
 
 revision = "0002"
@@ -74,11 +75,10 @@ $$;
 # A subquery in a policy obeys the policies of its own table: `pairs` shows the caller's pairs.
 IS_IN_TASK_PAIR = "EXISTS (SELECT FROM pairs WHERE pairs.id = tasks.pair_id)"
 
-IS_RESPONSIBLE = f"""
-    tasks.owner_id = {CALLER} OR tasks.creator_id = {CALLER} OR EXISTS (
-        SELECT FROM reporting_lines WHERE ancestor_id = {CALLER} AND descendant_id = tasks.owner_id
-    )
-"""
+IS_ABOVE_OWNER = match_row(
+    "reporting_lines", f"ancestor_id = {CALLER} AND descendant_id = tasks.owner_id"
+)
+IS_RESPONSIBLE = f"tasks.owner_id = {CALLER} OR tasks.creator_id = {CALLER} OR {IS_ABOVE_OWNER}"
 
 CAN_READ_TASK = f"""
     CASE WHEN pair_id IS NOT NULL THEN {IS_IN_TASK_PAIR}
@@ -95,7 +95,7 @@ CAN_CREATE_TASK = f"""
     )
 """
 
-CAN_READ_PARENT_TASK = "EXISTS (SELECT FROM tasks WHERE tasks.id = task_id)"
+CAN_READ_PARENT_TASK = match_row("tasks", "tasks.id = task_id")
 
 
 def upgrade() -> None:

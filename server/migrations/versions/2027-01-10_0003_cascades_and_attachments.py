@@ -9,6 +9,7 @@ from migrations.row_security import (
     allow_all_rows,
     allow_member,
     enable_row_security,
+    match_row,
 )
 
 revision = "0003"
@@ -126,14 +127,12 @@ CREATE TABLE unread_emails (
 );
 """
 
-CAN_READ_PARENT_TASK = "EXISTS (SELECT FROM tasks WHERE tasks.id = task_id)"
+CAN_READ_PARENT_TASK = match_row("tasks", "tasks.id = task_id")
 
 # The first test is one index lookup, and spares nearly every reader the second one's scan.
-# OFFSET 0 stops the planner from hashing every readable task instead.
 CAN_READ_CASCADE = f"""
-    CASE WHEN EXISTS (
-        SELECT FROM tasks WHERE cascade_id = cascades.id AND owner_id = {CALLER} OFFSET 0
-    ) THEN true ELSE EXISTS (SELECT FROM tasks WHERE cascade_id = cascades.id OFFSET 0) END
+    CASE WHEN {match_row("tasks", f"cascade_id = cascades.id AND owner_id = {CALLER}")} THEN true
+    ELSE {match_row("tasks", "cascade_id = cascades.id")} END
 """
 
 

@@ -10,6 +10,7 @@ from migrations.row_security import (
     allow_all_rows,
     allow_member,
     enable_row_security,
+    match_row,
 )
 
 revision = "0005"
@@ -134,7 +135,7 @@ CREATE TABLE synced_events (
 # A subquery in a policy obeys the policies of its own table: `pairs` shows the caller's pairs.
 IS_IN_PAIR = "EXISTS (SELECT FROM pairs WHERE pairs.id = pair_id)"
 IS_IN_CURRENT_PAIR = "EXISTS (SELECT FROM pairs WHERE pairs.id = pair_id AND ended_at IS NULL)"
-CAN_READ_MEETING = "EXISTS (SELECT FROM meetings WHERE meetings.id = meeting_id)"
+CAN_READ_MEETING = match_row("meetings", "meetings.id = meeting_id")
 IS_ADMIN = f"org_id = {CALLER_ORG} AND (SELECT is_admin FROM memberships WHERE id = {CALLER})"
 
 CAN_ADD_AGENDA_ITEM = f"""

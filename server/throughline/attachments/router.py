@@ -63,9 +63,7 @@ async def upload_attachment(
         storage_key = await run_in_threadpool(authorize_upload, session)
     storage = get_storage(runtime.settings)
     async with transfer.receive_file(request) as file:
-        upload = await run_in_threadpool(
-            service.store_upload, storage, storage_key, file.file, file.filename or ""
-        )
+        upload = await transfer.store_file(storage, storage_key, file)
     async with begin_request_transaction(request) as session:
         return await run_in_threadpool(create_attachment, session, upload)
 

@@ -1,6 +1,8 @@
 """Moves file content between HTTP and storage, in bounded memory."""
 
+import asyncio
 from collections.abc import AsyncIterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from urllib.parse import quote
 from uuid import UUID
@@ -11,7 +13,12 @@ from starlette.datastructures import UploadFile
 from starlette.requests import ClientDisconnect
 
 from throughline.attachments.files import get_file_path
-from throughline.attachments.service import MAX_FILE_BYTES, FileTooLargeError
+from throughline.attachments.service import (
+    MAX_FILE_BYTES,
+    FileTooLargeError,
+    StoredUpload,
+    store_upload,
+)
 from throughline.core.errors import (
     ApiError,
     ConflictError,
@@ -33,6 +40,9 @@ DOWNLOAD_HEADERS = {
     "Vary": "Authorization",
 }
 
+# A thread that writes to S3 takes about 20 MB for its parts, and the allocator keeps that memory.
+storage_writers = ThreadPoolExecutor(max_workers=2, thread_name_prefix="storage")
+
 
 @asynccontextmanager
 async def receive_file(request: Request) -> AsyncIterator[UploadFile]:
@@ -53,6 +63,12 @@ async def receive_file(request: Request) -> AsyncIterator[UploadFile]:
         yield file
     finally:
         await form.close()
+
+
+async def store_file(storage: Storage, storage_key: UUID, file: UploadFile) -> StoredUpload:
+    return await asyncio.get_running_loop().run_in_executor(
+        storage_writers, store_upload, storage, storage_key, file.file, file.filename or ""
+    )
 
 
 def get_ready_attachment(context: MemberContext, attachment_id: UUID) -> Attachment:

@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from throughline.core.clock import get_now
 from throughline.core.database import use_system_role
 from throughline.core.errors import ConflictError
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
+from throughline.core.sql import fetch_rows
 from throughline.models.cascades import IS_PENDING, Approval, ApprovalDecision
 from throughline.models.tasks import Task
 from throughline.notifications.delivery import NotificationDraft, send_notifications
@@ -33,6 +34,12 @@ SELECT_PENDING = (
     .where(AWAITS_CALLER)
 )
 
+DECIDE_APPROVAL = (
+    update(Approval)
+    .where(Approval.task_id == bindparam("submitted_task_id"), IS_PENDING)
+    .returning(Approval.id)
+)
+
 
 def count_pending_approvals(context: MemberContext) -> int:
     return context.session.scalars(COUNT_PENDING).one()
@@ -55,18 +62,19 @@ def record_decision(
         )
     require_permission(task.permissions.can_approve, "approve or reject")
     with use_system_role(context.session):
-        approval_id = context.session.scalars(
-            update(Approval)
-            .where(Approval.task_id == task_id, IS_PENDING)
-            .values(decision=decision, comment=comment, decided_at=get_now())
-            .returning(Approval.id)
-        ).one()
-    notification = NotificationDraft(
-        task.owner.id, task_id, actor_id=context.membership_id, occurrence=str(approval_id)
-    )
-    send_notifications(context.session, "approval_decided", [notification])
+        (approval,) = fetch_rows(
+            context.session,
+            DECIDE_APPROVAL,
+            submitted_task_id=task_id,
+            decision=decision,
+            comment=comment,
+            decided_at=get_now(),
+        )
+        notification = NotificationDraft(
+            task.owner.id, task_id, actor_id=context.membership_id, occurrence=str(approval.id)
+        )
+        send_notifications(context.session, "approval_decided", [notification])
     publish_task_update(context, task, "approval:changed")
-    publish_task_update(context, task)
 
 
 def approve_task(context: MemberContext, task_id: UUID) -> None:

@@ -24,7 +24,7 @@ from throughline.cascades.tree import is_in_subtree
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import build_json_object
+from throughline.core.sql import build_json_object, fetch_item, inline_number
 from throughline.models.attachments import Attachment
 from throughline.models.cascades import Approval, Cascade
 from throughline.models.organizations import Membership
@@ -63,7 +63,7 @@ NODE_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
     "latest_approval": select(APPROVAL)
     .where(Approval.task_id == Task.id)
     .order_by(Approval.submitted_at.desc())
-    .limit(1)
+    .limit(inline_number(1))
     .correlate(Task)
     .scalar_subquery(),
     "photo_count": COUNT_ATTACHMENTS.where(Attachment.is_photo).scalar_subquery(),
@@ -74,13 +74,18 @@ NODE_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
 
 # The LIMIT makes PostgreSQL look up each child's owner, not walk the organization in name order.
 owner = aliased(
-    Membership, select(Membership).where(Membership.id == Task.owner_id).limit(1).lateral("owner")
+    Membership,
+    select(Membership)
+    .where(Membership.id == Task.owner_id)
+    .limit(inline_number(1))
+    .lateral("owner"),
 )
 
 # A cancelled task stays in the tree only as the way to the done tasks below it.
 SELECT_CHILDREN: Select[*tuple[Any, ...]] = (
     select(*(column.label(name) for name, column in NODE_COLUMNS.items()), owner.display_name)
     .join_from(Task, owner, true())
+    .where(Task.parent_task_id == bindparam("task_id"))
     .where(IS_ACTIVE | exists().where(IS_COUNTED_DESCENDANT).correlate(Task))
 )
 
@@ -109,12 +114,13 @@ def select_entry_task_id(cascade_id: SQLColumnExpression[Any]) -> ColumnElement[
     task_ids = select(task.id).where(task.cascade_id == cascade_id).correlate_except(task)
     task_id = func.coalesce(
         task_ids.where(task.owner_id == CURRENT_MEMBERSHIP_ID).scalar_subquery(),
-        task_ids.order_by(task.cascade_path).limit(1).scalar_subquery(),
+        task_ids.order_by(task.cascade_path).limit(inline_number(1)).scalar_subquery(),
     )
     # Under row-level security, a comparison with a bare COALESCE cannot use an index.
     return select(task_id).scalar_subquery()
 
 
+SELECT_OWN_CASCADES = SELECT_CASCADES.where(IS_OWNER, IS_ACTIVE)
 CASCADE_ID = bindparam("cascade_id", type_=Uuid)
 SELECT_CASCADE = SELECT_CASCADES.where(Cascade.id == CASCADE_ID)
 SELECT_CASCADE_AT_TASK = SELECT_CASCADE.where(Task.id == bindparam("task_id"))
@@ -125,21 +131,24 @@ def list_cascades(context: MemberContext, page: PageRequest) -> Page[CascadeRead
     """Lists the cascades in which the caller owns a task, latest first."""
     return fetch_page(
         context.session,
-        SELECT_CASCADES.where(IS_OWNER, IS_ACTIVE).params(today=context.today),
+        SELECT_OWN_CASCADES,
         CascadeRead,
         page,
         sort_key=(Cascade.created_at, Cascade.id),
         descending=True,
+        today=context.today,
     )
 
 
 def fetch_children(context: MemberContext, task_id: UUID, page: PageRequest) -> Page[CascadeNode]:
     return fetch_page(
         context.session,
-        SELECT_CHILDREN.where(Task.parent_task_id == task_id).params(today=context.today),
+        SELECT_CHILDREN,
         CascadeNode,
         page,
         sort_key=(owner.display_name, Task.id),
+        task_id=task_id,
+        today=context.today,
     )
 
 
@@ -154,9 +163,8 @@ def get_cascade(
 ) -> CascadeDetail:
     parameters = {"cascade_id": cascade_id, "task_id": task_id, "today": context.today}
     statement = SELECT_CASCADE_AT_TASK if task_id else SELECT_CASCADE_AT_ENTRY
-    row = context.session.execute(statement, parameters).one_or_none()
-    if row is None:
+    cascade = fetch_item(context.session, statement, CascadeRead, **parameters)
+    if cascade is None:
         raise NotFoundError("Cascade")
-    cascade = CascadeRead.model_validate(row)
     children = fetch_children(context, cascade.node.id, PageRequest())
     return CascadeDetail(**dict(cascade), children=children)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, exists, select, update
 from sqlalchemy.orm import Session
 
 from throughline.core.clock import get_now
@@ -13,11 +13,14 @@ from throughline.models.organizations import Membership
 from throughline.models.tasks import IS_UNFINISHED, Task, TaskFollower
 from throughline.notifications.delivery import NotificationDraft, send_notifications
 
+HAS_UNFINISHED_CHILDREN = select(
+    exists().where(Task.parent_task_id == bindparam("task_id"), IS_UNFINISHED)
+)
+
 
 def has_unfinished_children(session: Session, task_id: UUID) -> bool:
-    statement = select(exists().where(Task.parent_task_id == task_id, IS_UNFINISHED))
     with use_system_role(session):
-        return session.scalars(statement).one()
+        return session.scalars(HAS_UNFINISHED_CHILDREN, {"task_id": task_id}).one()
 
 
 def notify_approver(session: Session, approval: Approval, owner_id: UUID) -> None:
@@ -32,7 +35,8 @@ def request_approval(session: Session, task_id: UUID, owner_id: UUID) -> None:
         manager_id = session.get_one(Membership, owner_id).manager_id
         approval = Approval(task_id=task_id, approver_id=manager_id)
         session.add(approval)
-    notify_approver(session, approval, owner_id)
+        session.flush()
+        notify_approver(session, approval, owner_id)
 
 
 def delete_pending_approvals(session: Session, task_condition: ColumnElement[bool]) -> list[UUID]:

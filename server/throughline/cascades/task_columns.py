@@ -3,7 +3,7 @@
 from sqlalchemy import JSON, Boolean, case, exists, false, func, literal_column, select
 from sqlalchemy.orm import aliased
 
-from throughline.core.sql import aggregate_json, build_json_object
+from throughline.core.sql import aggregate_json, build_json_object, inline_number
 from throughline.models.cascades import IS_PENDING, Approval
 from throughline.models.organizations import Membership
 from throughline.models.tasks import Task
@@ -67,7 +67,7 @@ first_owners = (
     .join_from(child, child_owner, child_owner.id == child.owner_id)
     .where(IS_OUTSTANDING_CHILD)
     .order_by(child_owner.display_name)
-    .limit(MAX_OUTSTANDING_OWNERS)
+    .limit(inline_number(MAX_OUTSTANDING_OWNERS))
     .correlate(Task)
     .subquery()
 )

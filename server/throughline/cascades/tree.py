@@ -3,9 +3,19 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.orm import Session
 
+from throughline.core.sql import fetch_rows
 from throughline.models.tasks import Task
 
 # Sorts after every character of a `cascade_path`.
@@ -17,13 +27,18 @@ def build_advisory_lock(key: SQLColumnExpression[Any]) -> ColumnElement[Any]:
     return func.pg_advisory_xact_lock(func.hashtextextended(cast(key, Text), 0))
 
 
+LOCK_CASCADE_OF_TASK = select(build_advisory_lock(Task.cascade_id)).where(
+    Task.id == bindparam("task_id")
+)
+
+
 def lock_cascade(session: Session, cascade_id: UUID) -> None:
     """Serializes the writes to one cascade. It must precede any row lock on its tasks."""
     session.execute(select(build_advisory_lock(literal(cascade_id))))
 
 
 def lock_cascade_of_task(session: Session, task_id: UUID) -> None:
-    session.execute(select(build_advisory_lock(Task.cascade_id)).where(Task.id == task_id))
+    fetch_rows(session, LOCK_CASCADE_OF_TASK, task_id=task_id)
 
 
 def lock_organization_cascades(session: Session, org_id: UUID) -> None:

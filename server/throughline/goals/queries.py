@@ -11,20 +11,24 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
-    or_,
     select,
     tuple_,
-    union,
 )
 from sqlalchemy.orm import Session, aliased
 
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import aggregate_json, build_json_object
-from throughline.goals.schemas import GoalDetail, GoalRead, GoalScope, GoalUpdateRead
+from throughline.core.sql import (
+    aggregate_json,
+    build_json_object,
+    fetch_item,
+    fetch_items,
+    inline_number,
+)
+from throughline.goals.schemas import GoalDetail, GoalRead, GoalUpdateRead
 from throughline.models.goals import Goal, GoalUpdate
-from throughline.models.organizations import Membership, Pair
+from throughline.models.organizations import Pair
 from throughline.organizations.queries import (
     CURRENT_MEMBERSHIP_ID,
     has_direct_reports,
@@ -45,6 +49,7 @@ IS_OWNER = Goal.owner_id == CURRENT_MEMBERSHIP_ID
 IS_CREATOR = Goal.creator_id == CURRENT_MEMBERSHIP_ID
 IS_PUBLIC = Goal.pair_id.is_(None)
 
+GOAL_SORT_KEY = (Goal.due_date, Goal.id)
 UPDATE_SORT_KEY = (GoalUpdate.recorded_at, GoalUpdate.received_at, GoalUpdate.id)
 NEWEST_UPDATE_FIRST = [column.desc() for column in UPDATE_SORT_KEY]
 EARLIER_SORT_KEY = (EarlierUpdate.recorded_at, EarlierUpdate.received_at, EarlierUpdate.id)
@@ -94,7 +99,7 @@ FIRST_CHILDREN = (
     select(build_json_object(**get_row_columns(Child)).label("item"), Child.due_date, Child.id)
     .where(Child.parent_goal_id == Goal.id, Child.pair_id.is_(None))
     .order_by(Child.due_date, Child.id)
-    .limit(NESTED_CHILD_LIMIT)
+    .limit(inline_number(NESTED_CHILD_LIMIT))
     .correlate(Goal)
     .subquery()
 )
@@ -116,7 +121,7 @@ PREVIOUS_VALUE = (
         tuple_(*EARLIER_SORT_KEY) < tuple_(*UPDATE_SORT_KEY),
     )
     .order_by(*(column.desc() for column in EARLIER_SORT_KEY))
-    .limit(1)
+    .limit(inline_number(1))
     .correlate(GoalUpdate)
     .scalar_subquery()
 )
@@ -135,7 +140,7 @@ RECENT_UPDATES = (
     select(build_json_object(**UPDATE_COLUMNS).label("item"), *UPDATE_SORT_KEY)
     .where(GoalUpdate.goal_id == Goal.id)
     .order_by(*NEWEST_UPDATE_FIRST)
-    .limit(RECENT_UPDATE_LIMIT)
+    .limit(inline_number(RECENT_UPDATE_LIMIT))
     .correlate(Goal)
     .subquery()
 )
@@ -148,11 +153,12 @@ UPDATES = select(
 
 UPDATE_COUNT = select(func.count()).where(GoalUpdate.goal_id == Goal.id).correlate(Goal)
 
+CAN_SET_PRIMARY = IS_OWNER & IS_PUBLIC & (Goal.is_primary | has_direct_reports(Goal.owner_id))
 PERMISSIONS = build_json_object(
     can_record_value=IS_OWNER,
     can_edit=IS_CREATOR,
     can_delete=IS_CREATOR,
-    can_set_primary=IS_OWNER & IS_PUBLIC & (Goal.is_primary | has_direct_reports(Goal.owner_id)),
+    can_set_primary=CAN_SET_PRIMARY,
 )
 
 SELECT_GOALS = select(
@@ -182,66 +188,29 @@ SELECT_PAIR_GOALS = SELECT_GOALS.where(
 ).order_by(Goal.due_date, Goal.id)
 
 
+SELECT_CHILDREN = SELECT_GOALS.where(Goal.parent_goal_id == bindparam("goal_id"), IS_PUBLIC)
+SELECT_UPDATES = select(*label_columns(UPDATE_COLUMNS), GoalUpdate.received_at).where(
+    Goal.id == bindparam("goal_id"), GoalUpdate.goal_id == Goal.id
+)
+
+
 def get_goal(context: MemberContext, goal_id: UUID) -> GoalDetail:
-    row = context.session.execute(SELECT_GOAL, {"goal_id": goal_id}).one_or_none()
-    if row is None:
+    goal = fetch_item(context.session, SELECT_GOAL, GoalDetail, goal_id=goal_id)
+    if goal is None:
         raise NotFoundError("Goal")
-    return GoalDetail.model_validate(row)
+    return goal
 
 
 def list_own_goals(context: MemberContext) -> list[GoalDetail]:
     """Returns the primary goal first, then the others by due date."""
-    return [GoalDetail.model_validate(row) for row in context.session.execute(SELECT_OWN_GOALS)]
+    return fetch_items(context.session, SELECT_OWN_GOALS, GoalDetail)
 
 
 def list_pair_goals(session: Session, pair: Pair) -> list[GoalRead]:
     """Returns the report's goals that both members of `pair` can read, under any role."""
-    rows = session.execute(SELECT_PAIR_GOALS, {"report_id": pair.report_id, "pair_id": pair.id})
-    return [GoalRead.model_validate(row) for row in rows]
-
-
-def match_team_goals(context: MemberContext) -> ColumnElement[bool]:
-    """A manager's team is the direct reports; anyone else's is the manager and the peers.
-
-    Private goals that a pair partner owns are included for both.
-    """
-    caller_id = context.membership_id
-    is_manager = context.session.scalar(select(has_direct_reports(CURRENT_MEMBERSHIP_ID)))
-    lead_id = caller_id if is_manager else context.manager_id or caller_id
-    member_ids = select(Membership.id).where(
-        or_(Membership.manager_id == lead_id, Membership.id == lead_id), Membership.active
+    return fetch_items(
+        session, SELECT_PAIR_GOALS, GoalRead, report_id=pair.report_id, pair_id=pair.id
     )
-    pair_ids = select(Pair.id).where(or_(Pair.manager_id == caller_id, Pair.report_id == caller_id))
-    goal = aliased(Goal)
-    goal_ids = union(
-        select(goal.id).where(goal.owner_id.in_(member_ids)),
-        select(goal.id).where(goal.pair_id.in_(pair_ids)),
-    )
-    return Goal.id.in_(goal_ids) & ~IS_OWNER
-
-
-def list_goals(
-    context: MemberContext,
-    page: PageRequest,
-    *,
-    scope: GoalScope,
-    owner_id: UUID | None,
-    search: str,
-) -> Page[GoalRead]:
-    """Sorts by due date. The unfiltered public list holds only the goals without a parent."""
-    if scope == "mine":
-        statement = SELECT_GOALS.where(Goal.owner_id == (owner_id or context.membership_id))
-    elif scope == "team":
-        statement = SELECT_GOALS.where(match_team_goals(context))
-    else:
-        statement = SELECT_GOALS.where(Goal.org_id == context.org_id, IS_PUBLIC)
-        if not search and owner_id is None:
-            statement = statement.where(Goal.parent_goal_id.is_(None))
-    if owner_id and scope != "mine":
-        statement = statement.where(Goal.owner_id == owner_id)
-    if search:
-        statement = statement.where(Goal.name.icontains(search, autoescape=True))
-    return fetch_page(context.session, statement, GoalRead, page, sort_key=(Goal.due_date, Goal.id))
 
 
 def check_goal_readable(context: MemberContext, goal_id: UUID) -> None:
@@ -251,15 +220,19 @@ def check_goal_readable(context: MemberContext, goal_id: UUID) -> None:
 
 def list_children(context: MemberContext, goal_id: UUID, page: PageRequest) -> Page[GoalRead]:
     check_goal_readable(context, goal_id)
-    statement = SELECT_GOALS.where(Goal.parent_goal_id == goal_id, IS_PUBLIC)
-    return fetch_page(context.session, statement, GoalRead, page, sort_key=(Goal.due_date, Goal.id))
+    return fetch_page(
+        context.session, SELECT_CHILDREN, GoalRead, page, sort_key=GOAL_SORT_KEY, goal_id=goal_id
+    )
 
 
 def list_updates(context: MemberContext, goal_id: UUID, page: PageRequest) -> Page[GoalUpdateRead]:
     check_goal_readable(context, goal_id)
-    statement = select(*label_columns(UPDATE_COLUMNS), GoalUpdate.received_at).where(
-        Goal.id == goal_id, GoalUpdate.goal_id == Goal.id
-    )
     return fetch_page(
-        context.session, statement, GoalUpdateRead, page, sort_key=UPDATE_SORT_KEY, descending=True
+        context.session,
+        SELECT_UPDATES,
+        GoalUpdateRead,
+        page,
+        sort_key=UPDATE_SORT_KEY,
+        descending=True,
+        goal_id=goal_id,
     )

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from throughline.auth.dependencies import CurrentMember, Write
 from throughline.core.pagination import Page, PageQuery
 from throughline.core.schemas import SearchText
-from throughline.goals import queries, service
+from throughline.goals import lists, queries, service
 from throughline.goals.schemas import (
     GoalCreate,
     GoalDetail,
@@ -32,7 +32,7 @@ def list_goals(
 
     Scope `public` lists the goals without a parent, unless `search` or `ownerId` is given.
     """
-    return queries.list_goals(context, page, scope=scope, owner_id=owner_id, search=search)
+    return lists.list_goals(context, page, scope=scope, owner_id=owner_id, search=search)
 
 
 @router.post("", status_code=201)

@@ -7,14 +7,14 @@ goal rows. The statistics row serializes all writes to one owner's goals.
 from uuid import UUID
 
 from babel.numbers import is_currency
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import Uuid, bindparam, delete, func, select, update
 from sqlalchemy.orm import aliased
 
 from throughline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.outbox import publish_event
-from throughline.core.sql import insert_with_client_id
-from throughline.goals.queries import NEWEST_UPDATE_FIRST, get_goal
+from throughline.core.sql import fetch_rows, inline_number, insert_with_client_id
+from throughline.goals.queries import CAN_SET_PRIMARY, NEWEST_UPDATE_FIRST
 from throughline.goals.schemas import GoalCreate, GoalEdit, GoalFields, GoalUpdateCreate
 from throughline.goals.values import normalize_value
 from throughline.models.goals import Goal, GoalType, GoalUpdate
@@ -27,6 +27,33 @@ from throughline.notifications.delivery import (
 from throughline.organizations.service import check_item_owner
 from throughline.teams.statistics import lock_statistics, recompute_statistics
 
+GOAL_ID = bindparam("goal_id", type_=Uuid)
+LOCK_HIERARCHY = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
+SELECT_OWNER_ID = select(Goal.owner_id).where(Goal.id == GOAL_ID)
+RELOAD_GOAL = select(Goal).where(Goal.id == GOAL_ID).execution_options(populate_existing=True)
+SELECT_CAN_SET_PRIMARY = select(CAN_SET_PRIMARY).where(Goal.id == GOAL_ID)
+SELECT_LATEST_UPDATE = (
+    select(GoalUpdate)
+    .where(GoalUpdate.goal_id == GOAL_ID)
+    .order_by(*NEWEST_UPDATE_FIRST)
+    .limit(inline_number(1))
+)
+SELECT_LINE_IDS = select(ReportingLine.ancestor_id).where(
+    ReportingLine.descendant_id == bindparam("owner_id")
+)
+
+Ancestor = aliased(Goal)
+PARENT = (
+    select(Goal.id, Goal.parent_goal_id, Goal.pair_id).where(Goal.id == GOAL_ID).cte(recursive=True)
+)
+SELECT_LINEAGE = select(
+    PARENT.union(
+        select(Ancestor.id, Ancestor.parent_goal_id, Ancestor.pair_id).where(
+            Ancestor.id == PARENT.c.parent_goal_id
+        )
+    )
+)
+
 
 def require_permission(is_permitted: bool, action: str) -> None:
     if not is_permitted:
@@ -35,15 +62,14 @@ def require_permission(is_permitted: bool, action: str) -> None:
 
 def lock_hierarchy(context: MemberContext) -> None:
     """Without it, two concurrent edits could each pass the cycle check and form a cycle."""
-    key = func.hashtextextended(f"goal hierarchy {context.org_id}", 0)
-    context.session.execute(select(func.pg_advisory_xact_lock(key)))
+    fetch_rows(context.session, LOCK_HIERARCHY, key=f"goal hierarchy {context.org_id}")
 
 
 def lock_goal(context: MemberContext, goal_id: UUID) -> Goal:
     """Returns the goal as it is once concurrent writes to its owner's goals have committed."""
-    if owner_id := context.session.scalar(select(Goal.owner_id).where(Goal.id == goal_id)):
+    if owner_id := context.session.scalar(SELECT_OWNER_ID, {"goal_id": goal_id}):
         lock_statistics(context.session, [owner_id])
-    goal = context.session.get(Goal, goal_id, populate_existing=True)
+    goal = context.session.scalar(RELOAD_GOAL, {"goal_id": goal_id})
     if goal is None:
         raise NotFoundError("Goal")
     return goal
@@ -51,17 +77,14 @@ def lock_goal(context: MemberContext, goal_id: UUID) -> Goal:
 
 def check_parent(context: MemberContext, goal_id: UUID, parent_goal_id: UUID) -> None:
     """Requires `lock_hierarchy`."""
-    parent = context.session.get(Goal, parent_goal_id)
+    rows = fetch_rows(context.session, SELECT_LINEAGE, goal_id=parent_goal_id)
+    lineage = {row.id: row for row in rows}
+    parent = lineage.get(parent_goal_id)
     if parent is None:
         raise InvalidFieldError("parentGoalId", "unknown_goal", "parentGoalId is not a goal")
     if parent.pair_id is not None:
         raise InvalidFieldError("parentGoalId", "parent_not_public", "parentGoalId is private")
-    lineage = select(Goal.id, Goal.parent_goal_id).where(Goal.id == parent.id).cte(recursive=True)
-    ancestor = aliased(Goal)
-    lineage = lineage.union(
-        select(ancestor.id, ancestor.parent_goal_id).where(ancestor.id == lineage.c.parent_goal_id)
-    )
-    if context.session.scalar(select(lineage.c.id).where(lineage.c.id == goal_id)):
+    if goal_id in lineage:
         raise InvalidFieldError(
             "parentGoalId", "parent_cycle", "parentGoalId is this goal or one of its descendants"
         )
@@ -91,8 +114,8 @@ def apply_fields(goal: Goal, fields: GoalFields) -> None:
 def publish_goal_update(context: MemberContext, goal: Goal) -> None:
     """A public goal's event goes up the reporting line, whose org charts count it."""
     if goal.pair_id is None:
-        line = select(ReportingLine.ancestor_id).where(ReportingLine.descendant_id == goal.owner_id)
-        recipient_ids = {goal.creator_id, *context.session.scalars(line)}
+        line_ids = context.session.scalars(SELECT_LINE_IDS, {"owner_id": goal.owner_id})
+        recipient_ids = {goal.creator_id, *line_ids}
     else:
         pair = context.session.get_one(Pair, goal.pair_id)
         recipient_ids = {pair.manager_id, pair.report_id}
@@ -144,7 +167,8 @@ def delete_goal(context: MemberContext, goal_id: UUID) -> None:
 
 def set_primary(context: MemberContext, goal_id: UUID, *, is_primary: bool) -> None:
     goal = lock_goal(context, goal_id)
-    require_permission(get_goal(context, goal_id).permissions.can_set_primary, "mark as primary")
+    is_permitted = context.session.scalars(SELECT_CAN_SET_PRIMARY, {"goal_id": goal_id}).one()
+    require_permission(is_permitted, "mark as primary")
     if is_primary:
         context.session.execute(
             update(Goal)
@@ -158,12 +182,7 @@ def set_primary(context: MemberContext, goal_id: UUID, *, is_primary: bool) -> N
 
 def apply_latest_update(context: MemberContext, goal: Goal) -> None:
     """Copies the latest update to the goal. The caller recomputes the owner's statistics."""
-    latest = context.session.scalar(
-        select(GoalUpdate)
-        .where(GoalUpdate.goal_id == goal.id)
-        .order_by(*NEWEST_UPDATE_FIRST)
-        .limit(1)
-    )
+    latest = context.session.scalar(SELECT_LATEST_UPDATE, {"goal_id": goal.id})
     goal.current_value = latest.value if latest else goal.start_value
     goal.confidence = latest.confidence if latest else None
     goal.last_recorded_at = latest.recorded_at if latest else None

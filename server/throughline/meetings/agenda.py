@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from throughline.core.errors import ConflictError
 from throughline.core.member import MemberContext
@@ -19,6 +19,10 @@ from throughline.meetings.schemas import (
 from throughline.models.meetings import AgendaItem, Meeting
 from throughline.settings import Settings
 
+SELECT_LAST_POSITION = select(func.max(AgendaItem.position)).where(
+    AgendaItem.pair_id == bindparam("pair_id")
+)
+
 
 def find_item(context: MemberContext, meeting: Meeting, item_id: UUID) -> AgendaItem | None:
     """Finds any item of the pair: a carried-over one may have left this agenda since the edit."""
@@ -31,9 +35,7 @@ def add_item(context: MemberContext, meeting_id: UUID, body: AgendaItemCreate) -
     meeting = lock_meeting(session, meeting_id)
     if find_item(context, meeting, body.id) is not None:
         return
-    last_position = session.scalar(
-        select(func.max(AgendaItem.position)).where(AgendaItem.pair_id == meeting.pair_id)
-    )
+    last_position = session.scalar(SELECT_LAST_POSITION, {"pair_id": meeting.pair_id})
     item = AgendaItem(
         id=body.id,
         pair_id=meeting.pair_id,

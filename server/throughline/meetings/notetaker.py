@@ -47,9 +47,6 @@ def request_notetaker(context: MemberContext, settings: Settings, meeting_id: UU
     run = NotetakerRun(
         id=uuid4(), meeting_id=meeting.id, call_url=link.url, deadline_at=get_now() + START_TIMEOUT
     )
-    with use_system_role(session):
-        session.add(run)
-        set_notetaker_status(session, meeting, "requested")
     # The requester's own notification has no actor, because an actor is never notified.
     drafts = [
         NotificationDraft(
@@ -60,5 +57,8 @@ def request_notetaker(context: MemberContext, settings: Settings, meeting_id: UU
         )
         for member_id in get_member_ids(session, meeting.pair_id)
     ]
-    send_notifications(session, "notetaker_requested", drafts)
+    with use_system_role(session):
+        session.add(run)
+        set_notetaker_status(session, meeting, "requested")
+        send_notifications(session, "notetaker_requested", drafts)
     enqueue_job(session, ADVANCE_RUN_JOB, run_id=run.id)

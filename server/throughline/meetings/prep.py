@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import Uuid, bindparam, exists, or_, select
 from sqlalchemy.orm import Session, aliased
 
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
+from throughline.core.sql import fetch_items
 from throughline.goals.queries import list_pair_goals
 from throughline.meetings.schemas import PrepSummary
 from throughline.models.meetings import Meeting
@@ -16,30 +17,43 @@ from throughline.pulses.queries import list_pair_summaries
 from throughline.tasks.queries import SELECT_TASKS
 from throughline.tasks.schemas import TaskRead
 
+MANAGER_ID = bindparam("manager_id", type_=Uuid)
+REPORT_ID = bindparam("report_id", type_=Uuid)
+Follower = aliased(TaskFollower)
+Line = aliased(ReportingLine)
 
-def match_tasks_readable_by_manager(pair: Pair) -> ColumnElement[bool]:
-    """Row security applies the caller's access only, and the caller can be the report."""
-    follower, line = aliased(TaskFollower), aliased(ReportingLine)
-    reads_shared_task = or_(
-        Task.creator_id == pair.manager_id,
-        exists().where(follower.task_id == Task.id, follower.membership_id == pair.manager_id),
-        exists().where(line.ancestor_id == pair.manager_id, line.descendant_id == pair.report_id),
-    )
-    return (Task.pair_id == pair.id) | (Task.pair_id.is_(None) & reads_shared_task)
+# Row security applies the caller's access only, and the caller can be the report.
+MANAGER_READS_SHARED_TASK = or_(
+    Task.creator_id == MANAGER_ID,
+    exists().where(Line.ancestor_id == MANAGER_ID, Line.descendant_id == REPORT_ID),
+    exists().where(Follower.task_id == Task.id, Follower.membership_id == MANAGER_ID),
+)
+SELECT_OPEN_TASKS = SELECT_TASKS.where(
+    Task.owner_id == REPORT_ID,
+    IS_UNFINISHED,
+    (Task.pair_id == bindparam("pair_id")) | (Task.pair_id.is_(None) & MANAGER_READS_SHARED_TASK),
+).order_by(Task.due_date, Task.id)
+SELECT_PAIR = (
+    select(Pair)
+    .join(Meeting, Meeting.pair_id == Pair.id)
+    .where(Meeting.id == bindparam("meeting_id"))
+)
 
 
 def list_open_tasks(session: Session, pair: Pair) -> list[TaskRead]:
-    statement = SELECT_TASKS.where(
-        Task.owner_id == pair.report_id, IS_UNFINISHED, match_tasks_readable_by_manager(pair)
-    ).order_by(Task.due_date, Task.id)
-    return [TaskRead.model_validate(row) for row in session.execute(statement)]
+    return fetch_items(
+        session,
+        SELECT_OPEN_TASKS,
+        TaskRead,
+        pair_id=pair.id,
+        manager_id=pair.manager_id,
+        report_id=pair.report_id,
+    )
 
 
 def build_prep_summary(context: MemberContext, meeting_id: UUID) -> PrepSummary:
     session = context.session
-    pair = session.scalar(
-        select(Pair).join(Meeting, Meeting.pair_id == Pair.id).where(Meeting.id == meeting_id)
-    )
+    pair = session.scalar(SELECT_PAIR, {"meeting_id": meeting_id})
     if pair is None:
         raise NotFoundError("Meeting")
     return PrepSummary(

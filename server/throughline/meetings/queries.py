@@ -1,5 +1,6 @@
 """Reads meetings as list rows and in detail shape, each in one query."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from sqlalchemy import (
     Boolean,
     ColumnElement,
     DateTime,
+    Select,
     bindparam,
     case,
     exists,
@@ -21,7 +23,13 @@ from throughline.core.clock import get_now
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import aggregate_json, build_json_object
+from throughline.core.sql import (
+    aggregate_json,
+    build_json_object,
+    fetch_item,
+    fetch_items,
+    inline_number,
+)
 from throughline.meetings.schemas import MeetingListItem, MeetingPeriod, MeetingRead
 from throughline.models.meetings import (
     AgendaItem,
@@ -38,7 +46,8 @@ from throughline.settings import Settings
 MAX_SNAPSHOT_MEETINGS = 100
 SNAPSHOT_PERIOD: ColumnElement[Any] = literal_column("interval '14 days'")
 
-NOW = bindparam("now", callable_=get_now, type_=DateTime(timezone=True))
+# A subquery hides the value from the planner, which otherwise plans every run for that value.
+NOW = select(bindparam("now", callable_=get_now, type_=DateTime(timezone=True))).scalar_subquery()
 
 OriginMeeting = aliased(Meeting)
 OtherMeeting = aliased(Meeting)
@@ -62,7 +71,7 @@ IS_NEXT_OF_PAIR = Meeting.id == (
     select(OtherMeeting.id)
     .where(OtherMeeting.pair_id == Meeting.pair_id, is_upcoming(OtherMeeting))
     .order_by(OtherMeeting.starts_at, OtherMeeting.id)
-    .limit(1)
+    .limit(inline_number(1))
     .correlate(Meeting)
     .scalar_subquery()
 )
@@ -73,12 +82,18 @@ HAS_PASSED_ORIGIN = (
     .correlate(AgendaItem)
 )
 
+# NULL for every meeting but a pair's next one, which spares the others the search for old items.
+CARRY_OVER_PAIR_ID = (
+    select(Meeting.pair_id)
+    .where(is_upcoming(Meeting), IS_NEXT_OF_PAIR)
+    .correlate(Meeting)
+    .scalar_subquery()
+)
 IS_ON_AGENDA = or_(
     AgendaItem.meeting_id == Meeting.id,
     AgendaItem.discussed_in_meeting_id == Meeting.id,
-    (AgendaItem.pair_id == Meeting.pair_id)
+    (AgendaItem.pair_id == CARRY_OVER_PAIR_ID)
     & AgendaItem.discussed_in_meeting_id.is_(None)
-    & IS_NEXT_OF_PAIR
     & HAS_PASSED_ORIGIN,
 )
 
@@ -159,8 +174,12 @@ PREVIOUS_MEETING_WITH_NOTES = (
         has_notes(OtherMeeting),
     )
     .order_by(OtherMeeting.ends_at.desc())
-    .limit(1)
+    .limit(inline_number(1))
     .correlate(Meeting)
+)
+
+FREQUENCY = (
+    select(MeetingSeries.frequency).where(MeetingSeries.id == Meeting.series_id).correlate(Meeting)
 )
 
 SELECT_BASE = (
@@ -172,12 +191,11 @@ SELECT_BASE = (
         Meeting.cancelled_at,
         Meeting.call_url,
         Meeting.notetaker_status,
-        MeetingSeries.frequency,
+        FREQUENCY.label("frequency"),
         select_person(case((IS_MANAGER, Pair.report_id), else_=Pair.manager_id)).label("partner"),
         case((IS_MANAGER, "report"), else_="manager").label("partner_role"),
     )
     .join_from(Meeting, Pair, Pair.id == Meeting.pair_id)
-    .outerjoin(MeetingSeries, MeetingSeries.id == Meeting.series_id)
     .where(IS_IN_PAIR)
 )
 
@@ -204,7 +222,7 @@ SELECT_WORKING_SET = (
         is_upcoming(Meeting), (Meeting.starts_at < NOW + SNAPSHOT_PERIOD) | IS_NEXT_OF_PAIR
     )
     .order_by(Meeting.starts_at, Meeting.id)
-    .limit(MAX_SNAPSHOT_MEETINGS)
+    .limit(inline_number(MAX_SNAPSHOT_MEETINGS))
 )
 
 SELECT_AGENDA_ITEMS = (
@@ -216,11 +234,16 @@ SELECT_AGENDA_ITEMS = (
 
 
 def get_meeting(context: MemberContext, settings: Settings, meeting_id: UUID) -> MeetingRead:
-    parameters = {"meeting_id": meeting_id, "has_notetaker": is_notetaker_configured(settings)}
-    row = context.session.execute(SELECT_MEETING, parameters).one_or_none()
-    if row is None:
+    meeting = fetch_item(
+        context.session,
+        SELECT_MEETING,
+        MeetingRead,
+        meeting_id=meeting_id,
+        has_notetaker=is_notetaker_configured(settings),
+    )
+    if meeting is None:
         raise NotFoundError("Meeting")
-    return MeetingRead.model_validate(row)
+    return meeting
 
 
 def is_notetaker_configured(settings: Settings) -> bool:
@@ -229,32 +252,37 @@ def is_notetaker_configured(settings: Settings) -> bool:
 
 def list_upcoming_meetings(context: MemberContext, settings: Settings) -> list[MeetingRead]:
     """Returns each pair's next meeting and all those within SNAPSHOT_PERIOD, earliest first."""
-    parameters = {"has_notetaker": is_notetaker_configured(settings)}
-    rows = context.session.execute(SELECT_WORKING_SET, parameters)
-    return [MeetingRead.model_validate(row) for row in rows]
+    has_notetaker = is_notetaker_configured(settings)
+    return fetch_items(
+        context.session, SELECT_WORKING_SET, MeetingRead, has_notetaker=has_notetaker
+    )
 
 
 def list_agenda_items(context: MemberContext, meeting_id: UUID) -> list[AgendaItem]:
     return list(context.session.scalars(SELECT_AGENDA_ITEMS, {"meeting_id": meeting_id}))
 
 
-def list_meetings(
-    context: MemberContext, page: PageRequest, *, period: MeetingPeriod, pair_id: UUID | None
-) -> Page[MeetingListItem]:
-    """Past meetings come latest first, and include a cancelled one only when it has notes."""
+@cache
+def build_list_statement(period: MeetingPeriod, has_pair: bool) -> Select[*tuple[Any, ...]]:
     if period == "upcoming":
         statement = SELECT_LIST_ITEMS.where(is_upcoming(Meeting))
     else:
         statement = SELECT_LIST_ITEMS.where(
             ~is_upcoming(Meeting), Meeting.cancelled_at.is_(None) | has_notes(Meeting)
         )
-    if pair_id is not None:
-        statement = statement.where(Meeting.pair_id == pair_id)
+    return statement.where(Meeting.pair_id == bindparam("pair_id")) if has_pair else statement
+
+
+def list_meetings(
+    context: MemberContext, page: PageRequest, *, period: MeetingPeriod, pair_id: UUID | None
+) -> Page[MeetingListItem]:
+    """Past meetings come latest first, and include a cancelled one only when it has notes."""
     return fetch_page(
         context.session,
-        statement,
+        build_list_statement(period, pair_id is not None),
         MeetingListItem,
         page,
         sort_key=(Meeting.starts_at, Meeting.id),
         descending=period == "past",
+        pair_id=pair_id,
     )

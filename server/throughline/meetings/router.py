@@ -44,7 +44,6 @@ class MeetingWriter:
 
     def apply_and_read(self, meeting_id: UUID, change: Callable[[], None]) -> MeetingRead:
         written_id = self.write.apply_once(meeting_id, change)
-        self.context.session.flush()
         return queries.get_meeting(self.context, self.settings, written_id)
 
 

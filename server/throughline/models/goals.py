@@ -30,6 +30,13 @@ class Goal(OrganizationEntity):
             "id",
             postgresql_where=text("pair_id IS NULL AND parent_goal_id IS NULL"),
         ),
+        Index(
+            "goals_public_name_idx",
+            "name",
+            postgresql_using="gin",
+            postgresql_ops={"name": "gin_trgm_ops"},
+            postgresql_where=text("pair_id IS NULL"),
+        ),
         Index("goals_primary_idx", "owner_id", unique=True, postgresql_where=text("is_primary")),
     )
 

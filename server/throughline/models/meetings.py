@@ -4,11 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from throughline.core.clock import get_now
 from throughline.core.schemas import Language
 from throughline.models.base import Base, Entity, OrganizationEntity
+from throughline.models.organizations import Pair
 from throughline.models.tasks import Task
 
 MeetingFrequency = Literal["weekly", "biweekly", "monthly"]
@@ -48,6 +49,8 @@ class Meeting(Entity):
     cancelled_at: Mapped[datetime | None]
     notetaker_status: Mapped[NotetakerStatus] = mapped_column(Text, default="none")
     notetaker_failure: Mapped[NotetakerFailure | None] = mapped_column(Text)
+
+    pair: Mapped[Pair] = relationship(lazy="raise", viewonly=True)
 
 
 class AgendaItem(Entity):

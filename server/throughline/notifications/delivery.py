@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import TextClause, text
+from sqlalchemy import TextClause, bindparam, select, text
 from sqlalchemy.orm import Session
 
 from throughline.core.clock import get_now
@@ -38,6 +38,12 @@ INSERT_NOTIFICATIONS = build_notification_insert("""
         CAST(:actor_ids AS uuid[]), CAST(:occurrences AS text[])
     )
 """)
+
+
+SELECT_MANAGER = select(Membership.manager_id).where(Membership.id == bindparam("owner_id"))
+SELECT_MANAGER_IN_PAIR = SELECT_MANAGER.join(Pair, Pair.id == bindparam("pair_id")).where(
+    Membership.manager_id.in_([Pair.manager_id, Pair.report_id])
+)
 
 
 @dataclass(frozen=True)
@@ -81,8 +87,5 @@ def insert_notifications(
 
 def find_reading_manager(session: Session, owner_id: UUID, pair_id: UUID | None) -> UUID | None:
     """Returns the owner's manager, unless the item is private to a pair without that manager."""
-    manager_id = session.get_one(Membership, owner_id).manager_id
-    if pair_id is None:
-        return manager_id
-    pair = session.get_one(Pair, pair_id)
-    return manager_id if manager_id in (pair.manager_id, pair.report_id) else None
+    statement = SELECT_MANAGER_IN_PAIR if pair_id else SELECT_MANAGER
+    return session.scalar(statement, {"owner_id": owner_id, "pair_id": pair_id})

@@ -56,6 +56,7 @@ SELECT_NOTIFICATIONS = select(
     TITLE.label("title"),
 ).where(IS_RECIPIENT)
 
+SELECT_UNREAD = SELECT_NOTIFICATIONS.where(IS_UNREAD)
 COUNT_UNREAD = select(func.count()).select_from(Notification).where(IS_RECIPIENT, IS_UNREAD)
 
 
@@ -68,7 +69,7 @@ def list_notifications(
 ) -> Page[NotificationRead]:
     return fetch_page(
         context.session,
-        SELECT_NOTIFICATIONS.where(IS_UNREAD) if unread_only else SELECT_NOTIFICATIONS,
+        SELECT_UNREAD if unread_only else SELECT_NOTIFICATIONS,
         NotificationRead,
         page,
         sort_key=(Notification.created_at, Notification.id),

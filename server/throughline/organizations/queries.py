@@ -15,7 +15,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased
 
-from throughline.core.sql import build_json_object
+from throughline.core.sql import build_json_object, inline_number
 from throughline.models.organizations import Membership, Pair, ReportingLine
 
 # The transaction's identity. A statement that uses it has no parameters and can be built once.
@@ -51,11 +51,14 @@ def select_pair_partner(pair_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
 
 
 def is_caller_at_or_above(membership_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """The OFFSET keeps this one index lookup. PostgreSQL would hash everyone below the caller."""
     line = aliased(ReportingLine)
     return (
-        exists()
+        select(line.depth)
         .where(line.ancestor_id == CURRENT_MEMBERSHIP_ID, line.descendant_id == membership_id)
+        .offset(inline_number(0))
         .correlate_except(line)
+        .exists()
     )
 
 

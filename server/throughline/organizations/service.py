@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import case, or_, select, update
+from sqlalchemy import bindparam, case, or_, select, update
 from sqlalchemy.orm import Session
 
 from throughline.core.database import AUTH_ROLE, use_role
 from throughline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.schemas import Language, SignInMethod
+from throughline.core.sql import fetch_items
 from throughline.meetings.default_templates import create_default_templates
 from throughline.models.organizations import Membership, Organization, Pair
 from throughline.organizations.queries import (
@@ -46,6 +47,19 @@ SELECT_CURRENT_PAIRS = select(
 ).where(
     or_(Pair.manager_id == CURRENT_MEMBERSHIP_ID, Pair.report_id == CURRENT_MEMBERSHIP_ID),
     Pair.ended_at.is_(None),
+)
+
+SELECT_MEMBERSHIPS = (
+    select(
+        Membership.id,
+        Membership.org_id,
+        Organization.name.label("org_name"),
+        Organization.allowed_sign_in,
+        ROLE.label("role"),
+    )
+    .join(Organization, Organization.id == Membership.org_id)
+    .where(Membership.user_id == bindparam("user_id"), Membership.active)
+    .order_by(Organization.name, Organization.id)
 )
 
 
@@ -92,20 +106,8 @@ def get_sign_in_policy(session: Session, org_id: UUID) -> SignInPolicyRead:
 
 
 def list_memberships(session: Session, user_id: UUID) -> list[MembershipRead]:
-    statement = (
-        select(
-            Membership.id,
-            Membership.org_id,
-            Organization.name.label("org_name"),
-            Organization.allowed_sign_in,
-            ROLE.label("role"),
-        )
-        .join(Organization, Organization.id == Membership.org_id)
-        .where(Membership.user_id == user_id, Membership.active)
-        .order_by(Organization.name, Organization.id)
-    )
     with use_role(session, AUTH_ROLE):
-        return [MembershipRead.model_validate(row) for row in session.execute(statement)]
+        return fetch_items(session, SELECT_MEMBERSHIPS, MembershipRead, user_id=user_id)
 
 
 def get_member(context: MemberContext) -> MemberRead:
@@ -114,7 +116,7 @@ def get_member(context: MemberContext) -> MemberRead:
 
 def list_current_pairs(context: MemberContext) -> list[PairRead]:
     """Returns the caller's manager first, then the direct reports by name."""
-    pairs = [PairRead.model_validate(row) for row in context.session.execute(SELECT_CURRENT_PAIRS)]
+    pairs = fetch_items(context.session, SELECT_CURRENT_PAIRS, PairRead)
     return sorted(pairs, key=lambda pair: (pair.partner_role, pair.partner.display_name))
 
 

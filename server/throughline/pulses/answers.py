@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from throughline.core.clock import get_now
 from throughline.core.errors import ForbiddenError, InvalidFieldError
@@ -15,6 +15,7 @@ from throughline.goals.service import alert_if_at_risk, apply_latest_update
 from throughline.goals.values import normalize_value
 from throughline.models.goals import Goal, GoalUpdate
 from throughline.models.pulses import PulseQuestion, PulseRequest
+from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID
 from throughline.pulses.queries import GRACE_PERIOD, get_pulse
 from throughline.pulses.schemas import AnswerInput, PulseSubmission
 from throughline.teams.statistics import lock_statistics, recompute_statistics
@@ -22,10 +23,24 @@ from throughline.teams.statistics import lock_statistics, recompute_statistics
 SUMMARY_DELAY = timedelta(seconds=60)
 SUMMARIZE_JOB = "pulses.summarize"
 
+LOCK_REQUEST = (
+    select(PulseRequest)
+    .where(PulseRequest.id == bindparam("request_id"))
+    .with_for_update(key_share=True)
+)
+SELECT_QUESTIONS = (
+    select(PulseQuestion, Goal, GoalUpdate)
+    .select_from(PulseQuestion)
+    .outerjoin(Goal, (Goal.id == PulseQuestion.goal_id) & (Goal.owner_id == CURRENT_MEMBERSHIP_ID))
+    .outerjoin(GoalUpdate, GoalUpdate.id == PulseQuestion.id)
+    .where(PulseQuestion.request_id == bindparam("request_id"))
+    .order_by(PulseQuestion.position)
+)
+
 
 def lock_answerable_request(context: MemberContext, request_id: UUID) -> PulseRequest:
     """The update policy lets only the recipient lock the row, and only until the summary starts."""
-    request = context.session.get(PulseRequest, request_id, with_for_update={"key_share": True})
+    request = context.session.scalar(LOCK_REQUEST, {"request_id": request_id})
     if request is not None:
         return request
     if get_pulse(context, request_id).recipient.id != context.membership_id:
@@ -74,10 +89,13 @@ def store_answer(
 
 
 def sync_goal_update(
-    context: MemberContext, question: PulseQuestion, goal: Goal, recorded_at: datetime
+    context: MemberContext,
+    question: PulseQuestion,
+    goal: Goal,
+    goal_update: GoalUpdate | None,
+    recorded_at: datetime,
 ) -> None:
     """Creates, amends or deletes the goal update, so that it matches the question's answer."""
-    goal_update = context.session.get(GoalUpdate, question.id)
     if question.answer_value is None or question.answer_confidence is None:
         if goal_update:
             context.session.delete(goal_update)
@@ -118,22 +136,15 @@ def submit_answers(context: MemberContext, request_id: UUID, body: PulseSubmissi
     if request.submitted_at is None:
         mark_submitted(context, request, body.client_timestamp)
     lock_statistics(session, [context.membership_id])
-    rows = session.execute(
-        select(PulseQuestion, Goal)
-        .outerjoin(
-            Goal, (Goal.id == PulseQuestion.goal_id) & (Goal.owner_id == context.membership_id)
-        )
-        .where(PulseQuestion.request_id == request_id)
-        .order_by(PulseQuestion.position)
-    ).all()
-    questions = [question for question, _ in rows]
+    rows = session.execute(SELECT_QUESTIONS, {"request_id": request_id}).all()
+    questions = [question for question, _, _ in rows]
     check_question_ids(body.answers, questions)
-    for question, goal in rows:
+    for question, goal, goal_update in rows:
         store_answer(question, goal, body.answers)
         if goal:
             if question.goal_snapshot is None:
                 question.goal_snapshot = GoalState.model_validate(goal).model_dump(mode="json")
-            sync_goal_update(context, question, goal, body.client_timestamp)
+            sync_goal_update(context, question, goal, goal_update, body.client_timestamp)
     if all(question.answer_text is None for question in questions):
         raise InvalidFieldError(
             "answers", "no_answers", "answers must answer at least one question"

@@ -22,7 +22,13 @@ from throughline.core.clock import get_now
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import aggregate_json, build_json_object
+from throughline.core.sql import (
+    aggregate_json,
+    build_json_object,
+    fetch_item,
+    fetch_items,
+    inline_number,
+)
 from throughline.goals.queries import select_goal_state
 from throughline.models.goals import Goal
 from throughline.models.organizations import Pair
@@ -33,6 +39,7 @@ from throughline.pulses.schemas import PulseDetail, PulseRead
 GRACE_PERIOD = timedelta(hours=48)
 RECENT_TEAM_SUMMARY_LIMIT = 8
 RECENT_OWN_SUMMARY_LIMIT = 2
+PAIR_SUMMARY_LIMIT = 3
 
 IS_RECIPIENT = PulseRequest.recipient_id == CURRENT_MEMBERSHIP_ID
 IS_MANAGER = PulseRequest.manager_id == CURRENT_MEMBERSHIP_ID
@@ -126,48 +133,56 @@ SUMMARIZED_IDS = select(PulseRequest.id).where(HAS_SUMMARY).order_by(*NEWEST_FIR
 SELECT_RECENT_SUMMARIES = SELECT_PULSES.where(
     PulseRequest.id.in_(
         union_all(
-            SUMMARIZED_IDS.where(IS_MANAGER, IS_IN_CURRENT_PAIR).limit(RECENT_TEAM_SUMMARY_LIMIT),
-            SUMMARIZED_IDS.where(IS_RECIPIENT).limit(RECENT_OWN_SUMMARY_LIMIT),
+            SUMMARIZED_IDS.where(IS_MANAGER, IS_IN_CURRENT_PAIR).limit(
+                inline_number(RECENT_TEAM_SUMMARY_LIMIT)
+            ),
+            SUMMARIZED_IDS.where(IS_RECIPIENT).limit(inline_number(RECENT_OWN_SUMMARY_LIMIT)),
         )
     )
 ).order_by(PulseRequest.submitted_at.desc(), PulseRequest.id)
 
+IS_TO_RECIPIENT = PulseRequest.recipient_id == bindparam("recipient_id")
+SELECT_PAIR_SUMMARIES = (
+    SELECT_PULSES.where(IS_TO_RECIPIENT, PulseRequest.pair_id == bindparam("pair_id"), HAS_SUMMARY)
+    .order_by(*NEWEST_FIRST)
+    .limit(inline_number(PAIR_SUMMARY_LIMIT))
+)
+SELECT_SENT_PULSES = SELECT_PULSES.where(IS_MANAGER)
+SELECT_RECIPIENT_PULSES = SELECT_PULSES.where(IS_TO_RECIPIENT, IS_IN_PAIR)
+
 
 def get_pulse(context: MemberContext, request_id: UUID) -> PulseDetail:
-    row = context.session.execute(SELECT_PULSE, {"request_id": request_id}).one_or_none()
-    if row is None:
+    pulse = fetch_item(context.session, SELECT_PULSE, PulseDetail, request_id=request_id)
+    if pulse is None:
         raise NotFoundError("Pulse")
-    return PulseDetail.model_validate(row)
+    return pulse
 
 
 def list_pending_pulses(context: MemberContext) -> list[PulseDetail]:
-    rows = context.session.execute(SELECT_PENDING_PULSES)
-    return [PulseDetail.model_validate(row) for row in rows]
+    return fetch_items(context.session, SELECT_PENDING_PULSES, PulseDetail)
 
 
 def list_recent_summaries(context: MemberContext) -> list[PulseRead]:
     """Returns the latest summarized Pulses of the direct reports and the caller, newest first."""
-    rows = context.session.execute(SELECT_RECENT_SUMMARIES)
-    return [PulseRead.model_validate(row) for row in rows]
+    return fetch_items(context.session, SELECT_RECENT_SUMMARIES, PulseRead)
 
 
-def list_pair_summaries(session: Session, pair: Pair, limit: int = 3) -> list[PulseRead]:
+def list_pair_summaries(session: Session, pair: Pair) -> list[PulseRead]:
     """Returns the pair's latest summarized Pulses, newest first."""
-    statement = SELECT_PULSES.where(
-        PulseRequest.recipient_id == pair.report_id, PulseRequest.pair_id == pair.id, HAS_SUMMARY
+    return fetch_items(
+        session, SELECT_PAIR_SUMMARIES, PulseRead, recipient_id=pair.report_id, pair_id=pair.id
     )
-    rows = session.execute(statement.order_by(*NEWEST_FIRST).limit(limit))
-    return [PulseRead.model_validate(row) for row in rows]
 
 
 def list_pulses(
     context: MemberContext, page: PageRequest, *, recipient_id: UUID | None
 ) -> Page[PulseRead]:
-    if recipient_id is None:
-        statement = SELECT_PULSES.where(IS_MANAGER)
-    else:
-        statement = SELECT_PULSES.where(PulseRequest.recipient_id == recipient_id, IS_IN_PAIR)
-    sort_key = (PulseRequest.sent_at, PulseRequest.id)
     return fetch_page(
-        context.session, statement, PulseRead, page, sort_key=sort_key, descending=True
+        context.session,
+        SELECT_RECIPIENT_PULSES if recipient_id else SELECT_SENT_PULSES,
+        PulseRead,
+        page,
+        sort_key=(PulseRequest.sent_at, PulseRequest.id),
+        descending=True,
+        recipient_id=recipient_id,
     )

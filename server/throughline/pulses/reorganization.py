@@ -17,17 +17,19 @@ def stop_pair_pulses(session: Session, ended_pair_ids: Sequence[UUID]) -> None:
 
     Requests that were already sent stay, and an open one can still be answered.
     """
+    parameters = {"ids": list(ended_pair_ids)}
     session.execute(
         delete(ScheduleQuestion).where(
-            match_any(Pair.id, ended_pair_ids),
+            match_any(Pair.id),
             ScheduleRecipient.pair_id == Pair.id,
             ScheduleQuestion.schedule_id == ScheduleRecipient.schedule_id,
             ScheduleQuestion.goal_id == Goal.id,
             Goal.owner_id == Pair.report_id,
-        )
+        ),
+        parameters,
     )
     for table in (ScheduleRecipient, PulsePause):
-        session.execute(delete(table).where(match_any(table.pair_id, ended_pair_ids)))
+        session.execute(delete(table).where(match_any(table.pair_id)), parameters)
 
 
 def end_manager_schedules(session: Session, manager_id: UUID) -> None:

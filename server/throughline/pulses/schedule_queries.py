@@ -7,7 +7,13 @@ from sqlalchemy import bindparam, func, select
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.pagination import PageRequest, fetch_page
-from throughline.core.sql import aggregate_json, build_json_object
+from throughline.core.sql import (
+    aggregate_json,
+    build_json_object,
+    fetch_item,
+    fetch_items,
+    inline_number,
+)
 from throughline.models.goals import Goal
 from throughline.models.organizations import Membership, Pair
 from throughline.models.pulses import (
@@ -79,7 +85,7 @@ LATEST_PULSE = (
     )
     .where(PulseRequest.recipient_id == Membership.id, PulseRequest.pair_id == Pair.id)
     .order_by(*NEWEST_FIRST)
-    .limit(1)
+    .limit(inline_number(1))
     .correlate(Membership, Pair)
 )
 
@@ -93,30 +99,39 @@ SELECT_RECIPIENTS = SELECT_REPORTS.add_columns(
     PAUSED_UNTIL.label("paused_until"), LATEST_PULSE.label("latest_pulse")
 )
 
+SELECT_SCHEDULE = SELECT_SCHEDULES.where(PulseSchedule.id == bindparam("schedule_id"))
+SELECT_BATCH_RECIPIENTS = (
+    select(Membership.id, Membership.display_name)
+    .join(PulseRequest, PulseRequest.recipient_id == Membership.id)
+    .where(PulseRequest.batch_id == bindparam("batch_id"), IS_MANAGER)
+    .order_by(*MEMBER_SORT_KEY)
+)
+
 
 def get_schedule(context: MemberContext, schedule_id: UUID) -> PulseScheduleRead:
-    statement = SELECT_SCHEDULES.where(PulseSchedule.id == schedule_id)
-    row = context.session.execute(statement).one_or_none()
-    if row is None:
+    schedule = fetch_item(
+        context.session, SELECT_SCHEDULE, PulseScheduleRead, schedule_id=schedule_id
+    )
+    if schedule is None:
         raise NotFoundError("Pulse schedule")
-    return PulseScheduleRead.model_validate(row)
+    return schedule
 
 
 def get_overview(context: MemberContext, page: PageRequest) -> PulseOverview:
     session = context.session
-    schedules = session.execute(SELECT_SCHEDULES).all()
-    recipients = SELECT_RECIPIENTS.params(today=context.today)
     return PulseOverview(
-        schedules=[PulseScheduleRead.model_validate(row) for row in schedules],
-        recipients=fetch_page(session, recipients, PulseRecipient, page, sort_key=MEMBER_SORT_KEY),
+        schedules=fetch_items(session, SELECT_SCHEDULES, PulseScheduleRead),
+        recipients=fetch_page(
+            session,
+            SELECT_RECIPIENTS,
+            PulseRecipient,
+            page,
+            sort_key=MEMBER_SORT_KEY,
+            today=context.today,
+        ),
     )
 
 
 def get_batch(context: MemberContext, batch_id: UUID) -> PulseBatchRead:
-    rows = context.session.execute(
-        select(Membership.id, Membership.display_name)
-        .join(PulseRequest, PulseRequest.recipient_id == Membership.id)
-        .where(PulseRequest.batch_id == batch_id, IS_MANAGER)
-        .order_by(*MEMBER_SORT_KEY)
-    )
-    return PulseBatchRead(id=batch_id, recipients=[Person.model_validate(row) for row in rows])
+    recipients = fetch_items(context.session, SELECT_BATCH_RECIPIENTS, Person, batch_id=batch_id)
+    return PulseBatchRead(id=batch_id, recipients=recipients)

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, any_, literal, select, text
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, any_, bindparam, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -43,21 +43,23 @@ class PulseBatch:
     due_at: datetime
 
 
-def match_any(column: SQLColumnExpression[Any], ids: Sequence[UUID]) -> ColumnElement[bool]:
-    """One array parameter, because IN takes one per ID and a statement allows 65,535."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+def match_any(column: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Binds the array `ids`, because IN takes one per ID and a statement allows 65,535."""
+    return column == any_(bindparam("ids", type_=ARRAY(Uuid)))
+
+
+SELECT_GOALS = select(Goal).where(match_any(Goal.id))
+SELECT_PAUSES = select(PulsePause).where(match_any(PulsePause.pair_id))
 
 
 def load_goals(session: Session, questions: Sequence[QuestionInput]) -> dict[UUID, Goal]:
     goal_ids = [question.goal_id for question in questions if question.goal_id]
-    goals = session.scalars(select(Goal).where(match_any(Goal.id, goal_ids)))
+    goals = session.scalars(SELECT_GOALS, {"ids": goal_ids})
     return {goal.id: goal for goal in goals}
 
 
 def load_pauses(session: Session, pairs: Sequence[Pair]) -> dict[UUID, date]:
-    pauses = session.scalars(
-        select(PulsePause).where(match_any(PulsePause.pair_id, [pair.id for pair in pairs]))
-    )
+    pauses = session.scalars(SELECT_PAUSES, {"ids": [pair.id for pair in pairs]})
     return {pause.pair_id: pause.paused_until for pause in pauses}
 
 

@@ -14,6 +14,7 @@ from throughline.core.member import MemberContext
 from throughline.core.sql import insert_with_client_id
 from throughline.models.organizations import Pair
 from throughline.models.pulses import PulsePause, PulseSchedule, ScheduleQuestion, ScheduleRecipient
+from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID
 from throughline.pulses.recurrence import find_first_occurrence
 from throughline.pulses.schemas import (
     PulseBatchCreate,
@@ -32,19 +33,17 @@ from throughline.pulses.sending import (
 
 REQUEST_NOW_DUE_IN = timedelta(hours=24)
 
+SELECT_REPORT_PAIRS = select(Pair).where(
+    Pair.manager_id == CURRENT_MEMBERSHIP_ID, Pair.ended_at.is_(None), match_any(Pair.report_id)
+)
+
 
 def get_local_now(context: MemberContext) -> datetime:
     return get_now().astimezone(ZoneInfo(context.timezone))
 
 
 def load_report_pairs(context: MemberContext, report_ids: Sequence[UUID]) -> Sequence[Pair]:
-    return context.session.scalars(
-        select(Pair).where(
-            Pair.manager_id == context.membership_id,
-            Pair.ended_at.is_(None),
-            match_any(Pair.report_id, report_ids),
-        )
-    ).all()
+    return context.session.scalars(SELECT_REPORT_PAIRS, {"ids": list(report_ids)}).all()
 
 
 def check_questions(
@@ -101,11 +100,9 @@ def get_first_send_date(context: MemberContext, body: PulseScheduleEdit) -> date
     return find_first_occurrence(body.frequency, body.weekday, get_local_now(context))
 
 
-def replace_content(context: MemberContext, schedule_id: UUID, content: PulseContent) -> None:
+def insert_content(context: MemberContext, schedule_id: UUID, content: PulseContent) -> None:
     session = context.session
     pairs = validate_content(context, content)
-    for table in (ScheduleQuestion, ScheduleRecipient):
-        session.execute(delete(table).where(table.schedule_id == schedule_id))
     session.add_all(ScheduleRecipient(schedule_id=schedule_id, pair_id=pair.id) for pair in pairs)
     session.add_all(
         ScheduleQuestion(schedule_id=schedule_id, position=position, **question.model_dump())
@@ -124,7 +121,7 @@ def create_schedule(context: MemberContext, body: PulseScheduleCreate) -> None:
         next_send_date=get_first_send_date(context, body),
     )
     insert_with_client_id(context.session, schedule)
-    replace_content(context, schedule.id, body)
+    insert_content(context, schedule.id, body)
 
 
 def lock_schedule(context: MemberContext, schedule_id: UUID) -> PulseSchedule:
@@ -142,7 +139,9 @@ def edit_schedule(context: MemberContext, schedule_id: UUID, body: PulseSchedule
         schedule.frequency = body.frequency
         schedule.weekday = body.weekday
         schedule.next_send_date = get_first_send_date(context, body)
-    replace_content(context, schedule_id, body)
+    for table in (ScheduleQuestion, ScheduleRecipient):
+        context.session.execute(delete(table).where(table.schedule_id == schedule_id))
+    insert_content(context, schedule_id, body)
 
 
 def delete_schedule(context: MemberContext, schedule_id: UUID) -> None:

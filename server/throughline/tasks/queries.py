@@ -1,8 +1,10 @@
 """Reads tasks in detail shape, each list in one query."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, union
+from sqlalchemy import Select, bindparam, select, union
 
 from throughline.attachments.queries import ATTACHMENTS
 from throughline.cascades.task_columns import (
@@ -15,7 +17,13 @@ from throughline.cascades.task_columns import (
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import aggregate_json, build_json_object
+from throughline.core.sql import (
+    aggregate_json,
+    build_contains_pattern,
+    build_json_object,
+    fetch_item,
+    fetch_items,
+)
 from throughline.models.tasks import IS_UNFINISHED, Postpone, Task, TaskFollower
 from throughline.organizations.queries import (
     CURRENT_MEMBERSHIP_ID,
@@ -100,15 +108,30 @@ SELECT_WORKING_SET = SELECT_TASKS.where(
 
 
 def get_task(context: MemberContext, task_id: UUID) -> TaskRead:
-    row = context.session.execute(SELECT_TASK, {"task_id": task_id}).one_or_none()
-    if row is None:
+    task = fetch_item(context.session, SELECT_TASK, TaskRead, task_id=task_id)
+    if task is None:
         raise NotFoundError("Task")
-    return TaskRead.model_validate(row)
+    return task
 
 
 def list_working_set(context: MemberContext) -> list[TaskRead]:
     """Returns every unfinished task that the caller owns or follows."""
-    return [TaskRead.model_validate(row) for row in context.session.execute(SELECT_WORKING_SET)]
+    return fetch_items(context.session, SELECT_WORKING_SET, TaskRead)
+
+
+@cache
+def build_list_statement(
+    scope: TaskScope, status: TaskStatusFilter, has_search: bool
+) -> Select[*tuple[Any, ...]]:
+    if scope == "owned":
+        statement = SELECT_TASKS.where(Task.owner_id == bindparam("owner_id"))
+    else:
+        statement = SELECT_TASKS.where(Task.id.in_(FOLLOWED_TASK_IDS), ~IS_OWNER)
+    if status == "unfinished":
+        statement = statement.where(IS_UNFINISHED)
+    else:
+        statement = statement.where(Task.status == "done" if status == "done" else IS_ACTIVE)
+    return statement.where(Task.title.ilike(bindparam("pattern"))) if has_search else statement
 
 
 def list_tasks(
@@ -121,21 +144,13 @@ def list_tasks(
     search: str,
 ) -> Page[TaskRead]:
     """Sorts by due date: latest first for done tasks, earliest first otherwise."""
-    if scope == "owned":
-        statement = SELECT_TASKS.where(Task.owner_id == (owner_id or context.membership_id))
-    else:
-        statement = SELECT_TASKS.where(Task.id.in_(FOLLOWED_TASK_IDS), ~IS_OWNER)
-    if status == "unfinished":
-        statement = statement.where(IS_UNFINISHED)
-    else:
-        statement = statement.where(Task.status == "done" if status == "done" else IS_ACTIVE)
-    if search:
-        statement = statement.where(Task.title.icontains(search, autoescape=True))
     return fetch_page(
         context.session,
-        statement,
+        build_list_statement(scope, status, bool(search)),
         TaskRead,
         page,
         sort_key=(Task.due_date, Task.id),
         descending=status == "done",
+        owner_id=owner_id or context.membership_id,
+        pattern=build_contains_pattern(search),
     )

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from throughline.cascades import submissions
@@ -10,7 +10,7 @@ from throughline.cascades.tree import lock_cascade_of_task
 from throughline.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from throughline.core.member import MemberContext
 from throughline.core.outbox import EventName, enqueue_job, publish_event
-from throughline.core.sql import insert_with_client_id
+from throughline.core.sql import fetch_rows, insert_with_client_id
 from throughline.models.tasks import Postpone, Task, TaskFollower, TaskStatus
 from throughline.notifications.delivery import (
     NotificationDraft,
@@ -27,11 +27,15 @@ from throughline.tasks.schemas import (
     TaskUpdate,
 )
 
+IS_TASK = Task.id == bindparam("task_id")
+LOCK_TASK = select(Task.id).where(IS_TASK).with_for_update()
+UPDATE_TASK = update(Task).where(IS_TASK)
+
 
 def lock_task(context: MemberContext, task_id: UUID) -> TaskRead:
     """Returns the task as it is once concurrent writes to it have committed."""
     lock_cascade_of_task(context.session, task_id)
-    context.session.execute(select(Task.id).where(Task.id == task_id).with_for_update())
+    fetch_rows(context.session, LOCK_TASK, task_id=task_id)
     return get_task(context, task_id)
 
 
@@ -46,16 +50,24 @@ def require_active(task: TaskRead) -> None:
 
 
 def update_columns(context: MemberContext, task_id: UUID, **values: object) -> None:
-    context.session.execute(update(Task).where(Task.id == task_id).values(**values))
+    context.session.connection().execute(UPDATE_TASK, {"task_id": task_id, **values})
 
 
-def publish_task_update(
-    context: MemberContext, task: TaskRead, name: EventName = "task:updated"
-) -> None:
-    recipient_ids = {context.membership_id, task.owner.id, *(item.id for item in task.followers)}
-    if manager_id := find_reading_manager(context.session, task.owner.id, task.pair_id):
+def find_event_recipients(
+    context: MemberContext, owner_id: UUID, pair_id: UUID | None
+) -> set[UUID]:
+    recipient_ids = {context.membership_id, owner_id}
+    if manager_id := find_reading_manager(context.session, owner_id, pair_id):
         recipient_ids.add(manager_id)
-    publish_event(context.session, name, task.id, recipient_ids)
+    return recipient_ids
+
+
+def publish_task_update(context: MemberContext, task: TaskRead, *other_events: EventName) -> None:
+    recipient_ids = find_event_recipients(context, task.owner.id, task.pair_id)
+    recipient_ids.update(follower.id for follower in task.followers)
+    for name in other_events:
+        publish_event(context.session, name, task.id, recipient_ids)
+    publish_event(context.session, "task:updated", task.id, recipient_ids)
 
 
 def create_task(context: MemberContext, body: TaskCreate) -> None:
@@ -76,7 +88,8 @@ def create_task(context: MemberContext, body: TaskCreate) -> None:
         context.session.add(TaskFollower(task_id=task.id, membership_id=context.membership_id))
         assignment = NotificationDraft(task.owner_id, task.id, actor_id=context.membership_id)
         send_notifications(context.session, "task_assigned", [assignment])
-    publish_task_update(context, get_task(context, task.id))
+    recipient_ids = find_event_recipients(context, task.owner_id, task.pair_id)
+    publish_event(context.session, "task:updated", task.id, recipient_ids)
 
 
 def update_task(context: MemberContext, task_id: UUID, body: TaskUpdate) -> None:
@@ -116,7 +129,8 @@ def complete_task(context: MemberContext, task_id: UUID, body: TaskStatusChange)
     if task.needs_approval:
         submissions.request_approval(context.session, task_id, task.owner.id)
         publish_task_update(context, task, "approval:changed")
-    publish_task_update(context, task)
+    else:
+        publish_task_update(context, task)
 
 
 def reopen_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -> None:
@@ -128,7 +142,8 @@ def reopen_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -
     if task.status == "pending_approval":
         submissions.delete_pending_approvals(context.session, Task.id == task_id)
         publish_task_update(context, task, "approval:changed")
-    publish_task_update(context, task)
+    else:
+        publish_task_update(context, task)
 
 
 def postpone_task(context: MemberContext, task_id: UUID, body: PostponeCreate) -> None:

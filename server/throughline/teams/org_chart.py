@@ -42,6 +42,9 @@ SELECT_LEADS = select(
 
 SELECT_LEAD = SELECT_LEADS.where(Membership.id == bindparam("lead_id"))
 
+SELECT_DIRECT_REPORTS = SELECT_LEADS.where(
+    Membership.manager_id == bindparam("lead_id"), Membership.active
+)
 SELECT_BREADCRUMB = (
     select(Membership.id, Membership.display_name)
     .join(ReportingLine, ReportingLine.ancestor_id == Membership.id)
@@ -59,8 +62,9 @@ def get_org_chart_level(context: MemberContext, lead_id: UUID, page: PageRequest
     if not breadcrumb:
         raise NotFoundError("Team")
     lead = TeamLead.model_validate(session.execute(SELECT_LEAD, {"lead_id": lead_id}).one())
-    statement = SELECT_LEADS.where(Membership.manager_id == lead_id, Membership.active)
-    reports = fetch_page(session, statement, TeamLead, page, sort_key=MEMBER_SORT_KEY)
+    reports = fetch_page(
+        session, SELECT_DIRECT_REPORTS, TeamLead, page, sort_key=MEMBER_SORT_KEY, lead_id=lead_id
+    )
     people = [lead, *reports.items]
     rows = session.execute(
         SELECT_FIGURES, {"lead_id": lead_id, "node_ids": [person.id for person in people]}

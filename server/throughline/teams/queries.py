@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, ScalarSelect, bindparam, func, select
 
 from throughline.core.member import MemberContext
 from throughline.core.pagination import PageRequest, fetch_page
-from throughline.core.sql import build_json_object
+from throughline.core.sql import build_json_object, inline_number
 from throughline.models.goals import Goal
 from throughline.models.organizations import Membership, Pair, ReportingLine
 from throughline.models.pulses import PulseRequest
@@ -44,7 +44,7 @@ LAST_PULSE_AT = (
         PulseRequest.submitted_at.is_not(None),
     )
     .order_by(PulseRequest.submitted_at.desc())
-    .limit(1)
+    .limit(inline_number(1))
     .correlate(Membership, Pair)
 )
 
@@ -90,10 +90,16 @@ SELECT_TOTALS = select(
 
 def get_team(context: MemberContext, page: PageRequest) -> TeamRead:
     totals = context.session.execute(SELECT_TOTALS).one()
-    statement = SELECT_TEAM_MEMBERS.params(today=context.today)
     return TeamRead(
         report_count=totals.report_count,
         pending_approval_count=totals.pending_approval_count,
         status_counts=totals.status_counts,
-        reports=fetch_page(context.session, statement, TeamMember, page, sort_key=MEMBER_SORT_KEY),
+        reports=fetch_page(
+            context.session,
+            SELECT_TEAM_MEMBERS,
+            TeamMember,
+            page,
+            sort_key=MEMBER_SORT_KEY,
+            today=context.today,
+        ),
     )
