@@ -16,6 +16,7 @@ from sqlalchemy import (
     literal_column,
     or_,
     select,
+    true,
 )
 from sqlalchemy.orm import aliased
 
@@ -225,11 +226,16 @@ SELECT_WORKING_SET = (
     .limit(inline_number(MAX_SNAPSHOT_MEETINGS))
 )
 
+# The OFFSET makes PostgreSQL find the meeting first, and then look its items up by index.
+ListedItem = aliased(
+    AgendaItem,
+    select(AgendaItem).where(IS_ON_AGENDA).correlate(Meeting).offset(inline_number(0)).lateral(),
+)
 SELECT_AGENDA_ITEMS = (
-    select(AgendaItem)
-    .join(Meeting, IS_ON_AGENDA)
+    select(ListedItem)
+    .join_from(Meeting, ListedItem, true())
     .where(Meeting.id == bindparam("meeting_id"))
-    .order_by(AgendaItem.position)
+    .order_by(ListedItem.position)
 )
 
 
