@@ -4,6 +4,7 @@ import hashlib
 from base64 import urlsafe_b64encode
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from typing import Any, Protocol
 from urllib.parse import urlencode
 from uuid import UUID
@@ -83,6 +84,10 @@ class CalendarClient(Protocol):
     def delete_event(self, event_id: str) -> None: ...
 
 
+# Loading the certificate authorities takes longer than a token request.
+get_ssl_context = cache(httpx2.create_ssl_context)
+
+
 class Tokens(BaseModel):
     access_token: str
     refresh_token: str | None = None
@@ -147,7 +152,12 @@ def request_tokens(settings: ProviderSettings, **grant: str) -> Tokens:
         "client_secret": settings.client_secret.get_secret_value(),
     }
     try:
-        response = httpx2.post(settings.token_url, data=client | grant, timeout=TIMEOUT_SECONDS)
+        response = httpx2.post(
+            settings.token_url,
+            data=client | grant,
+            timeout=TIMEOUT_SECONDS,
+            verify=get_ssl_context(),
+        )
         if response.is_success:
             return Tokens.model_validate_json(response.content)
         error_code = response.json().get("error")
