@@ -52,12 +52,23 @@ CREATE TABLE postpones (
 );
 CREATE INDEX ON postpones (task_id);
 
+-- IDs of one minute share a prefix, so a bulk insert touches few pages of the primary key.
+CREATE FUNCTION generate_ordered_uuid() RETURNS uuid LANGUAGE sql VOLATILE
+RETURN encode(
+    overlay(
+        uuid_send(gen_random_uuid())
+        PLACING int4send(CAST(extract(epoch FROM now()) / 60 AS integer)) FROM 1
+    ),
+    'hex'
+)::uuid;
+
+-- Written in bulk by the system role, and no role can delete a membership, so no foreign keys.
 CREATE TABLE notifications (
     id uuid PRIMARY KEY,
-    recipient_id uuid NOT NULL REFERENCES memberships,
+    recipient_id uuid NOT NULL,
     kind text NOT NULL,
     resource_id uuid NOT NULL,
-    actor_id uuid REFERENCES memberships,
+    actor_id uuid,
     deduplication_key text NOT NULL,
     created_at timestamptz NOT NULL,
     read_at timestamptz,

@@ -26,7 +26,7 @@ INSERT_TASKS = text("""
         SELECT root_task_id, CAST(NULL AS uuid), creator_id, creator_id || '/'
         FROM cascades WHERE id = :cascade_id
         UNION ALL
-        SELECT gen_random_uuid(), node.id, report.id, node.path || report.id || '/'
+        SELECT generate_ordered_uuid(), node.id, report.id, node.path || report.id || '/'
         FROM node JOIN memberships report ON report.manager_id = node.owner_id AND report.active
     )
     INSERT INTO tasks (id, org_id, title, description, owner_id, creator_id, due_date, status,

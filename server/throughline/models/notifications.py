@@ -43,10 +43,10 @@ class Notification(Entity):
         Index("notifications_unemailed_idx", "created_at", postgresql_where=IS_UNEMAILED),
     )
 
-    recipient_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
+    recipient_id: Mapped[UUID]
     kind: Mapped[NotificationKind] = mapped_column(Text)
     resource_id: Mapped[UUID]
-    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id"))
+    actor_id: Mapped[UUID | None]
     deduplication_key: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     read_at: Mapped[datetime | None]

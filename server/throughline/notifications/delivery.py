@@ -19,7 +19,7 @@ def build_notification_insert(drafts_sql: str) -> TextClause:
     return text(f"""
         INSERT INTO notifications
             (id, recipient_id, kind, resource_id, actor_id, deduplication_key, created_at)
-        SELECT gen_random_uuid(), recipient_id, :kind, resource_id, actor_id,
+        SELECT generate_ordered_uuid(), recipient_id, :kind, resource_id, actor_id,
             resource_id || ':' || occurrence, :now
         FROM ({drafts_sql}) AS draft (recipient_id, resource_id, actor_id, occurrence)
         JOIN memberships recipient ON recipient.id = draft.recipient_id AND recipient.active
@@ -27,6 +27,7 @@ def build_notification_insert(drafts_sql: str) -> TextClause:
             SELECT FROM notification_opt_outs
             WHERE membership_id = draft.recipient_id AND kind = :kind
         )
+        ORDER BY recipient_id
         ON CONFLICT DO NOTHING
         RETURNING recipient_id
     """)
