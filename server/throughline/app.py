@@ -5,19 +5,18 @@ from importlib.metadata import version
 from uuid import UUID
 
 from fastapi import FastAPI
-from fastapi.concurrency import run_in_threadpool
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp
 
 from throughline.admin.router import mount_pages
 from throughline.attachments.router import router as attachments_router
-from throughline.auth.password_sign_in import MAX_CONCURRENT_VERIFICATIONS
+from throughline.auth.passwords import MAX_CONCURRENT_HASHES
 from throughline.auth.router import router as auth_router
 from throughline.auth.sessions import authenticate_member
 from throughline.calendars.router import router as calendars_router
 from throughline.cascades.router import router as cascades_router
 from throughline.core.database import verify_row_security
-from throughline.core.dependencies import begin_app_transaction
+from throughline.core.dependencies import run_transaction
 from throughline.core.error_handlers import register_error_handlers
 from throughline.core.errors import ErrorBody
 from throughline.core.health import router as health_router
@@ -76,13 +75,12 @@ def create_app(runtime: Runtime) -> ASGIApp:
     api = create_api()
     api.state.runtime = runtime
     api.state.connection_slots = asyncio.Semaphore(runtime.settings.database_pool_size)
-    api.state.verification_slots = asyncio.Semaphore(MAX_CONCURRENT_VERIFICATIONS)
+    api.state.bcrypt_slots = asyncio.Semaphore(MAX_CONCURRENT_HASHES)
 
     async def authenticate_socket(token: str, org_id: str) -> UUID:
-        async with begin_app_transaction(api) as session:
-            context = await run_in_threadpool(
-                authenticate_member, session, runtime.settings, token, org_id
-            )
+        context = await run_transaction(
+            api, lambda session: authenticate_member(session, runtime.settings, token, org_id)
+        )
         return context.membership_id
 
     return mount_realtime(api, runtime.settings, authenticate_socket)

@@ -11,6 +11,7 @@ from throughline.core.clock import get_now
 from throughline.core.runtime import Runtime
 from throughline.goals import service
 from throughline.goals.schemas import GoalCreate, GoalUpdateCreate
+from throughline.goals.updates import record_value
 from throughline.models.goals import Confidence, GoalType
 
 
@@ -283,7 +284,7 @@ def seed_goal(runtime: Runtime, people: dict[str, SeededPerson], goal: DemoGoal)
                 comment=goal.comment if is_last else "",
                 client_timestamp=created_at + timedelta(weeks=week),
             )
-            service.record_value(context, body.id, goal_update)
+            record_value(context, body.id, goal_update)
 
 
 def seed_goals(runtime: Runtime, demo: DemoOrganizations) -> None:

@@ -8,7 +8,6 @@ from tests.support.notifications import count_notifications
 from tests.support.responses import get_error, get_invalid_fields, read_json
 from tests.support.simultaneous import run_simultaneously
 from tests.support.tasks import complete_task, reopen_task
-from throughline.cascades.approvals import count_pending_approvals
 
 
 @pytest.fixture
@@ -127,9 +126,8 @@ def test_pending_approval_shows_its_proof(org, submitted):
 
 
 @pytest.mark.parametrize(("name", "expected"), [("manager", 1), ("leader", 0)])
-def test_pending_count_is_the_callers_own(org, runtime, submitted, name, expected):
-    with runtime.begin_as_member(getattr(org, name).id) as context:
-        assert count_pending_approvals(context) == expected
+def test_pending_count_is_the_callers_own(org, submitted, name, expected):
+    assert getattr(org, name).get_snapshot()["pendingApprovalCount"] == expected
 
 
 def test_each_submission_and_decision_notifies_the_other_side(org, cascade, submitted):

@@ -1,6 +1,6 @@
 from tests.support.goals import create_goal, get_goal, list_goal_names, record_value
 from tests.support.responses import read_json
-from throughline.goals.queries import list_own_goals, list_pair_goals
+from throughline.goals.queries import list_pair_goals
 from throughline.models.organizations import Pair
 
 
@@ -71,14 +71,11 @@ def test_search_finds_a_child_and_treats_wildcards_as_text(org):
     assert list_goal_names(org.peer, "public", search="waste 3%") == ["Waste 3%"]
 
 
-def test_own_goals_are_in_detail_shape(org, runtime):
+def test_own_goals_are_in_detail_shape(org):
     goals = [create_goal(org.report, dueDate=f"2030-0{month}-01") for month in (1, 2)]
     record_value(org.report, goals[0], "5")
 
-    with runtime.begin_as_member(org.report.id) as context:
-        own_goals = [
-            goal.model_dump(mode="json", by_alias=True) for goal in list_own_goals(context)
-        ]
+    own_goals = org.report.get_snapshot()["goals"]
 
     assert own_goals == [get_goal(org.report, goal) for goal in goals]
     assert [len(goal["updates"]) for goal in own_goals] == [1, 0]

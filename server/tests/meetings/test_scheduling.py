@@ -20,7 +20,6 @@ from tests.support.meetings import (
 from tests.support.notifications import count_notifications
 from tests.support.responses import get_error, get_invalid_fields, read_json
 from throughline.meetings.jobs import extend_due_series, send_meeting_reminders
-from throughline.meetings.queries import list_upcoming_meetings
 
 OSLO = ZoneInfo("Europe/Oslo")
 
@@ -182,14 +181,14 @@ def test_repeated_job_reminds_each_member_once(org, runtime, time_machine):
     assert count_notifications(org.report, "meeting_upcoming") == 1
 
 
-def test_working_set_holds_two_weeks_and_the_next_meeting_of_each_pair(org, runtime):
+def test_working_set_holds_two_weeks_and_the_next_meeting_of_each_pair(org):
     schedule_meeting(org.report, frequency="weekly")
     schedule_meeting(org.peer, days=30, frequency="weekly")
 
-    with runtime.begin_as_member(org.manager.id) as context:
-        meetings = list_upcoming_meetings(context, runtime.settings)
+    meetings = org.manager.get_snapshot()["meetings"]
 
-    assert [item.starts_at for item in meetings] == [get_future_time(days) for days in (1, 8, 30)]
+    start_times = [datetime.fromisoformat(item["startsAt"]) for item in meetings]
+    assert start_times == [get_future_time(days) for days in (1, 8, 30)]
 
 
 def test_ended_pair_loses_its_future_meetings_only(org, runtime, time_machine):

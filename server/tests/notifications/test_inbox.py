@@ -6,7 +6,6 @@ from tests.support.members import find_readers
 from tests.support.responses import get_invalid_fields, read_json
 from tests.support.tasks import create_task
 from throughline.notifications.delivery import NotificationDraft, send_notifications
-from throughline.notifications.inbox import count_unread_notifications
 from throughline.notifications.overdue import alert_overdue_tasks
 
 PREFERENCES_PATH = "/me/notification-preferences"
@@ -17,8 +16,7 @@ def list_notifications(member, **params):
 
 
 def count_unread(member):
-    with member.runtime.begin_as_member(member.id) as context:
-        return count_unread_notifications(context)
+    return member.get_snapshot()["unreadNotificationCount"]
 
 
 def set_preference(member, kind, enabled):

@@ -17,7 +17,7 @@ from tests.support.pulses import (
 )
 from throughline.models.organizations import Pair
 from throughline.pulses.jobs import recover_summaries
-from throughline.pulses.queries import list_pair_summaries, list_recent_summaries
+from throughline.pulses.queries import list_pair_summaries
 from throughline.pulses.summaries import claim_request
 
 
@@ -143,16 +143,15 @@ def test_answers_are_locked_while_the_summary_is_written(org, runtime, pulse):
     assert get_field_error(submit_pulse(org.report, pulse)) == ("answers", "answers_locked")
 
 
-def test_recent_summaries_are_the_callers_and_the_direct_reports(org, runtime, pulse):
+def test_recent_summaries_are_the_callers_and_the_direct_reports(org, pulse):
     summarize_pulse(org.report, pulse)
     summarize_pulse(org.manager, request_pulse(org.leader, org.manager))
     summarize_pulse(org.admin, request_pulse(org.leader, org.admin))
     request_pulse(org.manager, org.peer)
 
-    with runtime.begin_as_member(org.manager.id) as context:
-        pulses = list_recent_summaries(context)
+    pulses = org.manager.get_snapshot()["recentSummaries"]
 
-    assert [item.recipient.display_name for item in pulses] == ["manager", "report"]
+    assert [item["recipient"]["displayName"] for item in pulses] == ["manager", "report"]
 
 
 def test_pair_summaries_are_those_of_one_pair(org, runtime, pulse):

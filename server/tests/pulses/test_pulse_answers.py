@@ -16,7 +16,6 @@ from tests.support.pulses import (
 )
 from tests.support.responses import get_error, read_json
 from throughline.core.clock import get_now
-from throughline.pulses.queries import list_pending_pulses
 
 
 @pytest.fixture
@@ -158,15 +157,12 @@ def test_answer_queued_offline_in_time_is_accepted(org, pulse, time_machine):
     assert read_json(response)["status"] == "answered"
 
 
-def test_pending_pulses_leave_out_missed_and_answered_ones(org, runtime, pulse, time_machine):
+def test_pending_pulses_leave_out_missed_and_answered_ones(org, pulse, time_machine):
     time_machine.shift(timedelta(hours=73))
     submit_pulse(org.report, request_pulse(org.manager, org.report))
     pending = request_pulse(org.manager, org.report)
 
-    with runtime.begin_as_member(org.report.id) as context:
-        pulses = list_pending_pulses(context)
-
-    assert [item.model_dump(mode="json", by_alias=True) for item in pulses] == [pending]
+    assert org.report.get_snapshot()["pendingPulses"] == [pending]
 
 
 def test_team_pulses_are_paged_newest_first(org):

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from sqlalchemy import text
 
+from tests.support.responses import read_json
 from throughline.auth.sessions import create_session_token
 
 
@@ -44,6 +45,9 @@ class Member:
 
     def delete(self, path, **options):
         return self.request("DELETE", path, **options)
+
+    def get_snapshot(self):
+        return read_json(self.get("/me/snapshot"))
 
     def execute_sql(self, statement, **parameters):
         """Returns the rows of a query, or the row count of a write."""

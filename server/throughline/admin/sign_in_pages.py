@@ -5,6 +5,7 @@ from urllib.parse import quote, urlencode
 
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from fastapi import APIRouter, Request, Response
+from fastapi.concurrency import run_in_threadpool
 from fastapi.datastructures import FormData
 from pydantic import ValidationError
 
@@ -29,7 +30,7 @@ from throughline.auth.schemas import (
     ProviderSignIn,
     SessionRead,
 )
-from throughline.core.dependencies import CurrentRuntime, DatabaseSession, ReservedConnection
+from throughline.core.dependencies import CurrentRuntime, DatabaseSession
 from throughline.core.errors import ApiError, UnauthorizedError
 from throughline.gateways.identity_providers import (
     Provider,
@@ -121,10 +122,9 @@ def start_provider_sign_in(
 
 
 @router.get("/sign-in/{provider}/callback")
-def complete_provider_sign_in(
+async def complete_provider_sign_in(
     request: Request,
     runtime: CurrentRuntime,
-    _connection: ReservedConnection,
     provider: Provider,
     state: str = "",
     code: str = "",
@@ -133,14 +133,10 @@ def complete_provider_sign_in(
     try:
         if not (code and code_verifier) or state != create_s256_code_challenge(code_verifier):
             raise UnauthorizedError("invalid_id_token", "state is not from this browser")
-        id_token = exchange_code(
-            get_provider_config(runtime.settings, provider), code, code_verifier
-        )
+        config = get_provider_config(runtime.settings, provider)
+        id_token = await run_in_threadpool(exchange_code, config, code, code_verifier)
         body = ProviderSignIn(id_token=id_token, invitation_token=invitation_token)
-        with runtime.begin_transaction() as session:
-            return store_session(
-                request, sign_in_with_provider(session, runtime.settings, provider, body)
-            )
+        return store_session(request, await sign_in_with_provider(request, provider, body))
     except ApiError as error:
         return render_sign_in(request, error)
 

@@ -13,7 +13,7 @@ from throughline.core.runtime import Job, Runtime
 from throughline.gateways.storage import Storage, get_storage
 from throughline.models.attachments import IS_PROCESSING, Attachment, FileDeletion
 from throughline.models.tasks import Task, TaskFollower
-from throughline.notifications.delivery import find_reading_manager
+from throughline.tasks.service import find_event_recipients
 
 PROCESSING_TIMEOUT = timedelta(minutes=1)
 BATCH_SIZE = 500
@@ -37,9 +37,8 @@ def convert_upload(storage: Storage, attachment: Attachment) -> None:
 def publish_attachment_update(session: Session, attachment: Attachment) -> None:
     task = session.get_one(Task, attachment.task_id)
     followers = select(TaskFollower.membership_id).where(TaskFollower.task_id == task.id)
-    recipient_ids = {task.owner_id, *session.scalars(followers)}
-    if manager_id := find_reading_manager(session, task.owner_id, task.pair_id):
-        recipient_ids.add(manager_id)
+    recipient_ids = find_event_recipients(session, task.owner_id, task.pair_id)
+    recipient_ids.update(session.scalars(followers))
     publish_event(session, "task:updated", task.id, recipient_ids)
 
 

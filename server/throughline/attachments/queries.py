@@ -5,11 +5,11 @@ from sqlalchemy import bindparam, select
 from throughline.attachments.schemas import AttachmentRead
 from throughline.cascades.task_columns import IS_APPROVED
 from throughline.core.errors import NotFoundError
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.sql import aggregate_json, build_json_object
 from throughline.models.attachments import Attachment
 from throughline.models.tasks import Task
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID, select_person
+from throughline.organizations.queries import select_person
 
 ATTACHMENT = build_json_object(
     id=Attachment.id,

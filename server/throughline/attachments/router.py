@@ -2,7 +2,6 @@ from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Query, Request
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 from sqlalchemy.orm import Session
 
@@ -16,7 +15,7 @@ from throughline.auth.dependencies import (
     Write,
 )
 from throughline.auth.sessions import authenticate_member
-from throughline.core.dependencies import CurrentRuntime, begin_request_transaction
+from throughline.core.dependencies import CurrentRuntime, run_transaction
 from throughline.core.idempotency import IdempotentWrite
 from throughline.gateways.storage import get_storage
 
@@ -47,25 +46,23 @@ async def upload_attachment(
     attachment_id = client_id or uuid4()
 
     def authorize_upload(session: Session) -> UUID:
-        context = authenticate_member(session, runtime.settings, token, org_id or "")
+        context = authenticate_member(session, runtime.settings, token, org_id)
         return service.authorize_upload(context, task_id)
 
-    def create_attachment(session: Session, upload: service.StoredUpload) -> AttachmentRead:
-        context = authenticate_member(session, runtime.settings, token, org_id or "")
-        write = IdempotentWrite(context, idempotency_key, f"POST {request.url.path}")
+    def create_attachment(session: Session) -> AttachmentRead:
+        context = authenticate_member(session, runtime.settings, token, org_id)
+        write = IdempotentWrite(session, idempotency_key, f"POST {request.url.path}")
         stored_id = write.apply_once(
             attachment_id,
             lambda: service.create_attachment(context, task_id, attachment_id, upload),
         )
         return queries.get_attachment(context, stored_id)
 
-    async with begin_request_transaction(request) as session:
-        storage_key = await run_in_threadpool(authorize_upload, session)
+    storage_key = await run_transaction(request.app, authorize_upload)
     storage = get_storage(runtime.settings)
     async with transfer.receive_file(request) as file:
         upload = await transfer.store_file(storage, storage_key, file)
-    async with begin_request_transaction(request) as session:
-        return await run_in_threadpool(create_attachment, session, upload)
+    return await run_transaction(request.app, create_attachment)
 
 
 @router.get(

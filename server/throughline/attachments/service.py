@@ -20,10 +20,15 @@ from throughline.attachments.files import (
 )
 from throughline.attachments.queries import get_attachment
 from throughline.core.clock import get_now
-from throughline.core.errors import ConflictError, InvalidFieldError, PayloadTooLargeError
+from throughline.core.errors import (
+    ConflictError,
+    InvalidFieldError,
+    PayloadTooLargeError,
+    require_permission,
+)
 from throughline.core.member import MemberContext
 from throughline.core.outbox import enqueue_job
-from throughline.core.sql import insert_with_client_id
+from throughline.core.rows import insert_with_client_id
 from throughline.gateways.storage import Storage
 from throughline.models.attachments import Attachment
 from throughline.tasks.queries import get_task
@@ -32,7 +37,6 @@ from throughline.tasks.service import (
     lock_task,
     publish_task_update,
     require_active,
-    require_permission,
 )
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
@@ -55,7 +59,7 @@ class StoredUpload:
 
 def require_attachable(task: TaskRead) -> None:
     require_active(task)
-    require_permission(task.permissions.can_attach, "attach a file to")
+    require_permission(task.permissions.can_attach, "attach a file to this task")
 
 
 def authorize_upload(context: MemberContext, task_id: UUID) -> UUID:
@@ -108,7 +112,7 @@ def create_attachment(
 def delete_attachment(context: MemberContext, attachment_id: UUID) -> None:
     task = lock_task(context, get_attachment(context, attachment_id).task_id)
     attachment = get_attachment(context, attachment_id)
-    require_permission(attachment.uploader.id == context.membership_id, "delete a file of")
+    require_permission(attachment.uploader.id == context.membership_id, "delete this attachment")
     if not attachment.permissions.can_delete:
         raise ConflictError("already_approved", "An approved task keeps its attachments", task)
     context.session.execute(delete(Attachment).where(Attachment.id == attachment_id))

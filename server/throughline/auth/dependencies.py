@@ -14,19 +14,23 @@ bearer_scheme = HTTPBearer(auto_error=False)
 org_id_scheme = APIKeyHeader(name="X-Org-Id", scheme_name="OrgId", auto_error=False)
 
 
-async def get_bearer_token(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> str:
-    return credentials.credentials if credentials else ""
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+OrgIdHeader = Annotated[str | None, Depends(org_id_scheme)]
+IdempotencyKeyHeader = Annotated[
+    str | None, Header(max_length=200, pattern=r"^[!-~]+$", include_in_schema=False)
+]
 
 
 async def get_client_address(request: Request) -> str:
     return request.client.host if request.client else ""
 
 
+async def get_bearer_token(credentials: BearerCredentials) -> str:
+    return credentials.credentials if credentials else ""
+
+
 ClientAddress = Annotated[str, Depends(get_client_address)]
 BearerToken = Annotated[str, Depends(get_bearer_token)]
-OrgIdHeader = Annotated[str | None, Depends(org_id_scheme)]
 
 
 def get_current_user(
@@ -36,22 +40,19 @@ def get_current_user(
 
 
 def get_current_member(
-    session: DatabaseSession, runtime: CurrentRuntime, token: BearerToken, org_id: OrgIdHeader
+    request: Request, session: DatabaseSession, credentials: BearerCredentials, org_id: OrgIdHeader
 ) -> MemberContext:
-    return authenticate_member(session, runtime.settings, token, org_id or "")
+    """Takes few dependencies, because FastAPI resolves each of them on every request."""
+    token = credentials.credentials if credentials else ""
+    return authenticate_member(session, request.app.state.runtime.settings, token, org_id)
+
+
+async def get_idempotent_write(
+    request: Request, session: DatabaseSession, idempotency_key: IdempotencyKeyHeader = None
+) -> IdempotentWrite:
+    return IdempotentWrite(session, idempotency_key, f"{request.method} {request.scope['path']}")
 
 
 CurrentUser = Annotated[UserContext, Depends(get_current_user)]
 CurrentMember = Annotated[MemberContext, Depends(get_current_member)]
-IdempotencyKeyHeader = Annotated[
-    str | None, Header(max_length=200, pattern=r"^[!-~]+$", include_in_schema=False)
-]
-
-
-async def get_idempotent_write(
-    request: Request, context: CurrentMember, idempotency_key: IdempotencyKeyHeader = None
-) -> IdempotentWrite:
-    return IdempotentWrite(context, idempotency_key, f"{request.method} {request.url.path}")
-
-
 Write = Annotated[IdempotentWrite, Depends(get_idempotent_write)]

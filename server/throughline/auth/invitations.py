@@ -12,7 +12,7 @@ from throughline.auth.passwords import password_context, store_password_hash
 from throughline.auth.tokens import sign_id, verify_signed_id
 from throughline.core.clock import get_now
 from throughline.core.database import AUTH_ROLE, use_role
-from throughline.core.errors import ForbiddenError
+from throughline.core.errors import require_permission
 from throughline.core.outbox import enqueue_job
 from throughline.models.accounts import Identity, Invitation, User
 from throughline.models.organizations import Membership, Organization
@@ -89,8 +89,7 @@ def find_invitation_by_token(
 
 
 def accept_with_password(session: Session, invitation: OpenInvitation, password: str) -> None:
-    if not invitation.can_set_password:
-        raise ForbiddenError("not_permitted", "This invitation cannot set a password")
+    require_permission(invitation.can_set_password, "set a password with this invitation")
     with use_role(session, AUTH_ROLE):
         store_password_hash(session, invitation.user.id, password_context.hash(password))
     delete_invitations(session, [invitation.membership.id])

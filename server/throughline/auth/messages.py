@@ -1,4 +1,4 @@
-"""The texts of the invitation and password-reset emails and pages."""
+"""The texts of the emails, and of the invitation and password-reset pages."""
 
 import json
 from functools import cache

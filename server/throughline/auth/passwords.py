@@ -1,30 +1,40 @@
-"""Passwords: verification, change and reset."""
+"""Passwords: verification and reset."""
 
+from collections.abc import Callable
 from datetime import timedelta
 from uuid import UUID
 
+from fastapi import FastAPI
+from fastapi.concurrency import run_in_threadpool
 from passlib.context import CryptContext
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from throughline.auth.attempts import PASSWORD_ATTEMPTS_PER_EMAIL, RESETS_PER_EMAIL
-from throughline.auth.schemas import PasswordChange
-from throughline.auth.sessions import UserContext, revoke_sessions
+from throughline.auth.sessions import revoke_sessions
 from throughline.auth.tokens import sign_id, verify_signed_id
 from throughline.core.clock import get_now
 from throughline.core.database import AUTH_ROLE, use_role
-from throughline.core.errors import InvalidFieldError
+from throughline.core.dependencies import Result, acquire_slot
 from throughline.core.outbox import enqueue_job
 from throughline.core.rate_limit import AttemptCounter
-from throughline.models.accounts import Identity, PasswordReset, User, UserSession
+from throughline.models.accounts import Identity, PasswordReset, User
 from throughline.models.organizations import Membership, Organization
 from throughline.settings import Settings
 
 RESET_LIFETIME = timedelta(hours=1)
+MAX_CONCURRENT_HASHES = 4
+HASH_WAIT_SECONDS = 5
 
 # Plain bcrypt refuses passwords over 72 bytes.
 password_context = CryptContext(schemes=["bcrypt_sha256"])
+
+
+async def run_bcrypt(app: FastAPI, function: Callable[[], Result]) -> Result:
+    """Limits the threads that hash at once, so that the other requests keep some."""
+    async with acquire_slot(app.state.bcrypt_slots, HASH_WAIT_SECONDS):
+        return await run_in_threadpool(function)
 
 
 def find_password_hash(session: Session, email: str) -> str | None:
@@ -33,6 +43,18 @@ def find_password_hash(session: Session, email: str) -> str | None:
             select(Identity.password_hash)
             .join(User, Identity.user_id == User.id)
             .where(User.email == email, Identity.provider == "password")
+        )
+
+
+def lock_user_with_hash(session: Session, email: str, verified_hash: str | None) -> User | None:
+    """Returns None when the password has changed since, and blocks a change until the commit."""
+    with use_role(session, AUTH_ROLE):
+        return session.scalar(
+            select(User)
+            .join(Identity, Identity.user_id == User.id)
+            .where(User.email == email, Identity.provider == "password")
+            .where(Identity.password_hash == verified_hash)
+            .with_for_update(of=Identity)
         )
 
 
@@ -60,18 +82,6 @@ def store_password_hash(session: Session, user_id: UUID, password_hash: str) -> 
         )
     )
     session.execute(delete(PasswordReset).where(PasswordReset.user_id == user_id))
-
-
-def change_password(context: UserContext, settings: Settings, body: PasswordChange) -> None:
-    """Signs out the user's other devices."""
-    session = context.session
-    email = session.get_one(User, context.user_id).email
-    password_hash = find_password_hash(session, email)
-    if not verify_password(settings, email, body.current_password, password_hash):
-        raise InvalidFieldError("currentPassword", "wrong_password", "currentPassword is incorrect")
-    with use_role(session, AUTH_ROLE):
-        store_password_hash(session, context.user_id, password_context.hash(body.new_password))
-    revoke_sessions(session, context.user_id, UserSession.id != context.session_id)
 
 
 def create_password_reset(session: Session, user_id: UUID) -> PasswordReset:

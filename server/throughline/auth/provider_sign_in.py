@@ -3,6 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
+from fastapi import Request
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
@@ -11,6 +13,7 @@ from throughline.auth.schemas import AuthorizationRead, ProviderSignIn, SessionR
 from throughline.auth.service import start_session
 from throughline.core.clock import get_now
 from throughline.core.database import AUTH_ROLE, use_role
+from throughline.core.dependencies import get_runtime, run_transaction
 from throughline.core.errors import ForbiddenError, UnauthorizedError
 from throughline.core.schemas import SignInMethod
 from throughline.gateways.identity_providers import (
@@ -72,10 +75,13 @@ def find_user_to_link(
     return user
 
 
-def sign_in_with_provider(
-    session: Session, settings: Settings, provider: Provider, body: ProviderSignIn
+def start_provider_session(
+    session: Session,
+    settings: Settings,
+    provider: Provider,
+    identity: VerifiedIdentity,
+    body: ProviderSignIn,
 ) -> SessionRead:
-    identity = verify_id_token(get_provider_config(settings, provider), body.id_token)
     with use_role(session, AUTH_ROLE):
         consume_nonce(session, identity.nonce)
         user = session.scalar(
@@ -87,3 +93,16 @@ def sign_in_with_provider(
             user = find_user_to_link(session, settings, identity, body.invitation_token)
             session.add(Identity(user_id=user.id, provider=provider, subject=identity.subject))
     return start_session(session, settings, user, provider, body.org_id)
+
+
+async def sign_in_with_provider(
+    request: Request, provider: Provider, body: ProviderSignIn
+) -> SessionRead:
+    """Holds no database connection while it fetches the provider's keys."""
+    settings = (await get_runtime(request)).settings
+    config = get_provider_config(settings, provider)
+    identity = await run_in_threadpool(verify_id_token, config, body.id_token)
+    return await run_transaction(
+        request.app,
+        lambda session: start_provider_session(session, settings, provider, identity, body),
+    )

@@ -1,8 +1,15 @@
 from fastapi import APIRouter, Request
 
-from throughline.auth import password_sign_in, passwords, provider_sign_in, service, sessions
+from throughline.auth import (
+    password_change,
+    password_sign_in,
+    passwords,
+    provider_sign_in,
+    service,
+    sessions,
+)
 from throughline.auth.attempts import count_anonymous_request
-from throughline.auth.dependencies import ClientAddress, CurrentUser
+from throughline.auth.dependencies import BearerToken, ClientAddress, CurrentUser
 from throughline.auth.schemas import (
     AuthorizationRead,
     AuthorizationStart,
@@ -47,10 +54,10 @@ def start_authorization(
 
 
 @router.post("/auth/oauth/{provider}")
-def sign_in_with_provider(
-    session: DatabaseSession, runtime: CurrentRuntime, provider: Provider, body: ProviderSignIn
+async def sign_in_with_provider(
+    request: Request, provider: Provider, body: ProviderSignIn
 ) -> SessionRead:
-    return provider_sign_in.sign_in_with_provider(session, runtime.settings, provider, body)
+    return await provider_sign_in.sign_in_with_provider(request, provider, body)
 
 
 @router.post("/auth/password-resets", status_code=204)
@@ -65,8 +72,8 @@ def request_password_reset(
 
 
 @router.put("/me/password", status_code=204)
-def change_password(context: CurrentUser, runtime: CurrentRuntime, body: PasswordChange) -> None:
-    passwords.change_password(context, runtime.settings, body)
+async def change_password(request: Request, token: BearerToken, body: PasswordChange) -> None:
+    await password_change.change_password(request, token, body)
 
 
 @router.post("/auth/logout", status_code=204)

@@ -54,7 +54,7 @@ def decode_session_id(settings: Settings, token: str) -> UUID:
 
 def fetch_identity(session: Session, session_id: UUID, org_id: UUID | None) -> Row[Any]:
     parameters = {"session_id": session_id, "org_id": org_id, "now": get_now()}
-    identity = session.execute(AUTHENTICATE_SESSION, parameters).one_or_none()
+    identity = session.connection().execute(AUTHENTICATE_SESSION, parameters).one_or_none()
     if identity is None:
         raise UnauthorizedError("invalid_session", "Session is expired or revoked")
     return identity
@@ -67,12 +67,12 @@ def authenticate_user(session: Session, settings: Settings, token: str) -> UserC
 
 
 def authenticate_member(
-    session: Session, settings: Settings, token: str, org_id: str
+    session: Session, settings: Settings, token: str, org_id: str | None
 ) -> MemberContext:
     """Verifies session, membership and sign-in policy, and sets the identity, in one round trip."""
     session_id = decode_session_id(settings, token)
     try:
-        parsed_org_id = UUID(org_id)
+        parsed_org_id = UUID(org_id or "")
     except ValueError:
         raise InvalidFieldError("X-Org-Id", "uuid_parsing", "X-Org-Id must be a UUID") from None
     identity = fetch_identity(session, session_id, parsed_org_id)

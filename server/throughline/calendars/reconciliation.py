@@ -72,7 +72,9 @@ class Reconciler:
             own_email = session.get_one(User, self.link.user_id).email
             partner_emails = load_partner_emails(session, self.link)
             meetings = load_local_meetings(session, self.link.id, partner_emails, events, now)
-        pair_id_by_guests = {frozenset([email]): id for id, email in partner_emails.items()}
+        pair_id_by_guests = {
+            frozenset([email]): pair_id for pair_id, email in partner_emails.items()
+        }
         pair_id_by_event_id = {
             event.id: pair_id
             for event in events.values()

@@ -1,7 +1,10 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
+from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import RedirectResponse
+from sqlalchemy.orm import Session
 
-from throughline.auth.dependencies import CurrentMember
+from throughline.auth.dependencies import BearerToken, CurrentMember, OrgIdHeader
+from throughline.auth.sessions import authenticate_member
 from throughline.calendars import service
 from throughline.calendars.schemas import (
     CalendarAuthorization,
@@ -9,7 +12,7 @@ from throughline.calendars.schemas import (
     CalendarGrant,
     CalendarStatus,
 )
-from throughline.core.dependencies import CurrentRuntime
+from throughline.core.dependencies import CurrentRuntime, run_transaction
 
 router = APIRouter(prefix="/calendar", tags=["calendars"])
 
@@ -42,8 +45,25 @@ def redirect_to_app(state: str = "", code: str = "") -> RedirectResponse:
 
 
 @router.post("/complete")
-def complete_calendar_connection(
-    context: CurrentMember, runtime: CurrentRuntime, body: CalendarGrant
+async def complete_calendar_connection(
+    request: Request,
+    runtime: CurrentRuntime,
+    token: BearerToken,
+    org_id: OrgIdHeader,
+    body: CalendarGrant,
 ) -> CalendarStatus:
-    service.complete_authorization(context, runtime.settings, body)
-    return service.get_calendar_status(context, runtime.settings)
+    """Replaces the caller's link. No database connection is held during the code exchange."""
+    settings = runtime.settings
+
+    def read_state(session: Session) -> service.AuthorizationState:
+        context = authenticate_member(session, settings, token, org_id)
+        return service.read_own_state(context, settings, body.state)
+
+    def store_link(session: Session) -> CalendarStatus:
+        context = authenticate_member(session, settings, token, org_id)
+        service.replace_link(context, settings, state.provider, refresh_token)
+        return service.get_calendar_status(context, settings)
+
+    state = await run_transaction(request.app, read_state)
+    refresh_token = await run_in_threadpool(service.exchange_code, settings, state, body.code)
+    return await run_transaction(request.app, store_link)

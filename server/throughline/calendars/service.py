@@ -14,7 +14,6 @@ from throughline.calendars.providers import get_providers
 from throughline.calendars.scheduling import SYNC_LINK_JOB
 from throughline.calendars.schemas import (
     CalendarAuthorization,
-    CalendarGrant,
     CalendarLinkRead,
     CalendarStatus,
 )
@@ -113,16 +112,13 @@ def exchange_code(settings: Settings, state: AuthorizationState, code: str) -> s
     return tokens.refresh_token
 
 
-def complete_authorization(
-    context: MemberContext, settings: Settings, grant: CalendarGrant
+def replace_link(
+    context: MemberContext, settings: Settings, provider: CalendarProvider, refresh_token: str
 ) -> None:
-    """Replaces the caller's link."""
-    state = read_own_state(context, settings, grant.state)
-    refresh_token = exchange_code(settings, state, grant.code)
     link = CalendarLink(
         id=uuid4(),
         user_id=context.user_id,
-        provider=state.provider,
+        provider=provider,
         encrypted_refresh_token=encrypt_text(settings, "calendar-refresh-token", refresh_token),
     )
     # The new grant can belong to another account, in which the old event IDs would read as deleted.

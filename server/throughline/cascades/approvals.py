@@ -6,21 +6,19 @@ from sqlalchemy import bindparam, func, select, update
 
 from throughline.core.clock import get_now
 from throughline.core.database import use_system_role
-from throughline.core.errors import ConflictError
-from throughline.core.member import MemberContext
+from throughline.core.errors import ConflictError, require_permission
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import fetch_rows
+from throughline.core.rows import fetch_rows
 from throughline.models.cascades import IS_PENDING, Approval, ApprovalDecision
 from throughline.models.tasks import Task
 from throughline.notifications.delivery import NotificationDraft, send_notifications
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID
 from throughline.tasks.queries import SELECT_TASKS
 from throughline.tasks.schemas import TaskRead
 from throughline.tasks.service import (
     lock_task,
     publish_task_update,
     require_active,
-    require_permission,
     update_columns,
 )
 
@@ -41,10 +39,6 @@ DECIDE_APPROVAL = (
 )
 
 
-def count_pending_approvals(context: MemberContext) -> int:
-    return context.session.scalars(COUNT_PENDING).one()
-
-
 def list_pending_approvals(context: MemberContext, page: PageRequest) -> Page[TaskRead]:
     return fetch_page(
         context.session, SELECT_PENDING, TaskRead, page, sort_key=(Approval.submitted_at, Task.id)
@@ -60,7 +54,7 @@ def record_decision(
         raise ConflictError(
             "status_changed", f"status is {task.status}, not pending_approval", task
         )
-    require_permission(task.permissions.can_approve, "approve or reject")
+    require_permission(task.permissions.can_approve, "approve or reject this task")
     with use_system_role(context.session):
         (approval,) = fetch_rows(
             context.session,

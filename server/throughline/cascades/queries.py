@@ -22,14 +22,15 @@ from throughline.cascades.schemas import CascadeDetail, CascadeNode, CascadeRead
 from throughline.cascades.task_columns import APPROVAL, IS_APPROVER
 from throughline.cascades.tree import is_in_subtree
 from throughline.core.errors import NotFoundError
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import build_json_object, fetch_item, inline_number
+from throughline.core.rows import fetch_item
+from throughline.core.sql import build_json_object, inline_number, label_columns
 from throughline.models.attachments import Attachment
 from throughline.models.cascades import Approval, Cascade
 from throughline.models.organizations import Membership
 from throughline.models.tasks import Task
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID, select_person
+from throughline.organizations.queries import select_person
 from throughline.tasks.queries import IS_ACTIVE, IS_OWNER
 
 TODAY = bindparam("today", type_=Date)
@@ -83,7 +84,7 @@ owner = aliased(
 
 # A cancelled task stays in the tree only as the way to the done tasks below it.
 SELECT_CHILDREN: Select[*tuple[Any, ...]] = (
-    select(*(column.label(name) for name, column in NODE_COLUMNS.items()), owner.display_name)
+    select(*label_columns(NODE_COLUMNS), owner.display_name)
     .join_from(Task, owner, true())
     .where(Task.parent_task_id == bindparam("task_id"))
     .where(IS_ACTIVE | exists().where(IS_COUNTED_DESCENDANT).correlate(Task))
@@ -163,8 +164,6 @@ def get_cascade(
 ) -> CascadeDetail:
     parameters = {"cascade_id": cascade_id, "task_id": task_id, "today": context.today}
     statement = SELECT_CASCADE_AT_TASK if task_id else SELECT_CASCADE_AT_ENTRY
-    cascade = fetch_item(context.session, statement, CascadeRead, **parameters)
-    if cascade is None:
-        raise NotFoundError("Cascade")
+    cascade = fetch_item(context.session, statement, CascadeRead, "Cascade", **parameters)
     children = fetch_children(context, cascade.node.id, PageRequest())
     return CascadeDetail(**dict(cascade), children=children)

@@ -10,10 +10,10 @@ from throughline.cascades.submissions import cancel_unfinished_tasks
 from throughline.cascades.tree import lock_cascade, lock_organization_cascades
 from throughline.core.clock import get_now
 from throughline.core.database import use_system_role
-from throughline.core.errors import ConflictError, ForbiddenError, NotFoundError
+from throughline.core.errors import ConflictError, NotFoundError, require_permission
 from throughline.core.member import MemberContext
 from throughline.core.outbox import publish_event
-from throughline.core.sql import insert_with_client_id
+from throughline.core.rows import insert_with_client_id
 from throughline.models.cascades import Cascade
 from throughline.models.organizations import ReportingLine
 from throughline.models.tasks import Task
@@ -45,8 +45,7 @@ INSERT_ASSIGNMENTS = build_notification_insert(
 
 
 def require_top_leader(context: MemberContext) -> None:
-    if not get_member(context).is_top_leader:
-        raise ForbiddenError("not_permitted", "Only a top-level leader sends a cascade")
+    require_permission(get_member(context).is_top_leader, "send a cascade")
 
 
 def count_recipients(context: MemberContext) -> int:
@@ -87,8 +86,7 @@ def withdraw_cascade(context: MemberContext, cascade_id: UUID) -> None:
     ).one_or_none()
     if cascade is None:
         raise NotFoundError("Cascade")
-    if cascade.creator_id != context.membership_id:
-        raise ForbiddenError("not_permitted", "Only the cascade's creator withdraws it")
+    require_permission(cascade.creator_id == context.membership_id, "withdraw this cascade")
     if not cascade.can_withdraw:
         raise ConflictError("cascade_finished", "The cascade is done or already withdrawn")
     with use_system_role(session):

@@ -9,9 +9,9 @@ from throughline.core.clock import get_now
 from throughline.core.database import use_system_role
 from throughline.core.outbox import publish_event
 from throughline.models.cascades import IS_PENDING, Approval
-from throughline.models.organizations import Membership
 from throughline.models.tasks import IS_UNFINISHED, Task, TaskFollower
 from throughline.notifications.delivery import NotificationDraft, send_notifications
+from throughline.organizations.service import find_reading_manager
 
 HAS_UNFINISHED_CHILDREN = select(
     exists().where(Task.parent_task_id == bindparam("task_id"), IS_UNFINISHED)
@@ -32,7 +32,7 @@ def notify_approver(session: Session, approval: Approval, owner_id: UUID) -> Non
 
 def request_approval(session: Session, task_id: UUID, owner_id: UUID) -> None:
     with use_system_role(session):
-        manager_id = session.get_one(Membership, owner_id).manager_id
+        manager_id = find_reading_manager(session, owner_id, pair_id=None)
         approval = Approval(task_id=task_id, approver_id=manager_id)
         session.add(approval)
         session.flush()

@@ -3,11 +3,12 @@
 from sqlalchemy import JSON, Boolean, case, exists, false, func, literal_column, select
 from sqlalchemy.orm import aliased
 
+from throughline.core.member import CURRENT_MEMBERSHIP_ID
 from throughline.core.sql import aggregate_json, build_json_object, inline_number
 from throughline.models.cascades import IS_PENDING, Approval
 from throughline.models.organizations import Membership
 from throughline.models.tasks import Task
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID, select_person
+from throughline.organizations.queries import select_person
 
 MAX_OUTSTANDING_OWNERS = 10
 EMPTY_ARRAY = literal_column("'[]'::json", JSON)

@@ -1,30 +1,22 @@
 """Locks and subtree conditions for the task tree of a cascade."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    SQLColumnExpression,
     Text,
     bindparam,
     cast,
-    func,
-    literal,
     select,
 )
 from sqlalchemy.orm import Session
 
-from throughline.core.sql import fetch_rows
+from throughline.core.rows import acquire_advisory_lock, fetch_rows
+from throughline.core.sql import build_advisory_lock
 from throughline.models.tasks import Task
 
 # Sorts after every character of a `cascade_path`.
 PATH_UPPER_BOUND = "~"
-
-
-def build_advisory_lock(key: SQLColumnExpression[Any]) -> ColumnElement[Any]:
-    """The lock lasts until the transaction ends. A NULL `key` locks nothing."""
-    return func.pg_advisory_xact_lock(func.hashtextextended(cast(key, Text), 0))
 
 
 LOCK_CASCADE_OF_TASK = select(build_advisory_lock(Task.cascade_id)).where(
@@ -34,7 +26,7 @@ LOCK_CASCADE_OF_TASK = select(build_advisory_lock(Task.cascade_id)).where(
 
 def lock_cascade(session: Session, cascade_id: UUID) -> None:
     """Serializes the writes to one cascade. It must precede any row lock on its tasks."""
-    session.execute(select(build_advisory_lock(literal(cascade_id))))
+    acquire_advisory_lock(session, str(cascade_id))
 
 
 def lock_cascade_of_task(session: Session, task_id: UUID) -> None:
@@ -43,7 +35,7 @@ def lock_cascade_of_task(session: Session, task_id: UUID) -> None:
 
 def lock_organization_cascades(session: Session, org_id: UUID) -> None:
     """Keeps a new cascade from copying a reporting line that a reorganization is changing."""
-    session.execute(select(build_advisory_lock(literal(org_id))))
+    acquire_advisory_lock(session, str(org_id))
 
 
 def is_in_subtree(task: type[Task], top: type[Task] | Task) -> ColumnElement[bool]:

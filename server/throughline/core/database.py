@@ -62,10 +62,13 @@ def create_restricted_engine(settings: Settings) -> Engine:
         max_overflow=0,
         pool_timeout=5,
         pool_pre_ping=True,
+        # With `$1` placeholders and RawCursor, psycopg does not parse each statement again.
+        paramstyle="numeric_dollar",
         hide_parameters=True,
         json_deserializer=from_json,
         connect_args={
             "options": " ".join(f"-c {name}={value}" for name, value in parameters.items()),
+            "cursor_factory": psycopg.RawCursor,
             "connect_timeout": 3,
             "keepalives_idle": 10,
             "keepalives_interval": 5,

@@ -1,18 +1,22 @@
 """FastAPI dependencies for the runtime and the request's transaction."""
 
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
-from typing import Annotated
+from typing import Annotated, TypeVar
 
+from anyio import CancelScope, CapacityLimiter, to_thread
 from fastapi import Depends, FastAPI, Request
-from fastapi.concurrency import contextmanager_in_threadpool
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.orm import Session
 
 from throughline.core.errors import UnavailableError
+from throughline.core.outbox import get_outbox
 from throughline.core.runtime import Runtime
 
 CONNECTION_WAIT_SECONDS = 2
+
+Result = TypeVar("Result")
 
 
 async def get_runtime(request: Request) -> Runtime:
@@ -37,28 +41,50 @@ async def acquire_slot(slots: asyncio.Semaphore, timeout_seconds: float) -> Asyn
         slots.release()
 
 
-@asynccontextmanager
-async def begin_app_transaction(app: FastAPI) -> AsyncIterator[Session]:
+def acquire_connection_slot(app: FastAPI) -> AbstractAsyncContextManager[None]:
+    return acquire_slot(app.state.connection_slots, CONNECTION_WAIT_SECONDS)
+
+
+async def run_transaction(app: FastAPI, function: Callable[[Session], Result]) -> Result:
+    """For a caller that waits on something slow between its transactions."""
     runtime: Runtime = app.state.runtime
-    async with (
-        acquire_slot(app.state.connection_slots, CONNECTION_WAIT_SECONDS),
-        contextmanager_in_threadpool(runtime.begin_transaction()) as session,
-    ):
-        yield session
 
+    def call_in_transaction() -> Result:
+        with runtime.begin_transaction() as session:
+            return function(session)
 
-def begin_request_transaction(request: Request) -> AbstractAsyncContextManager[Session]:
-    return begin_app_transaction(request.app)
+    async with acquire_connection_slot(app):
+        return await run_in_threadpool(call_in_transaction)
 
 
 async def reserve_connection(request: Request) -> AsyncIterator[None]:
-    async with acquire_slot(request.app.state.connection_slots, CONNECTION_WAIT_SECONDS):
+    async with acquire_connection_slot(request.app):
         yield
 
 
+def commit_and_close(session: Session) -> None:
+    with session:
+        session.commit()
+
+
+async def end_transaction(finish: Callable[[], None]) -> None:
+    """Calls `finish` even when the request is cancelled or the shared threads are all busy."""
+    with CancelScope(shield=True):
+        await to_thread.run_sync(finish, limiter=CapacityLimiter(1))
+
+
 async def get_session(request: Request) -> AsyncIterator[Session]:
-    async with begin_request_transaction(request) as session:
-        yield session
+    runtime = await get_runtime(request)
+    async with acquire_connection_slot(request.app):
+        session = runtime.create_session()
+        try:
+            yield session
+        except BaseException:
+            await end_transaction(session.close)
+            raise
+        await end_transaction(lambda: commit_and_close(session))
+    # Deferred until the response is written, which the publishing threads would slow down.
+    asyncio.get_running_loop().call_soon(runtime.dispatcher.dispatch, get_outbox(session))
 
 
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]

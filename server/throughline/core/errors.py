@@ -91,3 +91,8 @@ class RateLimitError(ApiError):
 
 class UnavailableError(ApiError):
     status_code = 503
+
+
+def require_permission(is_permitted: bool, action: str) -> None:
+    if not is_permitted:
+        raise ForbiddenError("not_permitted", f"The caller may not {action}")

@@ -5,11 +5,16 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, text
+from sqlalchemy import ColumnElement, Row, Uuid, literal_column, text
 from sqlalchemy.orm import Session
 
 from throughline.core.clock import get_today
 from throughline.core.schemas import Language, SignInMethod
+
+# The transaction's identity. A statement that uses it has no parameters and can be built once.
+CURRENT_MEMBERSHIP_ID: ColumnElement[UUID] = literal_column(
+    "(SELECT current_membership_id())", Uuid()
+)
 
 
 @dataclass(frozen=True)

@@ -12,6 +12,7 @@ EventName = Literal[
     "approval:changed",
     "notification:created",
     "goal:updated",
+    "pulse:updated",
     "pulse:summary-ready",
     "agenda:updated",
     "meeting:updated",

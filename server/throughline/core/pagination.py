@@ -11,8 +11,9 @@ from sqlalchemy import Select, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from throughline.core.errors import InvalidFieldError
+from throughline.core.rows import Item, convert_rows, fetch_rows
 from throughline.core.schemas import Schema, reject_unstorable_text
-from throughline.core.sql import Item, convert_rows, fetch_rows, inline_number
+from throughline.core.sql import inline_number
 
 MAX_PAGE_SIZE = 100
 

@@ -43,10 +43,11 @@ class EventEmitter:
 
     def emit_event(self, event: Event) -> None:
         payload = {"id": str(event.resource_id) if event.resource_id else None}
-        self.manager.emit(event.name, payload, room=[str(id) for id in event.recipient_ids])
+        rooms = [str(recipient_id) for recipient_id in event.recipient_ids]
+        self.manager.emit(event.name, payload, room=rooms)
 
     def emit_access_change(self, change: AccessChange) -> None:
-        rooms = [str(id) for id in change.membership_ids]
+        rooms = [str(membership_id) for membership_id in change.membership_ids]
         self.manager.emit("access:changed", {"id": None}, room=rooms)
         for room in rooms:
             self.manager.close_room(room)

@@ -21,10 +21,14 @@ class Runtime:
     engine: Engine
     dispatcher: Dispatcher
 
+    def create_session(self) -> Session:
+        """Does no I/O: the first statement takes a connection and begins the transaction."""
+        return Session(self.engine, expire_on_commit=False)
+
     @contextmanager
     def begin_transaction(self) -> Iterator[Session]:
         """Commits and then dispatches the outbox. An exception discards both."""
-        with Session(self.engine, expire_on_commit=False) as session, session.begin():
+        with self.create_session() as session, session.begin():
             yield session
         self.dispatcher.dispatch(get_outbox(session))
 

@@ -1,31 +1,25 @@
-"""SQL expressions for reading a row and its children in one query, and ways to run statements.
-
-Building a large statement costs more than running it, so a request's statements are built once,
-with `bindparam` for their values.
-"""
+"""SQL expressions that the packages share."""
 
 import re
-from collections.abc import Sequence
-from typing import Any, TypeVar
+from collections.abc import Mapping
+from typing import Any
 
-from psycopg.errors import UniqueViolation
 from sqlalchemy import (
     ColumnElement,
-    Executable,
     Integer,
-    Row,
+    ScalarSelect,
+    Select,
     SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
     func,
     literal_column,
+    select,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import Session
-
-from throughline.core.errors import ConflictError
-from throughline.core.schemas import Schema
-
-Item = TypeVar("Item", bound=Schema)
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
 
 def inline_number(number: int) -> ColumnElement[int]:
@@ -53,35 +47,29 @@ def aggregate_json(
     return func.coalesce(items, literal_column("'[]'::json"))
 
 
-def fetch_rows(session: Session, statement: Executable, **parameters: object) -> Sequence[Row[Any]]:
-    """For a statement that selects columns, and so needs none of the ORM's result processing."""
-    session.flush()
-    return session.connection().execute(statement, parameters).all()
+def select_json_row(statement: Select[*tuple[Any, ...]]) -> ScalarSelect[Any]:
+    """Selects the only row of `statement` as a JSON object."""
+    return select(func.to_json(statement.subquery().table_valued())).scalar_subquery()
 
 
-def convert_rows(rows: Sequence[Row[Any]], item_type: type[Item]) -> list[Item]:
-    # On a Row, Pydantic's lookup of each camelCase alias would raise and catch an exception.
-    return [item_type.model_validate(row._asdict()) for row in rows]
+def select_json_array(statement: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+    """Selects the rows of `statement`, in its order, as a JSON array of objects."""
+    return func.to_json(func.array(select_json_row(statement)))
 
 
-def fetch_items(
-    session: Session, statement: Executable, item_type: type[Item], **parameters: object
-) -> list[Item]:
-    return convert_rows(fetch_rows(session, statement, **parameters), item_type)
+def label_columns(columns: Mapping[str, SQLColumnExpression[Any]]) -> list[ColumnElement[Any]]:
+    return [column.label(name) for name, column in columns.items()]
 
 
-def fetch_item(
-    session: Session, statement: Executable, item_type: type[Item], **parameters: object
-) -> Item | None:
-    return next(iter(fetch_items(session, statement, item_type, **parameters)), None)
+def match_any(column: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Binds the array `ids`, because IN takes one parameter per ID and a statement allows 65,535.
+
+    The subquery hides the array's length, for which PostgreSQL would plan every run.
+    """
+    ids = select(bindparam("ids", type_=ARRAY(Uuid))).scalar_subquery()
+    return column == any_(cast(ids, ARRAY(Uuid)))
 
 
-def insert_with_client_id(session: Session, row: object) -> None:
-    """Inserts a row whose ID the client chose, and answers 409 when that ID is taken."""
-    session.add(row)
-    try:
-        session.flush()
-    except IntegrityError as error:
-        if isinstance(error.orig, UniqueViolation):
-            raise ConflictError("duplicate_id", "id is already in use") from None
-        raise
+def build_advisory_lock(key: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    """The lock lasts until the transaction ends. A NULL `key` locks nothing."""
+    return func.pg_advisory_xact_lock(func.hashtextextended(cast(key, Text), 0))

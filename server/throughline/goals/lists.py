@@ -7,14 +7,14 @@ from uuid import UUID
 from sqlalchemy import Date, Integer, Select, Uuid, bindparam, case, func, or_, select, union
 from sqlalchemy.orm import aliased
 
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, decode_cursor, fetch_page
 from throughline.core.sql import build_contains_pattern
 from throughline.goals.queries import GOAL_SORT_KEY, IS_OWNER, IS_PUBLIC, SELECT_GOALS
 from throughline.goals.schemas import GoalRead, GoalScope
 from throughline.models.goals import Goal
 from throughline.models.organizations import Membership, Pair
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID, has_direct_reports
+from throughline.organizations.queries import has_direct_reports
 
 Caller = aliased(Membership)
 TeamGoal = aliased(Goal)

@@ -17,24 +17,14 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session, aliased
 
 from throughline.core.errors import NotFoundError
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import (
-    aggregate_json,
-    build_json_object,
-    fetch_item,
-    fetch_items,
-    inline_number,
-)
+from throughline.core.rows import fetch_item, fetch_items
+from throughline.core.sql import aggregate_json, build_json_object, inline_number, label_columns
 from throughline.goals.schemas import GoalDetail, GoalRead, GoalUpdateRead
 from throughline.models.goals import Goal, GoalUpdate
 from throughline.models.organizations import Pair
-from throughline.organizations.queries import (
-    CURRENT_MEMBERSHIP_ID,
-    has_direct_reports,
-    select_pair_partner,
-    select_person,
-)
+from throughline.organizations.queries import has_direct_reports, select_pair_partner, select_person
 
 NESTED_CHILD_LIMIT = 5
 RECENT_UPDATE_LIMIT = 30
@@ -53,10 +43,6 @@ GOAL_SORT_KEY = (Goal.due_date, Goal.id)
 UPDATE_SORT_KEY = (GoalUpdate.recorded_at, GoalUpdate.received_at, GoalUpdate.id)
 NEWEST_UPDATE_FIRST = [column.desc() for column in UPDATE_SORT_KEY]
 EARLIER_SORT_KEY = (EarlierUpdate.recorded_at, EarlierUpdate.received_at, EarlierUpdate.id)
-
-
-def label_columns(columns: Columns) -> list[ColumnElement[Any]]:
-    return [column.label(name) for name, column in columns.items()]
 
 
 def get_state_columns(goal: type[Goal]) -> Columns:
@@ -195,15 +181,7 @@ SELECT_UPDATES = select(*label_columns(UPDATE_COLUMNS), GoalUpdate.received_at).
 
 
 def get_goal(context: MemberContext, goal_id: UUID) -> GoalDetail:
-    goal = fetch_item(context.session, SELECT_GOAL, GoalDetail, goal_id=goal_id)
-    if goal is None:
-        raise NotFoundError("Goal")
-    return goal
-
-
-def list_own_goals(context: MemberContext) -> list[GoalDetail]:
-    """Returns the primary goal first, then the others by due date."""
-    return fetch_items(context.session, SELECT_OWN_GOALS, GoalDetail)
+    return fetch_item(context.session, SELECT_GOAL, GoalDetail, "Goal", goal_id=goal_id)
 
 
 def list_pair_goals(session: Session, pair: Pair) -> list[GoalRead]:

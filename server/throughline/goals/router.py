@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from throughline.auth.dependencies import CurrentMember, Write
 from throughline.core.pagination import Page, PageQuery
 from throughline.core.schemas import SearchText
-from throughline.goals import lists, queries, service
+from throughline.goals import lists, queries, service, updates
 from throughline.goals.schemas import (
     GoalCreate,
     GoalDetail,
@@ -73,7 +73,7 @@ def list_goal_updates(
 def record_goal_value(
     context: CurrentMember, write: Write, goal_id: UUID, body: GoalUpdateCreate
 ) -> GoalDetail:
-    write.apply_once(goal_id, lambda: service.record_value(context, goal_id, body))
+    write.apply_once(goal_id, lambda: updates.record_value(context, goal_id, body))
     return queries.get_goal(context, goal_id)
 
 

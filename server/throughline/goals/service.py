@@ -7,37 +7,29 @@ goal rows. The statistics row serializes all writes to one owner's goals.
 from uuid import UUID
 
 from babel.numbers import is_currency
-from sqlalchemy import Uuid, bindparam, delete, func, select, update
+from sqlalchemy import Uuid, bindparam, delete, select, update
 from sqlalchemy.orm import aliased
 
-from throughline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from throughline.core.errors import (
+    InvalidFieldError,
+    NotFoundError,
+    require_permission,
+)
 from throughline.core.member import MemberContext
 from throughline.core.outbox import publish_event
-from throughline.core.sql import fetch_rows, inline_number, insert_with_client_id
-from throughline.goals.queries import CAN_SET_PRIMARY, NEWEST_UPDATE_FIRST
-from throughline.goals.schemas import GoalCreate, GoalEdit, GoalFields, GoalUpdateCreate
+from throughline.core.rows import acquire_advisory_lock, fetch_rows, insert_with_client_id
+from throughline.goals.queries import CAN_SET_PRIMARY
+from throughline.goals.schemas import GoalCreate, GoalEdit, GoalFields
 from throughline.goals.values import normalize_value
-from throughline.models.goals import Goal, GoalType, GoalUpdate
+from throughline.models.goals import Goal, GoalType
 from throughline.models.organizations import Pair, ReportingLine
-from throughline.notifications.delivery import (
-    NotificationDraft,
-    find_reading_manager,
-    send_notifications,
-)
 from throughline.organizations.service import check_item_owner
 from throughline.teams.statistics import lock_statistics, recompute_statistics
 
 GOAL_ID = bindparam("goal_id", type_=Uuid)
-LOCK_HIERARCHY = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 SELECT_OWNER_ID = select(Goal.owner_id).where(Goal.id == GOAL_ID)
 RELOAD_GOAL = select(Goal).where(Goal.id == GOAL_ID).execution_options(populate_existing=True)
 SELECT_CAN_SET_PRIMARY = select(CAN_SET_PRIMARY).where(Goal.id == GOAL_ID)
-SELECT_LATEST_UPDATE = (
-    select(GoalUpdate)
-    .where(GoalUpdate.goal_id == GOAL_ID)
-    .order_by(*NEWEST_UPDATE_FIRST)
-    .limit(inline_number(1))
-)
 SELECT_LINE_IDS = select(ReportingLine.ancestor_id).where(
     ReportingLine.descendant_id == bindparam("owner_id")
 )
@@ -55,19 +47,14 @@ SELECT_LINEAGE = select(
 )
 
 
-def require_permission(is_permitted: bool, action: str) -> None:
-    if not is_permitted:
-        raise ForbiddenError("not_permitted", f"The caller may not {action} this goal")
-
-
 def lock_hierarchy(context: MemberContext) -> None:
     """Without it, two concurrent edits could each pass the cycle check and form a cycle."""
-    fetch_rows(context.session, LOCK_HIERARCHY, key=f"goal hierarchy {context.org_id}")
+    acquire_advisory_lock(context.session, f"goal hierarchy {context.org_id}")
 
 
 def lock_goal(context: MemberContext, goal_id: UUID) -> Goal:
     """Returns the goal as it is once concurrent writes to its owner's goals have committed."""
-    if owner_id := context.session.scalar(SELECT_OWNER_ID, {"goal_id": goal_id}):
+    if owner_id := context.session.connection().scalar(SELECT_OWNER_ID, {"goal_id": goal_id}):
         lock_statistics(context.session, [owner_id])
     goal = context.session.scalar(RELOAD_GOAL, {"goal_id": goal_id})
     if goal is None:
@@ -114,7 +101,9 @@ def apply_fields(goal: Goal, fields: GoalFields) -> None:
 def publish_goal_update(context: MemberContext, goal: Goal) -> None:
     """A public goal's event goes up the reporting line, whose org charts count it."""
     if goal.pair_id is None:
-        line_ids = context.session.scalars(SELECT_LINE_IDS, {"owner_id": goal.owner_id})
+        line_ids = context.session.connection().scalars(
+            SELECT_LINE_IDS, {"owner_id": goal.owner_id}
+        )
         recipient_ids = {goal.creator_id, *line_ids}
     else:
         pair = context.session.get_one(Pair, goal.pair_id)
@@ -148,7 +137,7 @@ def edit_goal(context: MemberContext, goal_id: UUID, body: GoalEdit) -> None:
     if body.parent_goal_id:
         lock_hierarchy(context)
     goal = lock_goal(context, goal_id)
-    require_permission(goal.creator_id == context.membership_id, "edit")
+    require_permission(goal.creator_id == context.membership_id, "edit this goal")
     if body.parent_goal_id:
         check_parent(context, goal_id, body.parent_goal_id)
     apply_fields(goal, body)
@@ -159,7 +148,7 @@ def edit_goal(context: MemberContext, goal_id: UUID, body: GoalEdit) -> None:
 def delete_goal(context: MemberContext, goal_id: UUID) -> None:
     lock_hierarchy(context)
     goal = lock_goal(context, goal_id)
-    require_permission(goal.creator_id == context.membership_id, "delete")
+    require_permission(goal.creator_id == context.membership_id, "delete this goal")
     publish_goal_update(context, goal)
     context.session.execute(delete(Goal).where(Goal.id == goal_id))
     recompute_statistics(context.session, [goal.owner_id])
@@ -168,7 +157,7 @@ def delete_goal(context: MemberContext, goal_id: UUID) -> None:
 def set_primary(context: MemberContext, goal_id: UUID, *, is_primary: bool) -> None:
     goal = lock_goal(context, goal_id)
     is_permitted = context.session.scalars(SELECT_CAN_SET_PRIMARY, {"goal_id": goal_id}).one()
-    require_permission(is_permitted, "mark as primary")
+    require_permission(is_permitted, "mark this goal as primary")
     if is_primary:
         context.session.execute(
             update(Goal)
@@ -178,38 +167,3 @@ def set_primary(context: MemberContext, goal_id: UUID, *, is_primary: bool) -> N
     goal.is_primary = is_primary
     context.session.flush()
     publish_goal_update(context, goal)
-
-
-def apply_latest_update(context: MemberContext, goal: Goal) -> None:
-    """Copies the latest update to the goal. The caller recomputes the owner's statistics."""
-    latest = context.session.scalar(SELECT_LATEST_UPDATE, {"goal_id": goal.id})
-    goal.current_value = latest.value if latest else goal.start_value
-    goal.confidence = latest.confidence if latest else None
-    goal.last_recorded_at = latest.recorded_at if latest else None
-    publish_goal_update(context, goal)
-
-
-def alert_if_at_risk(context: MemberContext, goal: Goal, goal_update: GoalUpdate) -> None:
-    if goal_update.confidence != "at_risk":
-        return
-    if manager_id := find_reading_manager(context.session, goal.owner_id, goal.pair_id):
-        alert = NotificationDraft(manager_id, goal.id, context.membership_id, str(goal_update.id))
-        send_notifications(context.session, "goal_at_risk", [alert])
-
-
-def record_value(context: MemberContext, goal_id: UUID, body: GoalUpdateCreate) -> None:
-    goal = lock_goal(context, goal_id)
-    require_permission(goal.owner_id == context.membership_id, "record a value for")
-    goal_update = GoalUpdate(
-        id=body.id,
-        goal_id=goal_id,
-        value=normalize_value(goal.type, body.value, "value"),
-        confidence=body.confidence,
-        comment=body.comment,
-        author_id=context.membership_id,
-        recorded_at=body.client_timestamp,
-    )
-    insert_with_client_id(context.session, goal_update)
-    apply_latest_update(context, goal)
-    alert_if_at_risk(context, goal, goal_update)
-    recompute_statistics(context.session, [goal.owner_id])

@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, func, select
 
 from throughline.core.errors import ConflictError
 from throughline.core.member import MemberContext
-from throughline.core.sql import insert_with_client_id
+from throughline.core.rows import insert_with_client_id
 from throughline.meetings.pairs import lock_meeting, publish_meeting_event
 from throughline.meetings.queries import get_meeting, list_agenda_items
 from throughline.meetings.schemas import (

@@ -9,9 +9,10 @@ from throughline.meetings.pairs import lock_meeting, publish_meeting_event
 from throughline.meetings.queries import get_meeting
 from throughline.meetings.schemas import ManualNotesUpdate, SuggestedTaskAcceptance
 from throughline.models.meetings import ManualNotes, SuggestedTask
+from throughline.organizations.service import check_pair_member
 from throughline.settings import Settings
 from throughline.tasks.schemas import TaskCreate
-from throughline.tasks.service import create_task
+from throughline.tasks.service import insert_task
 
 
 def save_manual_notes(
@@ -33,6 +34,7 @@ def save_manual_notes(
 def accept_suggested_task(
     context: MemberContext, meeting_id: UUID, suggestion_id: UUID, body: SuggestedTaskAcceptance
 ) -> None:
+    """A suggestion is an open item, so a pair that has ended can still accept it."""
     meeting = lock_meeting(context.session, meeting_id)
     suggestion = context.session.get(SuggestedTask, suggestion_id)
     if suggestion is None or suggestion.meeting_id != meeting_id:
@@ -44,9 +46,10 @@ def accept_suggested_task(
         raise InvalidFieldError("ownerId", "missing", "The suggestion has no owner; send ownerId")
     if due_date is None:
         raise InvalidFieldError("dueDate", "missing", "The suggestion has no date; send dueDate")
+    check_pair_member(meeting.pair, owner_id)
     task = TaskCreate(
         title=suggestion.title, owner_id=owner_id, pair_id=meeting.pair_id, due_date=due_date
     )
-    create_task(context, task)
+    insert_task(context, task)
     suggestion.owner_id, suggestion.due_date, suggestion.task_id = owner_id, due_date, task.id
     publish_meeting_event(context.session, "meeting:updated", meeting)

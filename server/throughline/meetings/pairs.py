@@ -8,14 +8,15 @@ from sqlalchemy.orm import Session, joinedload
 
 from throughline.core.errors import NotFoundError
 from throughline.core.outbox import EventName, publish_event
-from throughline.core.sql import fetch_rows
+from throughline.core.rows import fetch_rows
+from throughline.core.sql import build_advisory_lock
 from throughline.models.meetings import Meeting
 from throughline.models.organizations import Pair
 
 
 def build_pair_lock(pair_id: SQLColumnExpression[UUID]) -> ColumnElement[Any]:
     """The lock covers the pair, because agenda items and series span its meetings."""
-    return func.pg_advisory_xact_lock(func.hashtextextended(func.concat("meetings:", pair_id), 0))
+    return build_advisory_lock(func.concat("meetings:", pair_id))
 
 
 IS_MEETING = Meeting.id == bindparam("meeting_id")

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session, aliased
 
 from throughline.core.errors import NotFoundError
 from throughline.core.member import MemberContext
-from throughline.core.sql import fetch_items
+from throughline.core.rows import fetch_items
 from throughline.goals.queries import list_pair_goals
 from throughline.meetings.schemas import PrepSummary
 from throughline.models.meetings import Meeting

@@ -21,16 +21,10 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from throughline.core.clock import get_now
-from throughline.core.errors import NotFoundError
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import (
-    aggregate_json,
-    build_json_object,
-    fetch_item,
-    fetch_items,
-    inline_number,
-)
+from throughline.core.rows import fetch_item
+from throughline.core.sql import aggregate_json, build_json_object, inline_number
 from throughline.meetings.schemas import MeetingListItem, MeetingPeriod, MeetingRead
 from throughline.models.meetings import (
     AgendaItem,
@@ -41,7 +35,7 @@ from throughline.models.meetings import (
     SuggestedTask,
 )
 from throughline.models.organizations import Pair
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID, select_person
+from throughline.organizations.queries import select_person
 from throughline.settings import Settings
 
 MAX_SNAPSHOT_MEETINGS = 100
@@ -218,7 +212,8 @@ SELECT_DETAILS = SELECT_BASE.add_columns(
 
 SELECT_MEETING = SELECT_DETAILS.where(Meeting.id == bindparam("meeting_id"))
 
-SELECT_WORKING_SET = (
+# Each pair's next meeting, and all those within SNAPSHOT_PERIOD.
+SELECT_UPCOMING_MEETINGS = (
     SELECT_DETAILS.where(
         is_upcoming(Meeting), (Meeting.starts_at < NOW + SNAPSHOT_PERIOD) | IS_NEXT_OF_PAIR
     )
@@ -240,28 +235,18 @@ SELECT_AGENDA_ITEMS = (
 
 
 def get_meeting(context: MemberContext, settings: Settings, meeting_id: UUID) -> MeetingRead:
-    meeting = fetch_item(
+    return fetch_item(
         context.session,
         SELECT_MEETING,
         MeetingRead,
+        "Meeting",
         meeting_id=meeting_id,
         has_notetaker=is_notetaker_configured(settings),
     )
-    if meeting is None:
-        raise NotFoundError("Meeting")
-    return meeting
 
 
 def is_notetaker_configured(settings: Settings) -> bool:
     return settings.notetaker is not None and settings.language_model is not None
-
-
-def list_upcoming_meetings(context: MemberContext, settings: Settings) -> list[MeetingRead]:
-    """Returns each pair's next meeting and all those within SNAPSHOT_PERIOD, earliest first."""
-    has_notetaker = is_notetaker_configured(settings)
-    return fetch_items(
-        context.session, SELECT_WORKING_SET, MeetingRead, has_notetaker=has_notetaker
-    )
 
 
 def list_agenda_items(context: MemberContext, meeting_id: UUID) -> list[AgendaItem]:

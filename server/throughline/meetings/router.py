@@ -47,8 +47,10 @@ class MeetingWriter:
         return queries.get_meeting(self.context, self.settings, written_id)
 
 
-async def get_meeting_writer(runtime: CurrentRuntime, write: Write) -> MeetingWriter:
-    return MeetingWriter(write.context, runtime.settings, write)
+async def get_meeting_writer(
+    context: CurrentMember, runtime: CurrentRuntime, write: Write
+) -> MeetingWriter:
+    return MeetingWriter(context, runtime.settings, write)
 
 
 Writer = Annotated[MeetingWriter, Depends(get_meeting_writer)]

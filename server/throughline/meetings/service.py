@@ -11,7 +11,7 @@ from throughline.calendars.scheduling import request_calendar_sync
 from throughline.core.clock import get_now
 from throughline.core.errors import ConflictError, InvalidFieldError
 from throughline.core.member import MemberContext
-from throughline.core.sql import insert_with_client_id
+from throughline.core.rows import insert_with_client_id
 from throughline.meetings.pairs import lock_meeting, lock_pair, publish_meeting_event
 from throughline.meetings.schemas import (
     CallLinkUpdate,
@@ -23,6 +23,7 @@ from throughline.meetings.schemas import (
 from throughline.meetings.series import compute_occurrence_start, extend_series
 from throughline.models.meetings import Meeting, MeetingSeries
 from throughline.models.organizations import Pair
+from throughline.organizations.service import load_current_pair
 
 
 def publish_schedule_change(session: Session, meetings: list[Meeting]) -> None:
@@ -50,9 +51,7 @@ def lock_upcoming_meeting(session: Session, meeting_id: UUID) -> Meeting:
 
 def schedule_meeting(context: MemberContext, body: MeetingCreate) -> None:
     session = context.session
-    pair = session.get(Pair, body.pair_id)
-    if pair is None or pair.ended_at is not None:
-        raise InvalidFieldError("pairId", "unknown_pair", "pairId is not a current pair")
+    pair = load_current_pair(context, body.pair_id)
     lock_pair(session, pair.id)
     meeting = Meeting(
         id=body.id,

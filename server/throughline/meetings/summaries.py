@@ -6,6 +6,7 @@ from dataclasses import asdict, dataclass
 from datetime import date
 from typing import Literal
 
+from babel import Locale
 from pydantic import BaseModel, ConfigDict
 from sqlalchemy.orm import Session
 
@@ -24,13 +25,6 @@ REQUEST_DEADLINE_SECONDS = 120
 MAX_LIST_LENGTH = 30
 MAX_POINT_LENGTH = 2_000
 MAX_TITLE_LENGTH = 200
-
-LANGUAGE_NAMES: dict[Language, str] = {
-    "en": "English",
-    "nb": "Norwegian Bokmål",
-    "sv": "Swedish",
-    "fi": "Finnish",
-}
 
 INSTRUCTIONS = """\
 You write the notes of a 1:1 meeting between a manager and a direct report.
@@ -115,7 +109,7 @@ class Summarizer:
         self.renew_lease()
         return request_structured_output(
             self.settings,
-            instructions=INSTRUCTIONS.format(language=LANGUAGE_NAMES[self.facts.language]),
+            instructions=INSTRUCTIONS.format(language=Locale(self.facts.language).english_name),
             user_content=json.dumps(asdict(self.facts) | material, ensure_ascii=False),
             output_type=MeetingNotesOutput,
             max_tokens=MAX_OUTPUT_TOKENS,

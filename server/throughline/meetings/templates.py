@@ -4,17 +4,16 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from throughline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from throughline.core.errors import (
+    InvalidFieldError,
+    NotFoundError,
+    require_permission,
+)
 from throughline.core.member import MemberContext
 from throughline.meetings.schemas import AgendaTemplateRead, AgendaTemplateWrite
 from throughline.models.meetings import AgendaTemplate
 
 MAX_TEMPLATE_COUNT = 100
-
-
-def require_admin(context: MemberContext) -> None:
-    if not context.is_admin:
-        raise ForbiddenError("not_permitted", "Only an admin changes agenda templates")
 
 
 def load_template(context: MemberContext, template_id: UUID) -> AgendaTemplate:
@@ -34,7 +33,7 @@ def list_templates(context: MemberContext) -> list[AgendaTemplateRead]:
 
 
 def create_template(context: MemberContext, body: AgendaTemplateWrite) -> UUID:
-    require_admin(context)
+    require_permission(context.is_admin, "change agenda templates")
     if len(list_templates(context)) >= MAX_TEMPLATE_COUNT:
         raise InvalidFieldError(
             "name", "too_many_templates", f"The limit is {MAX_TEMPLATE_COUNT} templates"
@@ -46,11 +45,11 @@ def create_template(context: MemberContext, body: AgendaTemplateWrite) -> UUID:
 
 
 def update_template(context: MemberContext, template_id: UUID, body: AgendaTemplateWrite) -> None:
-    require_admin(context)
+    require_permission(context.is_admin, "change agenda templates")
     template = load_template(context, template_id)
     template.name, template.items = body.name, body.items
 
 
 def delete_template(context: MemberContext, template_id: UUID) -> None:
-    require_admin(context)
+    require_permission(context.is_admin, "change agenda templates")
     context.session.delete(load_template(context, template_id))

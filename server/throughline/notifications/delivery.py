@@ -4,14 +4,14 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import TextClause, bindparam, select, text
+from sqlalchemy import TextClause, text
 from sqlalchemy.orm import Session
 
 from throughline.core.clock import get_now
 from throughline.core.database import use_system_role
 from throughline.core.outbox import publish_event
+from throughline.core.rows import fetch_rows
 from throughline.models.notifications import NotificationKind
-from throughline.models.organizations import Membership, Pair
 
 
 def build_notification_insert(drafts_sql: str) -> TextClause:
@@ -33,18 +33,13 @@ def build_notification_insert(drafts_sql: str) -> TextClause:
     """)
 
 
+# The subqueries hide the arrays' length, for which PostgreSQL would plan every run.
 INSERT_NOTIFICATIONS = build_notification_insert("""
     SELECT * FROM unnest(
-        CAST(:recipient_ids AS uuid[]), CAST(:resource_ids AS uuid[]),
-        CAST(:actor_ids AS uuid[]), CAST(:occurrences AS text[])
+        (SELECT CAST(:recipient_ids AS uuid[])), (SELECT CAST(:resource_ids AS uuid[])),
+        (SELECT CAST(:actor_ids AS uuid[])), (SELECT CAST(:occurrences AS text[]))
     )
 """)
-
-
-SELECT_MANAGER = select(Membership.manager_id).where(Membership.id == bindparam("owner_id"))
-SELECT_MANAGER_IN_PAIR = SELECT_MANAGER.join(Pair, Pair.id == bindparam("pair_id")).where(
-    Membership.manager_id.in_([Pair.manager_id, Pair.report_id])
-)
 
 
 @dataclass(frozen=True)
@@ -80,13 +75,5 @@ def insert_notifications(
 ) -> None:
     """Runs a statement of `build_notification_insert`, for drafts that PostgreSQL selects."""
     with use_system_role(session):
-        recipient_ids = session.scalars(
-            statement, {"kind": kind, "now": get_now(), **parameters}
-        ).all()
-    publish_event(session, "notification:created", None, recipient_ids)
-
-
-def find_reading_manager(session: Session, owner_id: UUID, pair_id: UUID | None) -> UUID | None:
-    """Returns the owner's manager, unless the item is private to a pair without that manager."""
-    statement = SELECT_MANAGER_IN_PAIR if pair_id else SELECT_MANAGER
-    return session.scalar(statement, {"owner_id": owner_id, "pair_id": pair_id})
+        rows = fetch_rows(session, statement, kind=kind, now=get_now(), **parameters)
+    publish_event(session, "notification:created", None, [row.recipient_id for row in rows])

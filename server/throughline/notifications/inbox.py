@@ -8,13 +8,13 @@ from sqlalchemy import ScalarSelect, SQLColumnExpression, case, func, select, up
 from throughline.cascades.queries import select_entry_task_id
 from throughline.core.clock import get_now
 from throughline.core.errors import NotFoundError
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
 from throughline.models.goals import Goal
 from throughline.models.notifications import IS_UNREAD, Notification, NotificationKind
 from throughline.models.tasks import Task
 from throughline.notifications.schemas import NotificationRead
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID, select_person
+from throughline.organizations.queries import select_person
 
 
 def select_title(
@@ -58,10 +58,6 @@ SELECT_NOTIFICATIONS = select(
 
 SELECT_UNREAD = SELECT_NOTIFICATIONS.where(IS_UNREAD)
 COUNT_UNREAD = select(func.count()).select_from(Notification).where(IS_RECIPIENT, IS_UNREAD)
-
-
-def count_unread_notifications(context: MemberContext) -> int:
-    return context.session.scalars(COUNT_UNREAD).one()
 
 
 def list_notifications(

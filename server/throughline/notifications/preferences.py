@@ -5,10 +5,9 @@ from typing import get_args
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.models.notifications import NotificationKind, NotificationOptOut
 from throughline.notifications.schemas import NotificationPreference, NotificationPreferences
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID
 
 IS_OWN_OPT_OUT = NotificationOptOut.membership_id == CURRENT_MEMBERSHIP_ID
 

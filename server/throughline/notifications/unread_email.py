@@ -1,6 +1,5 @@
 """Emails users about notifications that stay unread. The email holds a count and no content."""
 
-from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
@@ -8,9 +7,9 @@ from sqlalchemy import Select, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from throughline.auth.messages import load_messages
 from throughline.core.clock import get_now
 from throughline.core.runtime import Runtime
-from throughline.core.schemas import Language
 from throughline.gateways.mail import send_email
 from throughline.models.accounts import User
 from throughline.models.notifications import IS_UNEMAILED, Notification, UnreadEmail
@@ -19,37 +18,6 @@ from throughline.models.organizations import Membership
 UNREAD_DELAY = timedelta(minutes=15)
 EMAIL_INTERVAL = timedelta(hours=1)
 MAX_EMAILS_PER_RUN = 100
-
-
-@dataclass(frozen=True)
-class EmailText:
-    singular_subject: str
-    plural_subject: str
-    instructions: str
-
-
-TEXT_BY_LANGUAGE: dict[Language, EmailText] = {
-    "en": EmailText(
-        "You have 1 unread notification in Throughline",
-        "You have {count} unread notifications in Throughline",
-        "Open the app to see what is new. You can choose your notifications in Settings.",
-    ),
-    "nb": EmailText(
-        "Du har 1 ulest varsel i Throughline",
-        "Du har {count} uleste varsler i Throughline",
-        "Åpne appen for å se hva som er nytt. Du kan velge varsler under Innstillinger.",
-    ),
-    "sv": EmailText(
-        "Du har 1 oläst avisering i Throughline",
-        "Du har {count} olästa aviseringar i Throughline",
-        "Öppna appen för att se vad som är nytt. Du kan välja aviseringar under Inställningar.",
-    ),
-    "fi": EmailText(
-        "Sinulla on 1 lukematon ilmoitus Throughlinessa",
-        "Sinulla on {count} lukematonta ilmoitusta Throughlinessa",
-        "Avaa sovellus nähdäksesi, mitä uutta on. Voit valita ilmoitukset Asetuksista.",
-    ),
-}
 
 
 def select_due_notification_ids() -> Select[UUID]:
@@ -99,10 +67,12 @@ def email_user(runtime: Runtime, user_id: UUID) -> None:
         if not notification_ids or not claim_attempt(session, user_id):
             return
         user = session.get_one(User, user_id)
-    text = TEXT_BY_LANGUAGE[user.locale]
+    messages = load_messages(user.locale)
     count = len(notification_ids)
-    subject = text.singular_subject if count == 1 else text.plural_subject.format(count=count)
-    body = f"{subject}.\n\n{text.instructions}\n"
+    subject = messages["unread_subject_one" if count == 1 else "unread_subject_other"].format(
+        count=count
+    )
+    body = messages["unread_email"].format(subject=subject)
     send_email(runtime.settings, recipient=user.email, subject=subject, text=body)
     with runtime.begin_as_system() as session:
         session.execute(

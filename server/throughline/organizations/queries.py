@@ -1,27 +1,20 @@
 """SQL expressions about people, for use in the queries of other packages."""
 
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     ScalarSelect,
     SQLColumnExpression,
-    Uuid,
     case,
     exists,
-    literal_column,
     select,
 )
 from sqlalchemy.orm import aliased
 
+from throughline.core.member import CURRENT_MEMBERSHIP_ID
 from throughline.core.sql import build_json_object, inline_number
 from throughline.models.organizations import Membership, Pair, ReportingLine
-
-# The transaction's identity. A statement that uses it has no parameters and can be built once.
-CURRENT_MEMBERSHIP_ID: ColumnElement[UUID] = literal_column(
-    "(SELECT current_membership_id())", Uuid()
-)
 
 
 def select_person(membership_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:

@@ -2,27 +2,26 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, or_, select, update
+from sqlalchemy import bindparam, case, select, update
 from sqlalchemy.orm import Session
 
 from throughline.core.database import AUTH_ROLE, use_role
-from throughline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
-from throughline.core.member import MemberContext
+from throughline.core.errors import (
+    InvalidFieldError,
+    NotFoundError,
+    require_permission,
+)
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
+from throughline.core.rows import fetch_item, fetch_items
 from throughline.core.schemas import Language, SignInMethod
-from throughline.core.sql import fetch_items
 from throughline.meetings.default_templates import create_default_templates
 from throughline.models.organizations import Membership, Organization, Pair
-from throughline.organizations.queries import (
-    CURRENT_MEMBERSHIP_ID,
-    has_direct_reports,
-    select_pair_partner,
-)
+from throughline.organizations.queries import has_direct_reports, select_person
 from throughline.organizations.schemas import (
     MemberRead,
     MembershipRead,
     OrganizationRead,
     OrganizationUpdate,
-    PairRead,
     SignInPolicyRead,
 )
 
@@ -38,15 +37,22 @@ SELECT_MEMBER = select(
     (has_direct_reports(Membership.id) & Membership.manager_id.is_(None)).label("is_top_leader"),
 ).where(Membership.id == CURRENT_MEMBERSHIP_ID)
 
-SELECT_CURRENT_PAIRS = select(
-    Pair.id,
-    select_pair_partner(Pair.id).label("partner"),
-    case((Pair.manager_id == CURRENT_MEMBERSHIP_ID, "report"), else_="manager").label(
-        "partner_role"
-    ),
-).where(
-    or_(Pair.manager_id == CURRENT_MEMBERSHIP_ID, Pair.report_id == CURRENT_MEMBERSHIP_ID),
-    Pair.ended_at.is_(None),
+SELECT_ORGANIZATION = select(
+    Organization.id, Organization.name, Organization.timezone, Organization.notes_language
+).where(Organization.id == bindparam("org_id"))
+
+IS_PAIR_MANAGER = Pair.manager_id == CURRENT_MEMBERSHIP_ID
+PARTNER_ROLE = case((IS_PAIR_MANAGER, "report"), else_="manager").label("partner_role")
+PARTNER_ID = case((IS_PAIR_MANAGER, Pair.report_id), else_=Pair.manager_id)
+
+# The caller's manager comes first, then the direct reports by name.
+SELECT_CURRENT_PAIRS = (
+    select(Pair.id, select_person(PARTNER_ID).label("partner"), PARTNER_ROLE)
+    .where(IS_PAIR_MANAGER | (Pair.report_id == CURRENT_MEMBERSHIP_ID), Pair.ended_at.is_(None))
+    .order_by(
+        PARTNER_ROLE,
+        select(Membership.display_name).where(Membership.id == PARTNER_ID).scalar_subquery(),
+    )
 )
 
 SELECT_MEMBERSHIPS = (
@@ -60,6 +66,12 @@ SELECT_MEMBERSHIPS = (
     .join(Organization, Organization.id == Membership.org_id)
     .where(Membership.user_id == bindparam("user_id"), Membership.active)
     .order_by(Organization.name, Organization.id)
+)
+
+
+SELECT_MANAGER = select(Membership.manager_id).where(Membership.id == bindparam("owner_id"))
+SELECT_MANAGER_IN_PAIR = SELECT_MANAGER.join(Pair, Pair.id == bindparam("pair_id")).where(
+    Membership.manager_id.in_([Pair.manager_id, Pair.report_id])
 )
 
 
@@ -82,12 +94,17 @@ def create_organization(
 
 
 def get_organization(context: MemberContext) -> OrganizationRead:
-    return OrganizationRead.model_validate(context.session.get_one(Organization, context.org_id))
+    return fetch_item(
+        context.session,
+        SELECT_ORGANIZATION,
+        OrganizationRead,
+        "Organization",
+        org_id=context.org_id,
+    )
 
 
 def update_organization(context: MemberContext, changes: OrganizationUpdate) -> None:
-    if not context.is_admin:
-        raise ForbiddenError("not_permitted", "Only an admin changes notesLanguage")
+    require_permission(context.is_admin, "change notesLanguage")
     context.session.execute(
         update(Organization)
         .where(Organization.id == context.org_id)
@@ -111,26 +128,36 @@ def list_memberships(session: Session, user_id: UUID) -> list[MembershipRead]:
 
 
 def get_member(context: MemberContext) -> MemberRead:
-    return MemberRead.model_validate(context.session.execute(SELECT_MEMBER).one())
+    return fetch_item(context.session, SELECT_MEMBER, MemberRead, "Member")
 
 
-def list_current_pairs(context: MemberContext) -> list[PairRead]:
-    """Returns the caller's manager first, then the direct reports by name."""
-    pairs = fetch_items(context.session, SELECT_CURRENT_PAIRS, PairRead)
-    return sorted(pairs, key=lambda pair: (pair.partner_role, pair.partner.display_name))
+def load_current_pair(context: MemberContext, pair_id: UUID) -> Pair:
+    pair = context.session.get(Pair, pair_id)
+    if pair is None or pair.ended_at is not None:
+        raise InvalidFieldError(
+            "pairId", "unknown_pair", "pairId is not a current pair of the caller"
+        )
+    return pair
+
+
+def check_pair_member(pair: Pair, owner_id: UUID) -> None:
+    if owner_id not in (pair.manager_id, pair.report_id):
+        raise InvalidFieldError("ownerId", "owner_not_in_pair", "ownerId is not in the pair")
 
 
 def check_item_owner(context: MemberContext, owner_id: UUID, pair_id: UUID | None) -> None:
     """A new item's owner is a member of `pair_id`, or else the caller or a current partner."""
     if pair_id is not None:
-        pair = context.session.get(Pair, pair_id)
-        if pair is None:
-            raise InvalidFieldError("pairId", "unknown_pair", "pairId is not a pair of the caller")
-        if owner_id not in (pair.manager_id, pair.report_id):
-            raise InvalidFieldError("ownerId", "owner_not_in_pair", "ownerId is not in pairId")
+        check_pair_member(load_current_pair(context, pair_id), owner_id)
     elif owner_id not in (context.membership_id, context.manager_id):
         owner = context.session.get(Membership, owner_id)
         if owner is None or not owner.active or owner.manager_id != context.membership_id:
             raise InvalidFieldError(
                 "ownerId", "owner_not_in_pair", "ownerId is not the caller or a current partner"
             )
+
+
+def find_reading_manager(session: Session, owner_id: UUID, pair_id: UUID | None) -> UUID | None:
+    """Returns the owner's manager, unless the item is private to a pair without that manager."""
+    statement = SELECT_MANAGER_IN_PAIR if pair_id else SELECT_MANAGER
+    return session.connection().scalar(statement, {"owner_id": owner_id, "pair_id": pair_id})

@@ -7,15 +7,14 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from throughline.core.clock import get_now
-from throughline.core.errors import ForbiddenError, InvalidFieldError
-from throughline.core.member import MemberContext
-from throughline.core.outbox import enqueue_job
+from throughline.core.errors import InvalidFieldError, require_permission
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
+from throughline.core.outbox import enqueue_job, publish_event
 from throughline.goals.schemas import MAX_COMMENT_LENGTH, GoalState
-from throughline.goals.service import alert_if_at_risk, apply_latest_update
+from throughline.goals.updates import alert_if_at_risk, apply_latest_update
 from throughline.goals.values import normalize_value
 from throughline.models.goals import Goal, GoalUpdate
 from throughline.models.pulses import PulseQuestion, PulseRequest
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID
 from throughline.pulses.queries import GRACE_PERIOD, get_pulse
 from throughline.pulses.schemas import AnswerInput, PulseSubmission
 from throughline.teams.statistics import lock_statistics, recompute_statistics
@@ -43,8 +42,8 @@ def lock_answerable_request(context: MemberContext, request_id: UUID) -> PulseRe
     request = context.session.scalar(LOCK_REQUEST, {"request_id": request_id})
     if request is not None:
         return request
-    if get_pulse(context, request_id).recipient.id != context.membership_id:
-        raise ForbiddenError("not_permitted", "Only the recipient answers a Pulse")
+    recipient = get_pulse(context, request_id).recipient
+    require_permission(recipient.id == context.membership_id, "answer this Pulse")
     raise InvalidFieldError("answers", "answers_locked", "The summary has locked the answers")
 
 
@@ -150,3 +149,4 @@ def submit_answers(context: MemberContext, request_id: UUID, body: PulseSubmissi
             "answers", "no_answers", "answers must answer at least one question"
         )
     recompute_statistics(session, [context.membership_id])
+    publish_event(session, "pulse:updated", request_id, [request.manager_id, request.recipient_id])

@@ -10,7 +10,6 @@ from sqlalchemy import (
     bindparam,
     case,
     cast,
-    exists,
     func,
     or_,
     select,
@@ -19,21 +18,15 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from throughline.core.clock import get_now
-from throughline.core.errors import NotFoundError
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import (
-    aggregate_json,
-    build_json_object,
-    fetch_item,
-    fetch_items,
-    inline_number,
-)
+from throughline.core.rows import fetch_item, fetch_items
+from throughline.core.sql import aggregate_json, build_json_object, inline_number
 from throughline.goals.queries import select_goal_state
 from throughline.models.goals import Goal
 from throughline.models.organizations import Pair
 from throughline.models.pulses import PulseQuestion, PulseRequest, PulseSummary
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID, select_person
+from throughline.organizations.queries import select_person
 from throughline.pulses.schemas import PulseDetail, PulseRead
 
 GRACE_PERIOD = timedelta(hours=48)
@@ -49,7 +42,13 @@ IS_IN_GRACE_PERIOD = PulseRequest.due_at > bindparam(
     "missed_cutoff", callable_=lambda: get_now() - GRACE_PERIOD, type_=DateTime(timezone=True)
 )
 HAS_SUMMARY = PulseRequest.locked_at.is_not(None) & PulseRequest.summary_due_at.is_(None)
-IS_IN_CURRENT_PAIR = exists().where(Pair.id == PulseRequest.pair_id, Pair.ended_at.is_(None))
+# With the OFFSET, PostgreSQL reads the requests newest first and stops at a LIMIT.
+IS_IN_CURRENT_PAIR = (
+    select(Pair.id)
+    .where(Pair.id == PulseRequest.pair_id, Pair.ended_at.is_(None))
+    .offset(inline_number(0))
+    .exists()
+)
 NEWEST_FIRST = (PulseRequest.sent_at.desc(), PulseRequest.id.desc())
 
 STATUS = case((IS_ANSWERED, "answered"), (IS_IN_GRACE_PERIOD, "pending"), else_="missed")
@@ -130,6 +129,7 @@ SELECT_PENDING_PULSES = SELECT_DETAILS.where(
 
 SUMMARIZED_IDS = select(PulseRequest.id).where(HAS_SUMMARY).order_by(*NEWEST_FIRST).correlate(None)
 
+# The latest summarized Pulses of the direct reports and of the caller.
 SELECT_RECENT_SUMMARIES = SELECT_PULSES.where(
     PulseRequest.id.in_(
         union_all(
@@ -152,19 +152,7 @@ SELECT_RECIPIENT_PULSES = SELECT_PULSES.where(IS_TO_RECIPIENT, IS_IN_PAIR)
 
 
 def get_pulse(context: MemberContext, request_id: UUID) -> PulseDetail:
-    pulse = fetch_item(context.session, SELECT_PULSE, PulseDetail, request_id=request_id)
-    if pulse is None:
-        raise NotFoundError("Pulse")
-    return pulse
-
-
-def list_pending_pulses(context: MemberContext) -> list[PulseDetail]:
-    return fetch_items(context.session, SELECT_PENDING_PULSES, PulseDetail)
-
-
-def list_recent_summaries(context: MemberContext) -> list[PulseRead]:
-    """Returns the latest summarized Pulses of the direct reports and the caller, newest first."""
-    return fetch_items(context.session, SELECT_RECENT_SUMMARIES, PulseRead)
+    return fetch_item(context.session, SELECT_PULSE, PulseDetail, "Pulse", request_id=request_id)
 
 
 def list_pair_summaries(session: Session, pair: Pair) -> list[PulseRead]:

@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
+from throughline.core.sql import match_any
 from throughline.models.goals import Goal
 from throughline.models.organizations import Pair
 from throughline.models.pulses import PulsePause, PulseSchedule, ScheduleQuestion, ScheduleRecipient
-from throughline.pulses.sending import match_any
 
 
 def stop_pair_pulses(session: Session, ended_pair_ids: Sequence[UUID]) -> None:

@@ -4,16 +4,10 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
-from throughline.core.errors import NotFoundError
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import PageRequest, fetch_page
-from throughline.core.sql import (
-    aggregate_json,
-    build_json_object,
-    fetch_item,
-    fetch_items,
-    inline_number,
-)
+from throughline.core.rows import fetch_item, fetch_items
+from throughline.core.sql import aggregate_json, build_json_object, inline_number
 from throughline.models.goals import Goal
 from throughline.models.organizations import Membership, Pair
 from throughline.models.pulses import (
@@ -23,7 +17,7 @@ from throughline.models.pulses import (
     ScheduleQuestion,
     ScheduleRecipient,
 )
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID, select_person
+from throughline.organizations.queries import select_person
 from throughline.organizations.schemas import Person
 from throughline.pulses.queries import IS_MANAGER, NEWEST_FIRST, STATUS
 from throughline.pulses.schemas import (
@@ -109,12 +103,13 @@ SELECT_BATCH_RECIPIENTS = (
 
 
 def get_schedule(context: MemberContext, schedule_id: UUID) -> PulseScheduleRead:
-    schedule = fetch_item(
-        context.session, SELECT_SCHEDULE, PulseScheduleRead, schedule_id=schedule_id
+    return fetch_item(
+        context.session,
+        SELECT_SCHEDULE,
+        PulseScheduleRead,
+        "Pulse schedule",
+        schedule_id=schedule_id,
     )
-    if schedule is None:
-        raise NotFoundError("Pulse schedule")
-    return schedule
 
 
 def get_overview(context: MemberContext, page: PageRequest) -> PulseOverview:

@@ -7,10 +7,11 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, any_, bindparam, select, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
+from throughline.core.outbox import publish_event
+from throughline.core.sql import match_any
 from throughline.models.goals import Goal
 from throughline.models.organizations import Pair
 from throughline.models.pulses import PulseFrequency, PulsePause
@@ -41,11 +42,6 @@ class PulseBatch:
     frequency: PulseFrequency | None
     sent_at: datetime
     due_at: datetime
-
-
-def match_any(column: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-    """Binds the array `ids`, because IN takes one per ID and a statement allows 65,535."""
-    return column == any_(bindparam("ids", type_=ARRAY(Uuid)))
 
 
 SELECT_GOALS = select(Goal).where(match_any(Goal.id))
@@ -116,4 +112,5 @@ def send_batches(session: Session, batches: Sequence[PulseBatch]) -> int:
     session.execute(INSERT_QUESTIONS, {"rows": to_json(question_rows).decode()})
     drafts = [NotificationDraft(row.recipient_id, row.id, row.manager_id) for row in inserted]
     send_notifications(session, "pulse_requested", drafts)
+    publish_event(session, "pulse:updated", None, [row.recipient_id for row in inserted])
     return len(request_rows)

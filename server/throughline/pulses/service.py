@@ -10,11 +10,11 @@ from sqlalchemy.dialects.postgresql import insert
 
 from throughline.core.clock import get_now
 from throughline.core.errors import InvalidFieldError, NotFoundError
-from throughline.core.member import MemberContext
-from throughline.core.sql import insert_with_client_id
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
+from throughline.core.rows import insert_with_client_id
+from throughline.core.sql import match_any
 from throughline.models.organizations import Pair
 from throughline.models.pulses import PulsePause, PulseSchedule, ScheduleQuestion, ScheduleRecipient
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID
 from throughline.pulses.recurrence import find_first_occurrence
 from throughline.pulses.schemas import (
     PulseBatchCreate,
@@ -27,7 +27,6 @@ from throughline.pulses.sending import (
     PulseBatch,
     can_ask_about,
     load_goals,
-    match_any,
     send_batches,
 )
 

@@ -4,7 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select, union
+from sqlalchemy import Select, Uuid, bindparam, func, select, union
 
 from throughline.attachments.queries import ATTACHMENTS
 from throughline.cascades.task_columns import (
@@ -14,19 +14,12 @@ from throughline.cascades.task_columns import (
     OUTSTANDING_COUNT,
     OUTSTANDING_OWNERS,
 )
-from throughline.core.errors import NotFoundError
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
-from throughline.core.sql import (
-    aggregate_json,
-    build_contains_pattern,
-    build_json_object,
-    fetch_item,
-    fetch_items,
-)
+from throughline.core.rows import fetch_item
+from throughline.core.sql import aggregate_json, build_contains_pattern, build_json_object
 from throughline.models.tasks import IS_UNFINISHED, Postpone, Task, TaskFollower
 from throughline.organizations.queries import (
-    CURRENT_MEMBERSHIP_ID,
     is_caller_at_or_above,
     select_pair_partner,
     select_person,
@@ -96,27 +89,17 @@ SELECT_TASKS = select(
 
 SELECT_TASK = SELECT_TASKS.where(Task.id == bindparam("task_id"))
 
-FOLLOWED_TASK_IDS = select(TaskFollower.task_id).where(
-    TaskFollower.membership_id == CURRENT_MEMBERSHIP_ID
-)
+FOLLOWED_TASK_IDS = select(func.list_followed_task_ids(type_=Uuid))
 
 # A UNION, because an OR of these two conditions scans the table.
-SELECT_WORKING_SET = SELECT_TASKS.where(
+SELECT_OWNED_AND_FOLLOWED_TASKS = SELECT_TASKS.where(
     Task.id.in_(union(select(Task.id).where(IS_OWNER, IS_UNFINISHED), FOLLOWED_TASK_IDS)),
     IS_UNFINISHED,
 ).order_by(Task.due_date, Task.id)
 
 
 def get_task(context: MemberContext, task_id: UUID) -> TaskRead:
-    task = fetch_item(context.session, SELECT_TASK, TaskRead, task_id=task_id)
-    if task is None:
-        raise NotFoundError("Task")
-    return task
-
-
-def list_working_set(context: MemberContext) -> list[TaskRead]:
-    """Returns every unfinished task that the caller owns or follows."""
-    return fetch_items(context.session, SELECT_WORKING_SET, TaskRead)
+    return fetch_item(context.session, SELECT_TASK, TaskRead, "Task", task_id=task_id)
 
 
 @cache

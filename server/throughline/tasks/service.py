@@ -4,20 +4,24 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
 
 from throughline.cascades import submissions
 from throughline.cascades.tree import lock_cascade_of_task
-from throughline.core.errors import ConflictError, ForbiddenError, InvalidFieldError
+from throughline.core.errors import (
+    ConflictError,
+    InvalidFieldError,
+    require_permission,
+)
 from throughline.core.member import MemberContext
 from throughline.core.outbox import EventName, enqueue_job, publish_event
-from throughline.core.sql import fetch_rows, insert_with_client_id
+from throughline.core.rows import fetch_rows, insert_with_client_id
 from throughline.models.tasks import Postpone, Task, TaskFollower, TaskStatus
 from throughline.notifications.delivery import (
     NotificationDraft,
-    find_reading_manager,
     send_notifications,
 )
-from throughline.organizations.service import check_item_owner
+from throughline.organizations.service import check_item_owner, find_reading_manager
 from throughline.tasks.queries import get_task
 from throughline.tasks.schemas import (
     PostponeCreate,
@@ -39,11 +43,6 @@ def lock_task(context: MemberContext, task_id: UUID) -> TaskRead:
     return get_task(context, task_id)
 
 
-def require_permission(is_permitted: bool, action: str) -> None:
-    if not is_permitted:
-        raise ForbiddenError("not_permitted", f"The caller may not {action} this task")
-
-
 def require_active(task: TaskRead) -> None:
     if task.cancelled_at is not None:
         raise ConflictError("task_cancelled", "The task is cancelled", task)
@@ -53,18 +52,14 @@ def update_columns(context: MemberContext, task_id: UUID, **values: object) -> N
     context.session.connection().execute(UPDATE_TASK, {"task_id": task_id, **values})
 
 
-def find_event_recipients(
-    context: MemberContext, owner_id: UUID, pair_id: UUID | None
-) -> set[UUID]:
-    recipient_ids = {context.membership_id, owner_id}
-    if manager_id := find_reading_manager(context.session, owner_id, pair_id):
-        recipient_ids.add(manager_id)
-    return recipient_ids
+def find_event_recipients(session: Session, owner_id: UUID, pair_id: UUID | None) -> set[UUID]:
+    manager_id = find_reading_manager(session, owner_id, pair_id)
+    return {owner_id, manager_id} if manager_id else {owner_id}
 
 
 def publish_task_update(context: MemberContext, task: TaskRead, *other_events: EventName) -> None:
-    recipient_ids = find_event_recipients(context, task.owner.id, task.pair_id)
-    recipient_ids.update(follower.id for follower in task.followers)
+    recipient_ids = find_event_recipients(context.session, task.owner.id, task.pair_id)
+    recipient_ids |= {context.membership_id, *(follower.id for follower in task.followers)}
     for name in other_events:
         publish_event(context.session, name, task.id, recipient_ids)
     publish_event(context.session, "task:updated", task.id, recipient_ids)
@@ -72,6 +67,10 @@ def publish_task_update(context: MemberContext, task: TaskRead, *other_events: E
 
 def create_task(context: MemberContext, body: TaskCreate) -> None:
     check_item_owner(context, body.owner_id, body.pair_id)
+    insert_task(context, body)
+
+
+def insert_task(context: MemberContext, body: TaskCreate) -> None:
     task = Task(
         id=body.id,
         org_id=context.org_id,
@@ -88,13 +87,13 @@ def create_task(context: MemberContext, body: TaskCreate) -> None:
         context.session.add(TaskFollower(task_id=task.id, membership_id=context.membership_id))
         assignment = NotificationDraft(task.owner_id, task.id, actor_id=context.membership_id)
         send_notifications(context.session, "task_assigned", [assignment])
-    recipient_ids = find_event_recipients(context, task.owner_id, task.pair_id)
-    publish_event(context.session, "task:updated", task.id, recipient_ids)
+    recipient_ids = find_event_recipients(context.session, task.owner_id, task.pair_id)
+    publish_event(context.session, "task:updated", task.id, recipient_ids | {context.membership_id})
 
 
 def update_task(context: MemberContext, task_id: UUID, body: TaskUpdate) -> None:
     task = lock_task(context, task_id)
-    require_permission(task.permissions.can_edit, "edit")
+    require_permission(task.permissions.can_edit, "edit this task")
     if (task.title, task.description) != (body.expected_text.title, body.expected_text.description):
         raise ConflictError("text_changed", "expectedText differs from the stored text", task)
     # A cascade is one decision, so all of its tasks keep the same text.
@@ -110,7 +109,7 @@ def lock_task_in_status(
 ) -> TaskRead:
     task = lock_task(context, task_id)
     require_active(task)
-    require_permission(task.permissions.can_change_status, "complete or reopen")
+    require_permission(task.permissions.can_change_status, "complete or reopen this task")
     if task.status != expected_status:
         raise ConflictError(
             "status_changed", f"expectedStatus is {expected_status}, not {task.status}", task
@@ -149,7 +148,7 @@ def reopen_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -
 def postpone_task(context: MemberContext, task_id: UUID, body: PostponeCreate) -> None:
     task = lock_task(context, task_id)
     require_active(task)
-    require_permission(task.permissions.can_postpone, "postpone")
+    require_permission(task.permissions.can_postpone, "postpone this task")
     if task.status == "done":
         raise ConflictError("status_changed", "A task with status done cannot be postponed", task)
     if task.due_date != body.expected_due_date:
@@ -204,7 +203,7 @@ def unfollow_task(context: MemberContext, task_id: UUID) -> None:
 
 def delete_task(context: MemberContext, task_id: UUID) -> None:
     task = lock_task(context, task_id)
-    require_permission(task.permissions.can_delete, "delete")
+    require_permission(task.permissions.can_delete, "delete this task")
     context.session.execute(delete(Task).where(Task.id == task_id))
     if task.attachments:
         enqueue_job(context.session, "attachments.delete_files")

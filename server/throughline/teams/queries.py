@@ -4,7 +4,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, ScalarSelect, bindparam, func, select
 
-from throughline.core.member import MemberContext
+from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import PageRequest, fetch_page
 from throughline.core.sql import build_json_object, inline_number
 from throughline.models.goals import Goal
@@ -12,7 +12,6 @@ from throughline.models.organizations import Membership, Pair, ReportingLine
 from throughline.models.pulses import PulseRequest
 from throughline.models.tasks import IS_UNFINISHED, Task
 from throughline.models.teams import MemberStatistics
-from throughline.organizations.queries import CURRENT_MEMBERSHIP_ID
 from throughline.teams.schemas import TeamMember, TeamRead
 
 MEMBER_SORT_KEY = (Membership.display_name, Membership.id)

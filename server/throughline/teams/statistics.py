@@ -37,6 +37,9 @@ COUNT_PEOPLE = """
     SELECT count(*) FROM reporting_lines WHERE ancestor_id = membership_id AND depth > 0
 """
 
+# The subquery hides the array's length, for which PostgreSQL would plan every run.
+IS_LISTED = "membership_id = ANY(CAST((SELECT CAST(:membership_ids AS uuid[])) AS uuid[]))"
+
 # DO UPDATE locks an existing row even though its condition is false.
 LOCK_ROWS = text("""
     INSERT INTO member_statistics (membership_id)
@@ -46,12 +49,12 @@ LOCK_ROWS = text("""
 
 RECOMPUTE_ROWS = text(f"""
     UPDATE member_statistics SET ({COLUMNS}) = ({SELECT_COUNTS})
-    WHERE membership_id = ANY(CAST(:membership_ids AS uuid[]))
+    WHERE {IS_LISTED}
 """)
 
 RECOUNT_PEOPLE = text(f"""
     UPDATE member_statistics SET people_led_count = ({COUNT_PEOPLE})
-    WHERE membership_id = ANY(CAST(:membership_ids AS uuid[]))
+    WHERE {IS_LISTED}
 """)
 
 SELECT_STALE_IDS = text(f"""
@@ -62,9 +65,9 @@ SELECT_STALE_IDS = text(f"""
     ORDER BY membership_id
 """)
 
-SELECT_UNLOCKED_IDS = text("""
+SELECT_UNLOCKED_IDS = text(f"""
     SELECT membership_id FROM member_statistics
-    WHERE membership_id = ANY(CAST(:membership_ids AS uuid[])) FOR NO KEY UPDATE SKIP LOCKED
+    WHERE {IS_LISTED} FOR NO KEY UPDATE SKIP LOCKED
 """)
 
 INSERT_MISSING_ROWS = text("""
@@ -82,13 +85,14 @@ def get_period() -> dict[str, datetime]:
 def lock_statistics(session: Session, membership_ids: Sequence[UUID]) -> None:
     """Locks in ID order and creates missing rows."""
     with use_system_role(session):
-        session.execute(LOCK_ROWS, {"membership_ids": list(membership_ids)})
+        session.connection().execute(LOCK_ROWS, {"membership_ids": list(membership_ids)})
 
 
 def recompute_statistics(session: Session, membership_ids: Sequence[UUID]) -> None:
     """The transaction must hold the locks of these rows."""
     with use_system_role(session):
-        session.execute(RECOMPUTE_ROWS, {"membership_ids": list(membership_ids), **get_period()})
+        parameters = {"membership_ids": list(membership_ids), **get_period()}
+        session.connection().execute(RECOMPUTE_ROWS, parameters)
 
 
 def rebuild_locked_rows(session: Session, membership_ids: Sequence[UUID]) -> None:

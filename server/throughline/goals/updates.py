@@ -1,0 +1,68 @@
+"""Records a goal's values."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect, SQLColumnExpression, bindparam, func, select, update
+
+from throughline.core.errors import require_permission
+from throughline.core.member import MemberContext
+from throughline.core.rows import insert_with_client_id
+from throughline.core.sql import inline_number
+from throughline.goals.queries import NEWEST_UPDATE_FIRST
+from throughline.goals.schemas import GoalUpdateCreate
+from throughline.goals.service import lock_goal, publish_goal_update
+from throughline.goals.values import normalize_value
+from throughline.models.goals import Goal, GoalUpdate
+from throughline.notifications.delivery import NotificationDraft, send_notifications
+from throughline.organizations.service import find_reading_manager
+from throughline.teams.statistics import recompute_statistics
+
+
+def select_latest(column: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
+    updates = select(column).where(GoalUpdate.goal_id == Goal.id).correlate(Goal)
+    return updates.order_by(*NEWEST_UPDATE_FIRST).limit(inline_number(1)).scalar_subquery()
+
+
+COPY_LATEST_UPDATE = (
+    update(Goal)
+    .where(Goal.id == bindparam("goal_id"))
+    .values(
+        current_value=func.coalesce(select_latest(GoalUpdate.value), Goal.start_value),
+        confidence=select_latest(GoalUpdate.confidence),
+        last_recorded_at=select_latest(GoalUpdate.recorded_at),
+    )
+)
+
+
+def apply_latest_update(context: MemberContext, goal: Goal) -> None:
+    """Updates the goal's row, and not `goal`. The caller recomputes the owner's statistics."""
+    context.session.flush()
+    context.session.connection().execute(COPY_LATEST_UPDATE, {"goal_id": goal.id})
+    publish_goal_update(context, goal)
+
+
+def alert_if_at_risk(context: MemberContext, goal: Goal, goal_update: GoalUpdate) -> None:
+    if goal_update.confidence != "at_risk":
+        return
+    if manager_id := find_reading_manager(context.session, goal.owner_id, goal.pair_id):
+        alert = NotificationDraft(manager_id, goal.id, context.membership_id, str(goal_update.id))
+        send_notifications(context.session, "goal_at_risk", [alert])
+
+
+def record_value(context: MemberContext, goal_id: UUID, body: GoalUpdateCreate) -> None:
+    goal = lock_goal(context, goal_id)
+    require_permission(goal.owner_id == context.membership_id, "record a value for this goal")
+    goal_update = GoalUpdate(
+        id=body.id,
+        goal_id=goal_id,
+        value=normalize_value(goal.type, body.value, "value"),
+        confidence=body.confidence,
+        comment=body.comment,
+        author_id=context.membership_id,
+        recorded_at=body.client_timestamp,
+    )
+    insert_with_client_id(context.session, goal_update)
+    apply_latest_update(context, goal)
+    alert_if_at_risk(context, goal, goal_update)
+    recompute_statistics(context.session, [goal.owner_id])
