@@ -12,9 +12,12 @@ import {
 import { writeDismissed } from '../store/queueSlice';
 import { selectSnapshot } from '../store/selectors';
 import type { AppStore } from '../store/store';
+import { selectWorkingTasks } from '../store/taskSelectors';
 import { attachFile } from '../usecases/attachments';
 import { signOut } from '../usecases/session';
 import { completeTask } from '../usecases/tasks';
+
+const COMPLETE = 'POST /tasks/{task_id}/complete';
 
 const task = buildTask();
 const photo = {
@@ -80,7 +83,7 @@ test('a completion waits while its proof photo is retried', async () => {
   const { device, store, uploadStore } = await queuePhotoOffline();
   uploadStore.uploadFile.mockRejectedValueOnce(new Error('connection lost'));
   let uploadCountAtCompletion = 0;
-  device.api.setResponse('POST /tasks/{task_id}/complete', () => {
+  device.api.setResponse(COMPLETE, () => {
     uploadCountAtCompletion = uploadStore.uploadFile.mock.calls.length;
     return { ...task, status: 'done' };
   });
@@ -90,6 +93,56 @@ test('a completion waits while its proof photo is retried', async () => {
 
   await waitForEmptyQueue(store);
   expect(uploadCountAtCompletion).toBe(2);
+});
+
+test('a refused proof photo leaves its task open, and lists the completion as not saved', async () => {
+  const { device, store, uploadStore } = await queuePhotoOffline();
+  uploadStore.uploadFile.mockResolvedValue(
+    buildRefusal(415, 'unsupported_file_type'),
+  );
+  device.api.setResponse(COMPLETE, { ...task, status: 'done' });
+  store.dispatch(completeTask(task));
+
+  device.setOnline(true);
+
+  await waitForRejection(store, 'unsupported_file_type');
+  expect(getWrites(store)[1]?.rejection?.code).toBe('earlier_change_rejected');
+  expect(device.api.getRequests(COMPLETE)).toEqual([]);
+  expect(selectWorkingTasks(store.getState())[0]?.status).toBe('open');
+});
+
+describe('while an upload is running', () => {
+  async function startEndlessUpload() {
+    const { device, store, uploadStore } = await queuePhotoOffline();
+    uploadStore.uploadFile.mockReturnValue(new Promise(() => {}));
+    device.setOnline(true);
+    await waitFor(() => expect(uploadStore.uploadFile).toHaveBeenCalled());
+    return { device, store, uploadStore };
+  }
+
+  test('a completion of another task is sent, and one of its own task waits', async () => {
+    const { device, store } = await startEndlessUpload();
+    const otherTask = buildTask({ id: 'task-2' });
+    device.api.setResponse(COMPLETE, { ...otherTask, status: 'done' });
+
+    store.dispatch(completeTask(task));
+    store.dispatch(completeTask(otherTask));
+
+    await waitFor(() => expect(getWrites(store)).toHaveLength(2));
+    expect(device.api.getRequests(COMPLETE).map(({ url }) => url)).toEqual([
+      '/tasks/task-2/complete',
+    ]);
+  });
+
+  test('uploads to other tasks start, up to three in all', async () => {
+    const { store, uploadStore } = await startEndlessUpload();
+
+    for (const id of ['task-2', 'task-3', 'task-4', 'task-5']) {
+      await store.dispatch(attachFile(buildTask({ id }), photo));
+    }
+
+    expect(uploadStore.uploadFile).toHaveBeenCalledTimes(3);
+  });
 });
 
 test('a retried upload repeats its idempotency key', async () => {

@@ -78,7 +78,8 @@ export const attachmentWrites: WriteDefinitions<AttachmentWritePayloads> = {
       updateCachedTask(attachment.taskId, task => {
         task.attachments = unionBy(task.attachments, [attachment], 'id');
       }),
-    isRequiredBy: () => false,
+    // A task must not be completed, or go to approval, without the proof attached before it.
+    isRequiredBy: ({ kind }) => kind === 'completeTask',
     describe: ({ fileName, taskTitle }) => ({
       title: t('writes.uploadAttachment', { fileName, title: taskTitle }),
     }),

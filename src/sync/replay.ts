@@ -1,24 +1,23 @@
-/** Sends queued writes one at a time, in order per entity, for as long as it takes. */
+/** Sends queued writes in order per entity, and retries them without limit. */
+import { partition, uniqBy } from 'lodash-es';
+
 import { isAccessRefusal } from '../api/client';
-import {
-  type ApiError,
-  createApiError,
-  isTransient,
-  toApiError,
-} from '../api/errors';
+import { type ApiError, isTransient, toApiError } from '../api/errors';
 import { selectIsOnline } from '../store/deviceSlice';
-import { writeConfirmed, writeRejected } from '../store/queueSlice';
 import { selectUserWrites } from '../store/selectors';
-import type { AppStore, AppThunk, RootState } from '../store/store';
+import type { AppStore, RootState } from '../store/store';
+import { confirmWrite, rejectWrite } from './settleWrite';
 import { getEntityKey, getWriteDefinition } from './writeDefinitions';
 import type { QueuedWrite } from './writeTypes';
 
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
+/** Uploads can take minutes, so they run beside the other writes, which go one at a time. */
+const MAX_RUNNING_UPLOADS = 3;
 
 export interface ReplayCallbacks {
   onRejected(write: QueuedWrite, error: ApiError): void;
-  /** Called when a replay that settled at least one write has nothing left to send now. */
+  /** Called when a replay that settled at least one write has only uploads or retries left. */
   onSettled(): void;
 }
 
@@ -30,38 +29,8 @@ function getRetryDelay(attemptCount: number): number {
   return delay * (0.75 + Math.random() / 2);
 }
 
-function storeInCurrentScope(write: QueuedWrite, response: unknown): AppThunk {
-  return (dispatch, getState) => {
-    const { user, orgId } = getState().session;
-    if (write.userId === user?.id && write.orgId === orgId) {
-      dispatch(
-        getWriteDefinition(write).storeResponse(response, write.payload),
-      );
-    }
-  };
-}
-
-function rejectWrite(write: QueuedWrite, error: ApiError): AppThunk {
-  return (dispatch, getState) => {
-    if (error.current) {
-      dispatch(storeInCurrentScope(write, error.current));
-    }
-    dispatch(writeRejected({ writeId: write.id, error }));
-    const dependentWrites = selectUserWrites(getState()).filter(
-      later =>
-        !later.rejection &&
-        getEntityKey(later) === getEntityKey(write) &&
-        getWriteDefinition(write).isRequiredBy(later, write.payload),
-    );
-    for (const { id } of dependentWrites) {
-      dispatch(
-        writeRejected({
-          writeId: id,
-          error: createApiError('earlier_change_rejected'),
-        }),
-      );
-    }
-  };
+function isUpload(write: QueuedWrite): boolean {
+  return write.kind === 'uploadAttachment';
 }
 
 /** Returns the function that stops the replay. */
@@ -70,22 +39,44 @@ export function startReplay(
   callbacks: ReplayCallbacks,
 ): () => void {
   const attemptCounts = new Map<string, number>();
+  // Both are by entity key.
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  const runningWrites = new Map<string, QueuedWrite>();
   let previousState = store.getState();
-  let isReplaying = false;
+  let hasSettledWrite = false;
   let isStopped = false;
 
-  function findNextWrite(): QueuedWrite | undefined {
-    const state = store.getState();
-    if (isStopped || !selectIsOnline(state)) {
-      return undefined;
-    }
-    return selectUserWrites(state).find(
-      write => !write.rejection && !retryTimers.has(getEntityKey(write)),
+  function canSend(write: QueuedWrite): boolean {
+    const entityKey = getEntityKey(write);
+    const [uploads, requests] = partition(
+      [...runningWrites.values()],
+      isUpload,
+    );
+    const hasCapacity = isUpload(write)
+      ? uploads.length < MAX_RUNNING_UPLOADS
+      : requests.length === 0;
+    return (
+      hasCapacity &&
+      !runningWrites.has(entityKey) &&
+      !retryTimers.has(entityKey)
     );
   }
 
+  function findNextWrite(): QueuedWrite | undefined {
+    const state = store.getState();
+    if (!selectIsOnline(state)) {
+      return undefined;
+    }
+    const pendingWrites = selectUserWrites(state).filter(
+      write => !write.rejection,
+    );
+    return uniqBy(pendingWrites, getEntityKey).find(canSend);
+  }
+
   function scheduleRetry(write: QueuedWrite): void {
+    if (isStopped) {
+      return;
+    }
     const entityKey = getEntityKey(write);
     const attemptCount = (attemptCounts.get(write.id) ?? 0) + 1;
     attemptCounts.set(write.id, attemptCount);
@@ -102,40 +93,38 @@ export function startReplay(
     attemptCounts.clear();
   }
 
-  /** Returns whether the write left the queue. */
-  async function sendWrite(write: QueuedWrite): Promise<boolean> {
+  async function sendWrite(write: QueuedWrite): Promise<void> {
     const scope = { orgId: write.orgId, idempotencyKey: write.id };
     try {
       const response = await store.dispatch(
         getWriteDefinition(write).send(write.payload, scope),
       );
-      store.dispatch(storeInCurrentScope(write, response));
-      store.dispatch(writeConfirmed(write.id));
+      store.dispatch(confirmWrite(write, response));
     } catch (cause) {
       const error = toApiError(cause);
       if (isTransient(error) || isAccessRefusal(error)) {
-        if (!isStopped) {
-          scheduleRetry(write);
-        }
-        return false;
+        return scheduleRetry(write);
       }
       store.dispatch(rejectWrite(write, error));
       callbacks.onRejected(write, error);
     }
-    return true;
+    hasSettledWrite = true;
   }
 
-  async function replayQueue(): Promise<void> {
-    if (isReplaying) {
+  function replayQueue(): void {
+    if (isStopped) {
       return;
     }
-    isReplaying = true;
-    let hasSettled = false;
     for (let write = findNextWrite(); write; write = findNextWrite()) {
-      hasSettled = (await sendWrite(write)) || hasSettled;
+      const entityKey = getEntityKey(write);
+      runningWrites.set(entityKey, write);
+      sendWrite(write).finally(() => {
+        runningWrites.delete(entityKey);
+        replayQueue();
+      });
     }
-    isReplaying = false;
-    if (hasSettled) {
+    if (hasSettledWrite && [...runningWrites.values()].every(isUpload)) {
+      hasSettledWrite = false;
       callbacks.onSettled();
     }
   }
