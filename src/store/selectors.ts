@@ -1,7 +1,9 @@
 /** Selectors that every feature shares. */
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { api } from '../api/generated';
+import type { QueuedWrite } from '../sync/writeTypes';
 import { getDateInZone, toCalendarDate } from '../utils/dates';
 import { selectNow } from './deviceSlice';
 import { selectMembership } from './sessionSlice';
@@ -46,6 +48,20 @@ export const selectPendingWrites = createSelector(
   [selectOrganizationWrites],
   writes => writes.filter(write => !write.rejection),
 );
+
+/** Selects the pending writes that `predicate` accepts. Other writes leave the result identical. */
+export function createWritesSelector<Write extends QueuedWrite>(
+  predicate: (write: QueuedWrite) => write is Write,
+): (state: RootState) => Write[] {
+  return createSelector(
+    [selectPendingWrites],
+    writes => writes.filter(predicate),
+    {
+      memoize: lruMemoize,
+      memoizeOptions: { resultEqualityCheck: shallowEqual },
+    },
+  );
+}
 
 export function selectRejectedCount(state: RootState): number {
   return (

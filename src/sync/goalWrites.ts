@@ -1,20 +1,14 @@
 import { t } from 'i18next';
 
 import { sendRequest } from '../api/client';
-import {
-  api,
-  type GoalDetail,
-  type GoalUpdateCreate,
-  type GoalUpdateRead,
-} from '../api/generated';
+import { api, type GoalDetail, type GoalUpdateCreate } from '../api/generated';
 import { formatValueWithUnit } from '../i18n/formatGoalValues';
 import { selectMembershipId } from '../store/selectors';
 import { replaceRow, updateSnapshot } from '../store/snapshotCache';
 import type { AppThunk } from '../store/store';
 import type { GoalMeasure } from '../utils/goals';
+import type { UnsentUpdate } from './applyGoalUpdates';
 import type { WriteDefinition, WriteDefinitions } from './writeTypes';
-
-export type UnsentUpdate = Omit<GoalUpdateRead, 'change'>;
 
 export interface GoalWritePayloads {
   recordGoalValue: {

@@ -5,12 +5,15 @@ import { sendRequest } from '../api/client';
 import {
   type AnswerRead,
   api,
+  type GoalDetail,
   type PulseDetail,
   type PulseSubmission,
 } from '../api/generated';
 import { formatValueWithUnit } from '../i18n/formatGoalValues';
 import { replaceRow, updateSnapshot } from '../store/snapshotCache';
 import type { AppThunk } from '../store/store';
+import type { GoalView } from '../utils/goals';
+import { applyGoalUpdates, listPulseChanges } from './applyGoalUpdates';
 import type { WriteDefinition, WriteDefinitions } from './writeTypes';
 
 /** `pulse` is the Pulse as it will be, with the answers in its questions. */
@@ -18,11 +21,23 @@ export interface PulseWritePayloads {
   submitPulse: { pulse: PulseDetail; clientTimestamp: string };
 }
 
-function storeAnsweredPulse(pulse: PulseDetail): AppThunk {
+/** The response lacks the goals' new updates, so they are derived from its answers. */
+function storeAnsweredPulse(
+  pulse: PulseDetail,
+  { clientTimestamp }: PulseWritePayloads['submitPulse'],
+): AppThunk {
+  const applyAnswers = (goal: GoalDetail): GoalView => ({
+    ...applyGoalUpdates(
+      goal,
+      listPulseChanges(pulse, goal.id, clientTimestamp),
+    ),
+    unsentUpdateIds: undefined,
+  });
   return dispatch => {
     dispatch(
-      updateSnapshot(({ pendingPulses }) => ({
+      updateSnapshot(({ pendingPulses, goals }) => ({
         pendingPulses: replaceRow(pendingPulses, pulse, false),
+        goals: goals.map(applyAnswers),
       })),
     );
     dispatch(
