@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
-import type { GoalRead } from '../api/generated';
 import { useGoalPagesInfiniteQuery } from '../api/goalPages';
 import { selectOwnGoals } from '../store/goalSelectors';
 import { useAppSelector } from '../store/hooks';
 import { omitNestedGoals } from '../utils/goals';
+import { filterBySearch } from '../utils/search';
 import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedItems } from './usePagedItems';
 import { useSnapshot } from './useSnapshot';
@@ -26,11 +26,8 @@ export function useGoalList(scope: GoalScope, search: string) {
   const hasSnapshot = snapshotQuery.data !== undefined;
 
   const currentData = useMemo(() => {
-    const searchText = search.normalize('NFC').trim().toLowerCase();
-    const matchesSearch = (goal: GoalRead) =>
-      goal.name.toLowerCase().includes(searchText);
     const matchingOwnGoals = hasSnapshot
-      ? ownGoals.filter(matchesSearch)
+      ? filterBySearch(ownGoals, search, goal => goal.name)
       : undefined;
     const goals = isMine ? matchingOwnGoals : pagedGoals;
     return (

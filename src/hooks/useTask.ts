@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { type TaskRead, useGetTaskQuery } from '../api/generated';
 import { useAppSelector } from '../store/hooks';
 import {
-  selectWorkingTasks,
+  selectWorkingTask,
   selectWritesByTaskId,
 } from '../store/taskSelectors';
 import { applyTaskWrites } from '../sync/applyTaskWrites';
@@ -13,9 +13,7 @@ import type { TaskView } from '../utils/tasks';
 /** Reads a task from the working set or its own cache entry, with unsent writes applied. */
 export function useTask(taskId: string, listedTask?: TaskRead) {
   const writes = useAppSelector(state => selectWritesByTaskId(state)[taskId]);
-  const workingTask = useAppSelector(state =>
-    selectWorkingTasks(state).find(({ id }) => id === taskId),
-  );
+  const workingTask = useAppSelector(state => selectWorkingTask(state, taskId));
   const isUnsentCreate = writes?.some(write => write.kind === 'createTask');
   const query = useGetTaskQuery(isUnsentCreate ? skipToken : { taskId });
   const fetchedTask = query.currentData ?? listedTask;

@@ -1,48 +1,36 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo } from 'react';
+import { isEqual } from 'lodash-es';
+import { shallowEqual } from 'react-redux';
 
 import { useTaskPagesInfiniteQuery } from '../api/taskPages';
 import { useAppSelector } from '../store/hooks';
-import { selectTasksByScope } from '../store/taskSelectors';
-import type { TaskView } from '../utils/tasks';
+import {
+  selectTaskIdsByDueGroup,
+  selectWorkingTask,
+} from '../store/taskSelectors';
+import type { TaskFilter } from '../utils/tasks';
 import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedItems } from './usePagedItems';
 
-export type TaskScope = 'owned' | 'following';
-
-export interface TaskFilter {
-  scope: TaskScope;
-  includeDone: boolean;
-  search: string;
-}
-
-function normalizeForSearch(text: string): string {
-  return text.normalize('NFC').trim().toLowerCase();
-}
-
-/** Unfinished tasks come from the snapshot; done tasks are paged from the server on request. */
-export function useTaskList({ scope, includeDone, search }: TaskFilter) {
-  const scopedTasks = useAppSelector(selectTasksByScope)[scope];
-  const debouncedSearch = useDebouncedValue(search.trim());
+/**
+ * Unfinished tasks come from the snapshot, as IDs, so that a change to one of them does not
+ * re-render the list. Done tasks are paged from the server on request.
+ */
+export function useTaskList(filter: TaskFilter) {
+  const taskIdsByGroup = useAppSelector(
+    state => selectTaskIdsByDueGroup(state, filter),
+    isEqual,
+  );
+  const search = useDebouncedValue(filter.search.trim());
   const doneQuery = useTaskPagesInfiniteQuery(
-    includeDone
-      ? { scope, status: 'done', search: debouncedSearch }
+    filter.includeDone
+      ? { scope: filter.scope, status: 'done', search }
       : skipToken,
   );
-  const { items: fetchedDoneTasks, loadNextPage } = usePagedItems(doneQuery);
-
-  const tasks = useMemo(() => {
-    const searchText = normalizeForSearch(search);
-    const matchesSearch = (task: TaskView) =>
-      normalizeForSearch(task.title).includes(searchText);
-    const workingIds = new Set(scopedTasks.map(task => task.id));
-    return {
-      workingTasks: searchText
-        ? scopedTasks.filter(matchesSearch)
-        : scopedTasks,
-      doneTasks: fetchedDoneTasks?.filter(task => !workingIds.has(task.id)),
-    };
-  }, [scopedTasks, fetchedDoneTasks, search]);
-
-  return { ...tasks, doneQuery, loadNextPage };
+  const { items, loadNextPage } = usePagedItems(doneQuery);
+  const doneTasks = useAppSelector(
+    state => items?.filter(task => !selectWorkingTask(state, task.id)),
+    shallowEqual,
+  );
+  return { taskIdsByGroup, doneTasks, doneQuery, loadNextPage };
 }

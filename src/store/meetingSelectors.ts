@@ -4,13 +4,12 @@ import { groupBy } from 'lodash-es';
 import { applyMeetingWrites, isMeetingWrite } from '../sync/applyMeetingWrites';
 import { isUpcoming, sortByStart, toListItem } from '../utils/meetings';
 import { selectNow } from './deviceSlice';
-import { selectPendingWrites, selectSnapshot } from './selectors';
+import { createWritesSelector, selectSnapshot } from './selectors';
 import type { RootState } from './store';
 
 export const selectWritesByMeetingId = createSelector(
-  [selectPendingWrites],
-  writes =>
-    groupBy(writes.filter(isMeetingWrite), write => write.payload.meetingId),
+  [createWritesSelector(isMeetingWrite)],
+  writes => groupBy(writes, write => write.payload.meetingId),
 );
 
 /** The snapshot's meetings that have not ended yet, earliest first, with unsent writes applied. */

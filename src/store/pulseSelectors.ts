@@ -2,17 +2,15 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { PulseDetail } from '../api/generated';
 import { selectNow } from './deviceSlice';
-import { selectPendingWrites, selectSnapshot } from './selectors';
+import { createWritesSelector, selectSnapshot } from './selectors';
 import type { RootState } from './store';
 
 /** The latest unsent submission of each Pulse. */
 export const selectUnsentPulsesById = createSelector(
-  [selectPendingWrites],
+  [createWritesSelector(write => write.kind === 'submitPulse')],
   (writes): Record<string, PulseDetail | undefined> =>
     Object.fromEntries(
-      writes
-        .filter(write => write.kind === 'submitPulse')
-        .map(({ payload }) => [payload.pulse.id, payload.pulse]),
+      writes.map(({ payload }) => [payload.pulse.id, payload.pulse]),
     ),
 );
 

@@ -1,13 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupBy, sortBy, unionBy } from 'lodash-es';
+import { groupBy, mapValues, sortBy, unionBy } from 'lodash-es';
 
 import { applyTaskWrites, isTaskWrite } from '../sync/applyTaskWrites';
-import { isInWorkingSet, type TaskView } from '../utils/tasks';
+import { filterBySearch } from '../utils/search';
+import {
+  groupByDueDate,
+  isInWorkingSet,
+  type TaskFilter,
+  type TaskView,
+} from '../utils/tasks';
 import {
   selectMembershipId,
   selectOrganizationWrites,
   selectPendingWrites,
   selectSnapshot,
+  selectToday,
 } from './selectors';
 import type { RootState } from './store';
 
@@ -50,6 +57,18 @@ export const selectWorkingTasks = createSelector(
   },
 );
 
+const selectWorkingTasksById = createSelector(
+  [selectWorkingTasks],
+  tasks => new Map(tasks.map(task => [task.id, task])),
+);
+
+export function selectWorkingTask(
+  state: RootState,
+  taskId: string,
+): TaskView | undefined {
+  return selectWorkingTasksById(state).get(taskId);
+}
+
 export const selectTasksByScope = createSelector(
   [selectWorkingTasks, selectMembershipId],
   (tasks, membershipId) => ({
@@ -59,4 +78,23 @@ export const selectTasksByScope = createSelector(
         task.owner.id !== membershipId && isInWorkingSet(task, membershipId),
     ),
   }),
+);
+
+export const selectTasksByDueGroup = createSelector(
+  [
+    (state: RootState, filter: TaskFilter) =>
+      selectTasksByScope(state)[filter.scope],
+    (_state: RootState, filter: TaskFilter) => filter.search,
+    selectToday,
+  ],
+  (tasks, search, today) =>
+    groupByDueDate(
+      filterBySearch(tasks, search, task => task.title),
+      today,
+    ),
+);
+
+export const selectTaskIdsByDueGroup = createSelector(
+  [selectTasksByDueGroup],
+  groups => mapValues(groups, tasks => tasks?.map(task => task.id)),
 );

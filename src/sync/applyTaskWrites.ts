@@ -1,5 +1,5 @@
 import type { TaskRead } from '../api/generated';
-import type { TaskView } from '../utils/tasks';
+import { markCompleted, type TaskView } from '../utils/tasks';
 import { type TaskWritePayloads, taskWrites } from './taskWrites';
 import type { QueuedWrite } from './writeTypes';
 
@@ -7,11 +7,6 @@ type TaskWrite = QueuedWrite<keyof TaskWritePayloads>;
 
 export function isTaskWrite(write: QueuedWrite): write is TaskWrite {
   return write.kind in taskWrites;
-}
-
-export function markCompleted(task: TaskRead, completedAt: string): TaskRead {
-  const status = task.needsApproval ? 'pending_approval' : 'done';
-  return { ...task, status, completedAt };
 }
 
 function applyTaskWrite(

@@ -3,12 +3,12 @@ import { truncate } from 'lodash-es';
 import { v4 as createUuid } from 'uuid';
 
 import type { Person, TaskRead } from '../api/generated';
-import { taskReleased, taskRetained } from '../store/recentTasksSlice';
+import { taskReleased } from '../store/recentTasksSlice';
 import { selectSnapshot } from '../store/selectors';
 import type { AppThunk, RootState } from '../store/store';
-import { markCompleted } from '../sync/applyTaskWrites';
 import { enqueueWrite } from '../sync/enqueueWrite';
 import { getCurrentTimestamp } from '../utils/dates';
+import { markCompleted } from '../utils/tasks';
 import { showToast } from '../utils/toasts';
 
 const COMPLETED_TASK_RETENTION_MS = 1_200;
@@ -67,7 +67,6 @@ export function createTask(fields: NewTask): AppThunk {
 
 export function reopenTask(task: TaskRead): AppThunk {
   return dispatch => {
-    dispatch(taskReleased(task.id));
     dispatch(
       enqueueWrite('reopenTask', {
         task,
@@ -82,7 +81,6 @@ export function completeTask(task: TaskRead): AppThunk {
     const clientTimestamp = getCurrentTimestamp();
     const completedTask = markCompleted(task, clientTimestamp);
     dispatch(enqueueWrite('completeTask', { task, clientTimestamp }));
-    dispatch(taskRetained(completedTask));
     setTimeout(
       () => dispatch(taskReleased(task.id)),
       COMPLETED_TASK_RETENTION_MS,

@@ -1,10 +1,19 @@
+import { groupBy } from 'lodash-es';
+
 import type { TaskRead } from '../api/generated';
-import { countDaysBetween } from './dates';
+import { addDays } from './dates';
 
 /** A task with the unsent writes applied. */
 export type TaskView = TaskRead & { isUnsent?: boolean };
 
 export const DUE_GROUPS = ['overdue', 'today', 'week', 'later'] as const;
+export type DueGroup = (typeof DUE_GROUPS)[number];
+
+export interface TaskFilter {
+  scope: 'owned' | 'following';
+  includeDone: boolean;
+  search: string;
+}
 
 /** `today` is the date in the organization's timezone. */
 export function isOverdue(
@@ -14,14 +23,17 @@ export function isOverdue(
   return task.status !== 'done' && !task.cancelledAt && task.dueDate < today;
 }
 
-export function getDueGroup(
-  dueDate: string,
+export function groupByDueDate<Task extends Pick<TaskRead, 'dueDate'>>(
+  tasks: Task[],
   today: string,
-): (typeof DUE_GROUPS)[number] {
-  if (dueDate <= today) {
-    return dueDate < today ? 'overdue' : 'today';
-  }
-  return countDaysBetween(today, dueDate) <= 7 ? 'week' : 'later';
+): Partial<Record<DueGroup, Task[]>> {
+  const weekEnd = addDays(today, 7);
+  return groupBy(tasks, ({ dueDate }) => {
+    if (dueDate <= today) {
+      return dueDate < today ? 'overdue' : 'today';
+    }
+    return dueDate <= weekEnd ? 'week' : 'later';
+  });
 }
 
 export function isFollowedBy(task: TaskRead, membershipId: string): boolean {
@@ -35,6 +47,11 @@ export function isInWorkingSet(task: TaskRead, membershipId: string): boolean {
     isUnfinished &&
     (task.owner.id === membershipId || isFollowedBy(task, membershipId))
   );
+}
+
+export function markCompleted(task: TaskRead, completedAt: string): TaskRead {
+  const status = task.needsApproval ? 'pending_approval' : 'done';
+  return { ...task, status, completedAt };
 }
 
 export function countUnfinished(tasks: TaskRead[]): number {

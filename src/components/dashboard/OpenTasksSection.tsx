@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '../../store/hooks';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectTasksByScope } from '../../store/taskSelectors';
 import { countUnfinished } from '../../utils/tasks';
 import { TaskRow } from '../tasks/TaskRow';
@@ -14,7 +14,7 @@ const MAX_ROWS = 5;
 export function OpenTasksSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tasks = useAppSelector(selectTasksByScope).owned;
+  const tasks = useFocusedSelector(selectTasksByScope).owned;
 
   if (tasks.length === 0) {
     return (

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { range, uniq } from 'lodash-es';
+import { range } from 'lodash-es';
 
 import { createDevice } from '../../../test/support/device';
 import { buildTask } from '../../../test/support/fixtures';
@@ -15,7 +15,7 @@ jest.mock('../../components/tasks/taskBadges', () => {
   };
 });
 
-test('completing one of 1,000 tasks re-renders no other row', async () => {
+async function completeTaskInLongList(): Promise<void> {
   const tasks = range(1_000, 2_000).map(index =>
     buildTask({ id: `task-${index}`, title: `Task ${index}` }),
   );
@@ -28,9 +28,27 @@ test('completing one of 1,000 tasks re-renders no other row', async () => {
   jest.mocked(getAttentionBadges).mockClear();
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Task 1002' }));
+}
 
-  const renderedTasks = jest
+test('completing one of 1,000 tasks re-renders no other row, on the hidden Dashboard either', async () => {
+  await completeTaskInLongList();
+
+  const renderedTitles = jest
     .mocked(getAttentionBadges)
     .mock.calls.map(([task]) => task.title);
-  expect(uniq(renderedTasks)).toEqual(['Task 1002']);
+  expect(renderedTitles).toEqual(['Task 1002']);
+});
+
+test('a completion lowers the counts of its group and its scope at once', async () => {
+  await completeTaskInLongList();
+
+  expect(screen.getAllByText(/ 999$/)).toHaveLength(2);
+});
+
+test('the Dashboard shows a completion from the Tasks tab when it is focused again', async () => {
+  await completeTaskInLongList();
+
+  await pressLabel('Dashboard');
+
+  expect(screen.getByText('Open tasks · 999')).toBeOnTheScreen();
 });
