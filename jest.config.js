@@ -28,6 +28,8 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],
+  // Timers fire only while a test waits, inside `act`, and none outlives its test file.
+  fakeTimers: { enableGlobally: true },
   testTimeout: 120_000,
   maxWorkers: 3,
 };

@@ -22,7 +22,7 @@ jest.mock('react-native-localize', () => ({
 
 /** Notices from the animation libraries, which expect native views and frames. */
 const LIBRARY_NOTICES =
-  /callbacks in the gesture are worklets|scrollable node handle|not wrapped in act|animatedRef is not initialized/;
+  /callbacks in the gesture are worklets|scrollable node handle|animatedRef is not initialized/;
 
 for (const level of ['warn', 'error'] as const) {
   const log = console[level];

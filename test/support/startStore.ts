@@ -1,6 +1,7 @@
 import '../../src/i18n/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { mapValues } from 'lodash-es';
 
 import { api } from '../../src/api/generated';
 import { signInWithPassword } from '../../src/usecases/session';
@@ -30,8 +31,16 @@ export async function startSignedInStore(device: Device) {
   return store;
 }
 
+/** Returns the parsed value of every key. */
+export async function readStorage(): Promise<Record<string, unknown>> {
+  const stored = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+  return mapValues(stored, text => JSON.parse(text!));
+}
+
 export async function readStorageText(): Promise<string> {
-  return JSON.stringify(
-    await AsyncStorage.getMany(await AsyncStorage.getAllKeys()),
-  );
+  return JSON.stringify(await readStorage());
+}
+
+export function advanceSeconds(seconds: number): Promise<void> {
+  return jest.advanceTimersByTimeAsync(seconds * 1_000);
 }
