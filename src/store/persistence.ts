@@ -4,6 +4,8 @@ import '../api/goalPages';
 import '../api/meetingPages';
 import '../api/taskPages';
 
+import { throttle } from 'lodash-es';
+
 import { api } from '../api/generated';
 import {
   readStoredState,
@@ -13,12 +15,14 @@ import {
 } from '../repositories/storedState';
 import type { Services } from '../services/services';
 import { initialSessionState } from './sessionSlice';
-import { type AppStore, createStore } from './store';
+import { type AppStore, createStore, type RootState } from './store';
 
-/** The pause between two storage writes. It merges the changes of a replay or of typing. */
+/** The minimum interval between two storage writes. It merges the changes of a replay or of typing. */
 const WRITE_INTERVAL_MS = 100;
 
-export async function restoreStore(services: Services) {
+export async function restoreStore(
+  services: Services,
+): Promise<{ store: AppStore; storedKeys: string[] }> {
   const [stored, token] = await Promise.all([
     readStoredState(),
     services.tokenStore.readToken(),
@@ -55,27 +59,22 @@ export function persistStore(
       restored.get(key) ?? { source: null, value: null },
     ]),
   );
-  let isWriting = false;
-  let isDirty = false;
+  let latestWrite = Promise.resolve();
 
-  async function writeChanges() {
-    isDirty = true;
-    if (isWriting) {
-      return;
-    }
-    isWriting = true;
-    while (isDirty) {
-      isDirty = false;
-      const entries = selectStorageEntries(store.getState());
-      await writeStorageChanges(written, entries).then(
-        () => (written = entries),
-        onError,
-      );
-      await new Promise(resolve => setTimeout(resolve, WRITE_INTERVAL_MS));
-    }
-    isWriting = false;
+  async function writeState(state: RootState): Promise<void> {
+    const entries = selectStorageEntries(state);
+    await writeStorageChanges(written, entries);
+    written = entries;
   }
 
-  writeChanges();
-  return store.subscribe(writeChanges);
+  const scheduleWrite = throttle((state: RootState) => {
+    latestWrite = latestWrite.then(() => writeState(state)).catch(onError);
+  }, WRITE_INTERVAL_MS);
+
+  scheduleWrite(store.getState());
+  const unsubscribe = store.subscribe(() => scheduleWrite(store.getState()));
+  return () => {
+    unsubscribe();
+    scheduleWrite.flush();
+  };
 }
