@@ -8,13 +8,24 @@ import { Provider } from 'react-redux';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/ui/ToastHost';
 import { ServicesContext } from './src/context/ServicesContext';
-import { ThemeProvider } from './src/context/ThemeProvider';
+import {
+  PreferredThemeProvider,
+  ThemeProvider,
+} from './src/context/ThemeProvider';
 import { useStartedStore } from './src/hooks/useStartedStore';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { StartFailedScreen } from './src/screens/main/StartFailedScreen';
 import type { Services } from './src/services/services';
 
 export function App({ services }: { services: Services }) {
-  const store = useStartedStore(services);
+  const { store, error, retryStart } = useStartedStore(services);
+  if (error) {
+    return (
+      <ThemeProvider appearance="system">
+        <StartFailedScreen error={error} onRetry={retryStart} />
+      </ThemeProvider>
+    );
+  }
   if (!store) {
     return null;
   }
@@ -23,12 +34,12 @@ export function App({ services }: { services: Services }) {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <Provider store={store}>
-            <ThemeProvider>
+            <PreferredThemeProvider>
               <ErrorBoundary>
                 <RootNavigator />
               </ErrorBoundary>
               <ToastHost />
-            </ThemeProvider>
+            </PreferredThemeProvider>
           </Provider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 
 import { useAppSelector } from '../store/hooks';
+import type { PreferencesState } from '../store/preferencesSlice';
 import { themes } from '../theme/theme';
 import { ThemeContext } from '../theme/useTheme';
 
-export function ThemeProvider({ children }: { children: ReactNode }) {
-  const appearance = useAppSelector(state => state.preferences.appearance);
+export function ThemeProvider({
+  appearance,
+  children,
+}: PreferencesState & { children: ReactNode }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return (
@@ -17,4 +20,10 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       {children}
     </ThemeContext>
   );
+}
+
+/** Applies the appearance that the user chose in Settings. */
+export function PreferredThemeProvider({ children }: { children: ReactNode }) {
+  const appearance = useAppSelector(state => state.preferences.appearance);
+  return <ThemeProvider appearance={appearance}>{children}</ThemeProvider>;
 }

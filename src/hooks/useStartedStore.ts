@@ -1,38 +1,57 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { Services } from '../services/services';
 import type { AppStore } from '../store/store';
 import { startApp } from '../usecases/startApp';
 
+interface Startup {
+  store?: AppStore;
+  error?: unknown;
+}
+
 /**
- * Returns the store once everything persisted is in it, so no screen renders without its data.
+ * `store` is set once everything persisted is in it, so no screen renders without its data.
  * iOS can launch the app in the background while the keychain is locked, so a failed start is
  * repeated when the app becomes active.
  */
-export function useStartedStore(services: Services): AppStore | undefined {
-  const [store, setStore] = useState<AppStore>();
+export function useStartedStore(
+  services: Services,
+): Startup & { retryStart(): void } {
+  const [startup, setStartup] = useState<Startup>({});
+  const retryRef = useRef<() => void>(undefined);
+
   useEffect(() => {
     function attemptStart() {
+      setStartup({});
       return startApp(services).then(
         app => {
-          setStore(app.store);
+          setStartup({ store: app.store });
           return app;
         },
-        error => services.crashReporter.reportError(error),
+        error => {
+          services.crashReporter.reportError(error);
+          setStartup({ error });
+        },
       );
     }
 
-    let startup = attemptStart();
+    let latestAttempt = attemptStart();
+    function retryStart(): void {
+      latestAttempt = latestAttempt.then(app => app ?? attemptStart());
+    }
+
+    retryRef.current = retryStart;
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
-        startup = startup.then(app => app ?? attemptStart());
+        retryStart();
       }
     });
     return () => {
       subscription.remove();
-      startup.then(app => app?.stop());
+      latestAttempt.then(app => app?.stop());
     };
   }, [services]);
-  return store;
+
+  return { ...startup, retryStart: () => retryRef.current?.() };
 }

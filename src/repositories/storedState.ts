@@ -13,13 +13,22 @@ const FORMAT_VERSION = 1;
 
 const MAX_CACHED_QUERIES = 200;
 
-export interface CachedQuery {
+/** A later release wrote the storage. This one must neither read nor overwrite it. */
+export class UnknownFormatError extends Error {
+  constructor(formatVersion: unknown) {
+    super(
+      `The stored formatVersion is ${formatVersion}; expected ${FORMAT_VERSION}`,
+    );
+  }
+}
+
+interface CachedQuery {
   endpointName: string;
   arg: unknown;
   value: unknown;
 }
 
-export interface StoredState {
+interface StoredState {
   keys: string[];
   session?: Omit<SessionState, 'token'>;
   preferences?: PreferencesState;
@@ -74,6 +83,7 @@ export function selectStorageEntries(state: RootState): StorageEntries {
   return entries;
 }
 
+/** Rejects with an UnknownFormatError. */
 export async function readStoredState(): Promise<StoredState> {
   const keys = await AsyncStorage.getAllKeys();
   const stored = keys.length > 0 ? await AsyncStorage.getMany(keys) : {};
@@ -87,6 +97,10 @@ export async function readStoredState(): Promise<StoredState> {
       .map(key => [key.slice(prefix.length), readValue<Value>(key)]);
   }
 
+  const formatVersion = readValue('formatVersion') ?? FORMAT_VERSION;
+  if (formatVersion !== FORMAT_VERSION) {
+    throw new UnknownFormatError(formatVersion);
+  }
   const session = readValue<StoredState['session']>('session');
   const writes = readEntries<QueuedWrite>('queue/').map(([, write]) => write);
   const queries = session
@@ -106,7 +120,7 @@ export async function readStoredState(): Promise<StoredState> {
 export async function writeStorageChanges(
   previous: StorageEntries,
   next: StorageEntries,
-) {
+): Promise<void> {
   const changed = [...next].filter(
     ([key, { source }]) => previous.get(key)?.source !== source,
   );
