@@ -2,7 +2,6 @@ import {
   api,
   type CascadeNode,
   type CascadeRead,
-  type NotificationRead,
   type TaskRead,
 } from './generated';
 import {
@@ -31,16 +30,6 @@ export const cascadePagesApi = api.injectEndpoints({
       query: ({ pageParam }) => buildPageRequest('/approvals', {}, pageParam),
       providesTags: ['cascades'],
     }),
-    notificationPages: build.infiniteQuery<
-      Page<NotificationRead>,
-      void,
-      Cursor
-    >({
-      infiniteQueryOptions,
-      query: ({ pageParam }) =>
-        buildPageRequest('/notifications', {}, pageParam),
-      providesTags: ['notifications'],
-    }),
   }),
 });
 
@@ -48,5 +37,4 @@ export const {
   useCascadePagesInfiniteQuery,
   useChildPagesInfiniteQuery,
   useApprovalPagesInfiniteQuery,
-  useNotificationPagesInfiniteQuery,
 } = cascadePagesApi;

@@ -2,7 +2,10 @@
 import '../api/cascadePages';
 import '../api/goalPages';
 import '../api/meetingPages';
+import '../api/notificationPages';
+import '../api/pulsePages';
 import '../api/taskPages';
+import '../api/teamPages';
 
 import { throttle } from 'lodash-es';
 

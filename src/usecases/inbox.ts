@@ -1,11 +1,11 @@
-import { cascadePagesApi } from '../api/cascadePages';
 import { api, type NotificationPreference } from '../api/generated';
+import { notificationPagesApi } from '../api/notificationPages';
 import type { AppThunk } from '../store/store';
 import { getCurrentTimestamp } from '../utils/dates';
 
 /** Without `notificationId` it marks every notification. */
 function markCachedAsRead(notificationId?: string) {
-  return cascadePagesApi.util.updateQueryData(
+  return notificationPagesApi.util.updateQueryData(
     'notificationPages',
     undefined,
     ({ pages }) => {

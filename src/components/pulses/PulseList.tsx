@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePulsePagesInfiniteQuery } from '../../api/goalPages';
+import { usePulsePagesInfiniteQuery } from '../../api/pulsePages';
 import { PagedList } from '../ui/PagedList';
 import { PulseRow } from './PulseRow';
 

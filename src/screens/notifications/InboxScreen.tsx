@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNotificationPagesInfiniteQuery } from '../../api/cascadePages';
+import { useNotificationPagesInfiniteQuery } from '../../api/notificationPages';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { PermissionPrompt } from '../../components/notifications/PermissionPrompt';
 import { IconButton } from '../../components/ui/IconButton';

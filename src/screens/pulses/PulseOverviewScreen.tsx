@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePulseOverviewPagesInfiniteQuery } from '../../api/goalPages';
+import { usePulseOverviewPagesInfiniteQuery } from '../../api/pulsePages';
 import { RecipientRow } from '../../components/pulses/RecipientRow';
 import { SchedulesSection } from '../../components/pulses/SchedulesSection';
 import { Button } from '../../components/ui/Button';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isNotFound } from '../../api/errors';
 import type { OrgChartNode } from '../../api/generated';
-import { useOrgChartPagesInfiniteQuery } from '../../api/goalPages';
+import { useOrgChartPagesInfiniteQuery } from '../../api/teamPages';
 import { Breadcrumb } from '../../components/team/Breadcrumb';
 import { OrgChartTree } from '../../components/team/OrgChartTree';
 import { ZoomView } from '../../components/team/ZoomView';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type TeamPage, useTeamPagesInfiniteQuery } from '../../api/goalPages';
+import { type TeamPage, useTeamPagesInfiniteQuery } from '../../api/teamPages';
 import { listStatusStats } from '../../components/team/statusStats';
 import { TeamMemberCard } from '../../components/team/TeamMemberCard';
 import { ListCard } from '../../components/ui/Card';
