@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 
 import {
@@ -10,6 +9,7 @@ import {
 } from '../api/generated';
 import { useAppDispatch } from '../store/hooks';
 import { showToast } from '../utils/toasts';
+import { useAppLink } from './useAppLink';
 import { useOnlineAction } from './useOnlineAction';
 
 const CALLBACK_URL = /^throughline:\/\/calendar\/?\?([^#]*)/;
@@ -24,7 +24,7 @@ export function useCalendarConnection() {
   const [completeConnection] = useCompleteCalendarConnectionMutation();
   const [runAction, isConnecting] = useOnlineAction();
 
-  async function submitGrant(code: string, state: string) {
+  async function submitGrant(code: string, state: string): Promise<void> {
     const status = await completeConnection({
       calendarGrant: { code, state },
     }).unwrap();
@@ -34,13 +34,11 @@ export function useCalendarConnection() {
     showToast(t('calendar.connectedToast'));
   }
 
-  const handleUrl = useEffectEvent((url: string | null) => {
-    const queryString = url?.match(CALLBACK_URL)?.[1];
-    if (!url || !queryString || handledUrls.has(url)) {
+  useAppLink(CALLBACK_URL, (parameters, url) => {
+    if (handledUrls.has(url)) {
       return;
     }
     handledUrls.add(url);
-    const parameters = new URLSearchParams(queryString);
     const code = parameters.get('code');
     const state = parameters.get('state');
     if (code && state) {
@@ -50,16 +48,7 @@ export function useCalendarConnection() {
     }
   });
 
-  useEffect(() => {
-    // The system can end the app while the browser is in front.
-    Linking.getInitialURL().then(url => handleUrl(url));
-    const subscription = Linking.addEventListener('url', ({ url }) =>
-      handleUrl(url),
-    );
-    return () => subscription.remove();
-  }, []);
-
-  function connectCalendar(provider: CalendarConnect['provider']) {
+  function connectCalendar(provider: CalendarConnect['provider']): void {
     runAction(async () => {
       const { authorizeUrl } = await requestAuthorization({
         calendarConnect: { provider },
