@@ -18,11 +18,11 @@ import { StartFailedScreen } from './src/screens/main/StartFailedScreen';
 import type { Services } from './src/services/services';
 
 export function App({ services }: { services: Services }) {
-  const { store, error, retryStart } = useStartedStore(services);
-  if (error) {
+  const { store, failure, retryStart } = useStartedStore(services);
+  if (failure) {
     return (
       <ThemeProvider appearance="system">
-        <StartFailedScreen error={error} onRetry={retryStart} />
+        <StartFailedScreen failure={failure} onRetry={retryStart} />
       </ThemeProvider>
     );
   }

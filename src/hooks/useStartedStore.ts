@@ -1,13 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { UnknownFormatError } from '../repositories/storedState';
 import type { Services } from '../services/services';
 import type { AppStore } from '../store/store';
 import { startApp } from '../usecases/startApp';
 
+export type StartFailure = 'unknownFormat' | 'unexpected';
+
 interface Startup {
   store?: AppStore;
-  error?: unknown;
+  failure?: StartFailure;
 }
 
 /**
@@ -31,7 +34,12 @@ export function useStartedStore(
         },
         error => {
           services.crashReporter.reportError(error);
-          setStartup({ error });
+          setStartup({
+            failure:
+              error instanceof UnknownFormatError
+                ? 'unknownFormat'
+                : 'unexpected',
+          });
         },
       );
     }

@@ -19,7 +19,9 @@ import { selectOwnGoals } from '../store/goalSelectors';
 import { selectUpcomingMeetings } from '../store/meetingSelectors';
 import { selectWorkingTasks } from '../store/taskSelectors';
 
-async function createOfflineDevice(storage: object): Promise<Device> {
+async function createOfflineDevice(
+  storage: Record<string, unknown>,
+): Promise<Device> {
   const device = createDevice();
   device.api.setResponse('GET /me/snapshot', NO_RESPONSE);
   device.setOnline(false);

@@ -4,7 +4,7 @@ import { omitBy } from 'lodash-es';
 import { accessRefused, signedOut } from './sessionSlice';
 
 /** Unsubmitted form values, by `userId/orgId/name`. */
-export type DraftsState = Record<string, unknown>;
+type DraftsState = Record<string, unknown>;
 
 export const draftsSlice = createSlice({
   name: 'drafts',

@@ -2,7 +2,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { api } from '../api/generated';
+import { api, type Person } from '../api/generated';
 import type { QueuedWrite } from '../sync/writeTypes';
 import { getDateInZone, toCalendarDate } from '../utils/dates';
 import { selectNow } from './deviceSlice';
@@ -17,6 +17,14 @@ export function selectSnapshot(state: RootState) {
 
 export function selectMembershipId(state: RootState): string {
   return selectMembership(state)?.id ?? '';
+}
+
+export function selectCurrentPerson(state: RootState): Person {
+  const person = selectSnapshot(state)?.member ?? state.session.user;
+  return {
+    id: selectMembershipId(state),
+    displayName: person?.displayName ?? '',
+  };
 }
 
 /** Today's date in the organization's timezone. */

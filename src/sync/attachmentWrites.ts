@@ -13,7 +13,7 @@ import { getTaskEntityKey, updateCachedTask } from './taskWrites';
 import { setUploadProgress } from './uploadProgress';
 import type { WriteDefinitions } from './writeTypes';
 
-export interface Upload {
+interface Upload {
   attachmentId: string;
   taskId: string;
   taskTitle: string;

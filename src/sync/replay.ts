@@ -15,7 +15,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 /** Uploads can take minutes, so they run beside the other writes, which go one at a time. */
 const MAX_RUNNING_UPLOADS = 3;
 
-export interface ReplayCallbacks {
+interface ReplayCallbacks {
   onRejected(write: QueuedWrite, error: ApiError): void;
   /** Called when a replay that settled at least one write has only uploads or retries left. */
   onSettled(): void;
@@ -39,7 +39,7 @@ export function startReplay(
   callbacks: ReplayCallbacks,
 ): () => void {
   const attemptCounts = new Map<string, number>();
-  // Both are by entity key.
+  // `retryTimers` and `runningWrites` are keyed by entity.
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   const runningWrites = new Map<string, QueuedWrite>();
   let previousState = store.getState();
@@ -108,6 +108,7 @@ export function startReplay(
       store.dispatch(rejectWrite(write, error));
       callbacks.onRejected(write, error);
     }
+    attemptCounts.delete(write.id);
     hasSettledWrite = true;
   }
 

@@ -6,7 +6,7 @@ import type {
   AgendaTemplateRead,
   MeetingRead,
 } from '../api/generated';
-import { selectMembershipId } from '../store/selectors';
+import { selectCurrentPerson } from '../store/selectors';
 import type { AppThunk } from '../store/store';
 import { enqueueWrite } from '../sync/enqueueWrite';
 import type { AgendaTarget } from '../sync/meetingWrites';
@@ -17,14 +17,10 @@ function buildTarget(meeting: MeetingRead, item: AgendaItemRead): AgendaTarget {
 
 export function addAgendaItem(meeting: MeetingRead, text: string): AppThunk {
   return (dispatch, getState) => {
-    const author = {
-      id: selectMembershipId(getState()),
-      displayName: getState().session.user!.displayName,
-    };
     const item = {
       id: createUuid(),
       text,
-      author,
+      author: selectCurrentPerson(getState()),
       discussed: false,
       carriedOverFrom: null,
     };

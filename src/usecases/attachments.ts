@@ -1,14 +1,11 @@
-import { difference } from 'lodash-es';
 import { v4 as createUuid } from 'uuid';
 
 import { buildAuthHeaders } from '../api/client';
 import { createApiError } from '../api/errors';
 import { api, type AttachmentRead, type TaskRead } from '../api/generated';
-import type { Services } from '../services/services';
-import type { AppStore, AppThunk } from '../store/store';
+import type { AppThunk } from '../store/store';
 import { enqueueWrite } from '../sync/enqueueWrite';
 import { updateCachedTask } from '../sync/taskWrites';
-import type { QueuedWrite } from '../sync/writeTypes';
 import { getExtension, type LocalFile } from '../utils/files';
 
 /** The server enforces the same values. */
@@ -103,35 +100,4 @@ export function deleteAttachment({
       }),
     );
   };
-}
-
-function getFileKeys(writes: QueuedWrite[]): string[] {
-  return writes.flatMap(write =>
-    write.kind === 'uploadAttachment' ? [write.payload.fileKey] : [],
-  );
-}
-
-/** Deletes each kept file once no write refers to it. Returns the function that stops it. */
-export function startUploadCleanup(
-  store: AppStore,
-  { uploadStore, crashReporter }: Services,
-): () => void {
-  let writes = store.getState().queue.writes;
-
-  function deleteUnqueuedFiles(fileKeys: string[]) {
-    for (const fileKey of difference(fileKeys, getFileKeys(writes))) {
-      uploadStore.deleteFile(fileKey).catch(crashReporter.reportError);
-    }
-  }
-
-  uploadStore
-    .listFileKeys()
-    .then(deleteUnqueuedFiles, crashReporter.reportError);
-  return store.subscribe(() => {
-    const previousWrites = writes;
-    writes = store.getState().queue.writes;
-    if (writes !== previousWrites) {
-      deleteUnqueuedFiles(getFileKeys(previousWrites));
-    }
-  });
 }

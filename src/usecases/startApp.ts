@@ -15,10 +15,10 @@ import { revalidateQueries } from '../store/revalidation';
 import { selectMembershipId } from '../store/selectors';
 import type { AppStore } from '../store/store';
 import { startReplay } from '../sync/replay';
+import { startUploadCleanup } from '../sync/uploadCleanup';
 import { getWriteDefinition } from '../sync/writeDefinitions';
 import type { QueuedWrite } from '../sync/writeTypes';
 import { showToast } from '../utils/toasts';
-import { startUploadCleanup } from './attachments';
 import { clearLocalNotifications } from './localNotifications';
 
 const CLOCK_INTERVAL_MS = 60_000;

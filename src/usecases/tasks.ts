@@ -4,8 +4,8 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Person, TaskRead } from '../api/generated';
 import { taskReleased } from '../store/recentTasksSlice';
-import { selectSnapshot } from '../store/selectors';
-import type { AppThunk, RootState } from '../store/store';
+import { selectCurrentPerson, selectSnapshot } from '../store/selectors';
+import type { AppThunk } from '../store/store';
 import { enqueueWrite } from '../sync/enqueueWrite';
 import { getCurrentTimestamp } from '../utils/dates';
 import { markCompleted } from '../utils/tasks';
@@ -19,11 +19,6 @@ export interface NewTask {
   dueDate: string;
   owner: Person;
   pairId: string | null;
-}
-
-function selectCurrentPerson(state: RootState): Person {
-  const { id, displayName } = selectSnapshot(state)!.member;
-  return { id, displayName };
 }
 
 export function createTask(fields: NewTask): AppThunk {
@@ -66,14 +61,10 @@ export function createTask(fields: NewTask): AppThunk {
 }
 
 export function reopenTask(task: TaskRead): AppThunk {
-  return dispatch => {
-    dispatch(
-      enqueueWrite('reopenTask', {
-        task,
-        clientTimestamp: getCurrentTimestamp(),
-      }),
-    );
-  };
+  return enqueueWrite('reopenTask', {
+    task,
+    clientTimestamp: getCurrentTimestamp(),
+  });
 }
 
 export function completeTask(task: TaskRead): AppThunk {

@@ -1,5 +1,5 @@
 /** A connection that the server accepts and never answers. Import it before axios. */
-export class StalledXmlHttpRequest {
+class StalledXmlHttpRequest {
   timeout = 0;
   ontimeout?: () => void;
 

@@ -2,22 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '../../components/ui/EmptyState';
-import { UnknownFormatError } from '../../repositories/storedState';
+import type { StartFailure } from '../../hooks/useStartedStore';
 import { spacing } from '../../theme/theme';
 import { createStyles } from '../../theme/useTheme';
 
 interface StartFailedScreenProps {
-  error: unknown;
+  failure: StartFailure;
   onRetry(): void;
 }
 
 /** Shown in place of the navigator when the stored data cannot be opened. It needs no store. */
-export function StartFailedScreen({ error, onRetry }: StartFailedScreenProps) {
+export function StartFailedScreen({
+  failure,
+  onRetry,
+}: StartFailedScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.screen}>
-      {error instanceof UnknownFormatError ? (
+      {failure === 'unknownFormat' ? (
         <EmptyState
           icon="update"
           title={t('states.updateTitle')}
