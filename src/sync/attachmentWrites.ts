@@ -13,7 +13,7 @@ import { getTaskEntityKey, updateCachedTask } from './taskWrites';
 import { setUploadProgress } from './uploadProgress';
 import type { WriteDefinitions } from './writeTypes';
 
-export interface Upload {
+interface Upload {
   attachmentId: string;
   taskId: string;
   taskTitle: string;
@@ -78,7 +78,8 @@ export const attachmentWrites: WriteDefinitions<AttachmentWritePayloads> = {
       updateCachedTask(attachment.taskId, task => {
         task.attachments = unionBy(task.attachments, [attachment], 'id');
       }),
-    isRequiredBy: () => false,
+    // A task must not be completed, or go to approval, without the proof attached before it.
+    isRequiredBy: ({ kind }) => kind === 'completeTask',
     describe: ({ fileName, taskTitle }) => ({
       title: t('writes.uploadAttachment', { fileName, title: taskTitle }),
     }),

@@ -3,12 +3,12 @@ import { truncate } from 'lodash-es';
 import { v4 as createUuid } from 'uuid';
 
 import type { Person, TaskRead } from '../api/generated';
-import { taskReleased, taskRetained } from '../store/recentTasksSlice';
-import { selectSnapshot } from '../store/selectors';
-import type { AppThunk, RootState } from '../store/store';
-import { markCompleted } from '../sync/applyTaskWrites';
+import { taskReleased } from '../store/recentTasksSlice';
+import { selectCurrentPerson, selectSnapshot } from '../store/selectors';
+import type { AppThunk } from '../store/store';
 import { enqueueWrite } from '../sync/enqueueWrite';
 import { getCurrentTimestamp } from '../utils/dates';
+import { markCompleted } from '../utils/tasks';
 import { showToast } from '../utils/toasts';
 
 const COMPLETED_TASK_RETENTION_MS = 1_200;
@@ -19,11 +19,6 @@ export interface NewTask {
   dueDate: string;
   owner: Person;
   pairId: string | null;
-}
-
-function selectCurrentPerson(state: RootState): Person {
-  const { id, displayName } = selectSnapshot(state)!.member;
-  return { id, displayName };
 }
 
 export function createTask(fields: NewTask): AppThunk {
@@ -66,15 +61,10 @@ export function createTask(fields: NewTask): AppThunk {
 }
 
 export function reopenTask(task: TaskRead): AppThunk {
-  return dispatch => {
-    dispatch(taskReleased(task.id));
-    dispatch(
-      enqueueWrite('reopenTask', {
-        task,
-        clientTimestamp: getCurrentTimestamp(),
-      }),
-    );
-  };
+  return enqueueWrite('reopenTask', {
+    task,
+    clientTimestamp: getCurrentTimestamp(),
+  });
 }
 
 export function completeTask(task: TaskRead): AppThunk {
@@ -82,7 +72,6 @@ export function completeTask(task: TaskRead): AppThunk {
     const clientTimestamp = getCurrentTimestamp();
     const completedTask = markCompleted(task, clientTimestamp);
     dispatch(enqueueWrite('completeTask', { task, clientTimestamp }));
-    dispatch(taskRetained(completedTask));
     setTimeout(
       () => dispatch(taskReleased(task.id)),
       COMPLETED_TASK_RETENTION_MS,
