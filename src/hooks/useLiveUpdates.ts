@@ -11,8 +11,9 @@ import { revalidateQueries, type Tag } from '../store/revalidation';
 const TAGS_BY_EVENT: Record<string, Tag[]> = {
   'task:updated': ['tasks', 'cascades', 'teams', 'meetings'],
   'approval:changed': ['tasks', 'cascades', 'teams'],
-  'notification:created': ['notifications', 'pulses'],
+  'notification:created': ['notifications'],
   'goal:updated': ['goals', 'teams', 'pulses', 'meetings'],
+  'pulse:updated': ['pulses', 'teams'],
   'pulse:summary-ready': ['pulses', 'teams', 'meetings'],
   'agenda:updated': ['meetings'],
   'meeting:updated': ['meetings'],
