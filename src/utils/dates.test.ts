@@ -16,6 +16,12 @@ test.each([
   expect(isOverdue(buildTask({ dueDate: '2027-03-10' }), today)).toBe(expected);
 });
 
+test('an unknown timezone gives the date of the device at UTC−5', () => {
+  const timestamp = Date.parse('2027-03-10T02:00:00Z');
+
+  expect(getDateInZone(timestamp, 'Europe/Atlantis')).toBe('2027-03-09');
+});
+
 test.each([
   ['2090-03-09', 'Yesterday'],
   ['2090-03-11', 'Tomorrow'],

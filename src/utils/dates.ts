@@ -5,20 +5,27 @@ import { memoize } from 'lodash-es';
 const MONDAY = 1;
 const FRIDAY = 5;
 
-const getZoneFormat = memoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat('en-US', {
+/** Returns undefined for a `timeZone` that Hermes rejects: on iOS, aliases such as `US/Eastern`. */
+const findZoneFormat = memoize((timeZone: string) => {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
-    }),
-);
+    });
+  } catch {
+    return undefined;
+  }
+});
 
+/** Returns the device's date when the device does not know `timeZone`. */
 export function getDateInZone(timestamp: number, timeZone: string): string {
-  const [month, day, year] = getZoneFormat(timeZone)
-    .format(timestamp)
-    .split('/');
+  const zoneFormat = findZoneFormat(timeZone);
+  if (!zoneFormat) {
+    return toCalendarDate(timestamp);
+  }
+  const [month, day, year] = zoneFormat.format(timestamp).split('/');
   return `${year}-${month}-${day}`;
 }
 
