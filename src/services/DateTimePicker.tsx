@@ -1,4 +1,7 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 export interface DateTimePickerProps {
@@ -11,27 +14,64 @@ export interface DateTimePickerProps {
   onClose(): void;
 }
 
-/** A dialog on Android, which closes with the choice; inline on iOS. */
-export function DateTimePicker({
-  colorScheme,
+/** The library's component reopens the dialog on every render, which resets the selection. */
+function DialogPicker({
+  mode,
+  value,
+  minimumDate,
   onChange,
   onClose,
-  ...props
 }: DateTimePickerProps) {
-  const isInline = Platform.OS === 'ios';
-  const inlineDisplay = props.mode === 'date' ? 'inline' : 'spinner';
+  const handleDismiss = useEffectEvent(onClose);
+  const handleSelection = useEffectEvent((selectedValue: Date) => {
+    onClose();
+    onChange(selectedValue);
+  });
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      onDismiss: () => handleDismiss(),
+      onValueChange: (_event, selectedValue) => handleSelection(selectedValue),
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+  return null;
+}
+
+function InlinePicker({
+  mode,
+  value,
+  minimumDate,
+  colorScheme,
+  accessibilityLabel,
+  onChange,
+}: DateTimePickerProps) {
   return (
     <NativeDateTimePicker
-      {...props}
-      display={isInline ? inlineDisplay : 'default'}
+      mode={mode}
+      value={value}
+      minimumDate={minimumDate}
+      accessibilityLabel={accessibilityLabel}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       themeVariant={colorScheme}
-      onDismiss={onClose}
-      onValueChange={(_event, value) => {
-        if (!isInline) {
-          onClose();
-        }
-        onChange(value);
-      }}
+      onValueChange={(_event, selectedValue) => onChange(selectedValue)}
     />
+  );
+}
+
+/** A dialog on Android, which closes with the selection; inline on iOS. */
+export function DateTimePicker(props: DateTimePickerProps) {
+  return Platform.OS === 'android' ? (
+    <DialogPicker {...props} />
+  ) : (
+    <InlinePicker {...props} />
   );
 }
