@@ -30,7 +30,7 @@ function isDevelopmentSource(source) {
   );
 }
 
-function checkBundle(platform) {
+function buildBundle(platform) {
   const bundleFile = path.join(outputDirectory, `${platform}.js`);
   const options = {
     platform,
@@ -44,21 +44,14 @@ function checkBundle(platform) {
     'bundle',
     ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]),
   );
+  return bundleFile;
+}
 
-  const { sources } = JSON.parse(fs.readFileSync(`${bundleFile}.map`, 'utf8'));
-  const developmentSources = sources.filter(isDevelopmentSource);
-  if (developmentSources.length > 0) {
-    throw new Error(
-      `The ${platform} bundle contains ${developmentSources.join(', ')}`,
-    );
-  }
-
-  // The flags are those of React Native's release build, which moves debug data to a source map.
-  const compilerDirectory = path.dirname(
-    require.resolve('hermes-compiler/package.json'),
-  );
+/** Compiles with the flags of React Native's release build, which moves debug data to a source map. */
+function compileBytecode(bundleFile) {
+  const bytecodeFile = `${bundleFile}.hbc`;
   const compiler = path.join(
-    compilerDirectory,
+    path.dirname(require.resolve('hermes-compiler/package.json')),
     'hermesc',
     HERMES_DIRECTORIES[process.platform],
     'hermesc',
@@ -69,10 +62,24 @@ function checkBundle(platform) {
     '-emit-binary',
     '-output-source-map',
     '-out',
-    `${bundleFile}.hbc`,
+    bytecodeFile,
     bundleFile,
   ]);
-  const { size } = fs.statSync(`${bundleFile}.hbc`);
+  return bytecodeFile;
+}
+
+function checkBundle(platform) {
+  const bundleFile = buildBundle(platform);
+
+  const { sources } = JSON.parse(fs.readFileSync(`${bundleFile}.map`, 'utf8'));
+  const developmentSources = sources.filter(isDevelopmentSource);
+  if (developmentSources.length > 0) {
+    throw new Error(
+      `The ${platform} bundle contains ${developmentSources.join(', ')}`,
+    );
+  }
+
+  const { size } = fs.statSync(compileBytecode(bundleFile));
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
   if (size > MAX_BYTECODE_BYTES) {
     throw new Error(

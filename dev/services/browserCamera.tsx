@@ -35,13 +35,13 @@ function Viewfinder({ ref, isActive, onReady, onError }: ViewfinderProps) {
   useEffect(() => {
     if (isActive) {
       const video = videoRef.current!;
-      const opening = openStream();
-      opening.then(
+      const streamPromise = openStream();
+      streamPromise.then(
         stream => (video.srcObject = stream),
         () => reportError(),
       );
       return () => {
-        opening.then(closeStream, () => undefined);
+        streamPromise.then(closeStream, () => undefined);
       };
     }
   }, [isActive]);

@@ -60,7 +60,7 @@ const DOWNLOAD = {
   headers: {},
 };
 
-function answerFetch(status: number, body: object = {}) {
+function stubFetchResponse(status: number, body: object = {}) {
   const response = Promise.resolve({
     info: () => ({ status }),
     text: () => JSON.stringify(body),
@@ -74,7 +74,7 @@ async function pressTakePhoto(isGranted: boolean) {
   jest
     .mocked(VisionCamera.requestCameraPermission)
     .mockResolvedValue(isGranted);
-  answerFetch(201, buildAttachment());
+  stubFetchResponse(201, buildAttachment());
   const device = createDevice(
     { tasks: [task] },
     {
@@ -162,7 +162,7 @@ test('cancelling the picker is not an error', async () => {
 
 test('a downloaded file opens again without a request', async () => {
   const cache = createDownloadCache();
-  answerFetch(200);
+  stubFetchResponse(200);
   await cache.getFileUri(DOWNLOAD);
 
   expect(await cache.getFileUri(DOWNLOAD)).toBe(
@@ -172,7 +172,7 @@ test('a downloaded file opens again without a request', async () => {
 });
 
 test('an error response is not cached as the file', async () => {
-  answerFetch(404);
+  stubFetchResponse(404);
 
   await expect(
     createDownloadCache().getFileUri(DOWNLOAD),

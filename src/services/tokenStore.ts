@@ -6,16 +6,18 @@ export interface TokenStore {
   deleteToken(): Promise<void>;
 }
 
-const service = 'com.throughline.app.session';
+const KEYCHAIN_SERVICE = 'com.throughline.app.session';
 
 export const keychainTokenStore: TokenStore = {
   async readToken() {
-    const credentials = await Keychain.getGenericPassword({ service });
+    const credentials = await Keychain.getGenericPassword({
+      service: KEYCHAIN_SERVICE,
+    });
     return credentials ? credentials.password : null;
   },
   async writeToken(token) {
     const result = await Keychain.setGenericPassword('session', token, {
-      service,
+      service: KEYCHAIN_SERVICE,
       accessible: Keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
     });
     if (!result) {
@@ -23,6 +25,6 @@ export const keychainTokenStore: TokenStore = {
     }
   },
   async deleteToken() {
-    await Keychain.resetGenericPassword({ service });
+    await Keychain.resetGenericPassword({ service: KEYCHAIN_SERVICE });
   },
 };
