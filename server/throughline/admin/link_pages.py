@@ -22,8 +22,10 @@ from throughline.auth.schemas import MIN_PASSWORD_LENGTH, NewPassword
 from throughline.core.dependencies import DatabaseSession
 from throughline.core.schemas import Language
 from throughline.models.accounts import User
+from throughline.organizations.service import list_memberships
 
 APP_SIGN_IN_URL = "throughline://sign-in"
+ADMIN_SIGN_IN_PATH = "/admin/sign-in"
 
 password_adapter = TypeAdapter(NewPassword)
 
@@ -31,28 +33,38 @@ router = APIRouter(route_class=PageRoute)
 
 
 def render_link_page(
-    request: Request, template: str, user: User, status_code: int = 200, **values: object
+    request: Request,
+    template: str,
+    user: User,
+    status_code: int = 200,
+    *,
+    app_url: str = APP_SIGN_IN_URL,
+    admin_url: str | None = None,
+    invitation: OpenInvitation | None = None,
 ) -> Response:
     response = render_page(
         request,
         template,
-        None,
         language=user.locale,
         messages=load_messages(user.locale),
         email=user.email,
         min_length=MIN_PASSWORD_LENGTH,
         is_invalid=status_code == 422,
-        **{"app_url": APP_SIGN_IN_URL, "admin_url": None} | values,
+        app_url=app_url,
+        admin_url=admin_url,
+        invitation=invitation,
     )
     response.status_code = status_code
     return response
 
 
-def render_expired(request: Request, message_key: str) -> Response:
-    accepted = [tag.strip()[:2] for tag in request.headers.get("Accept-Language", "").split(",")]
-    language = cast(
-        Language, negotiate_locale(accepted, get_args(Language), aliases={"no": "nb"}) or "en"
-    )
+def negotiate_language(request: Request) -> Language:
+    codes = [tag.strip()[:2] for tag in request.headers.get("Accept-Language", "").split(",")]
+    return cast(Language, negotiate_locale(codes, get_args(Language), aliases={"no": "nb"}) or "en")
+
+
+def render_expired_page(request: Request, message_key: str) -> Response:
+    language = negotiate_language(request)
     messages = load_messages(language)
     response = render_page(
         request,
@@ -75,7 +87,7 @@ def render_invitation(
     """`token` lets the app or the admin pages link a Google or Microsoft account."""
     token_parameter = {"invitation": token} if token else {}
     app_query = urlencode({"orgId": invitation.organization.id, **token_parameter})
-    admin_url = f"/admin/sign-in?{urlencode(token_parameter)}"
+    admin_url = f"{ADMIN_SIGN_IN_PATH}?{urlencode(token_parameter)}"
     return render_link_page(
         request,
         template,
@@ -91,7 +103,7 @@ def render_invitation(
 def show_invitation(request: Request, session: DatabaseSession, token: str) -> Response:
     invitation = find_invitation_by_token(session, get_settings(request), token)
     if invitation is None:
-        return render_expired(request, "invitation_expired")
+        return render_expired_page(request, "invitation_expired")
     return render_invitation(request, "invitation.html", invitation, token)
 
 
@@ -101,7 +113,7 @@ def accept_invitation(
 ) -> Response:
     invitation = find_invitation_by_token(session, get_settings(request), token)
     if invitation is None:
-        return render_expired(request, "invitation_expired")
+        return render_expired_page(request, "invitation_expired")
     try:
         password = password_adapter.validate_python(form.get("password"))
     except ValidationError:
@@ -114,7 +126,7 @@ def accept_invitation(
 def show_password_reset(request: Request, session: DatabaseSession, token: str) -> Response:
     user = find_reset_user(session, get_settings(request), token)
     if user is None:
-        return render_expired(request, "reset_expired")
+        return render_expired_page(request, "reset_expired")
     return render_link_page(request, "password_reset.html", user)
 
 
@@ -124,10 +136,12 @@ def submit_password_reset(
 ) -> Response:
     user = find_reset_user(session, get_settings(request), token)
     if user is None:
-        return render_expired(request, "reset_expired")
+        return render_expired_page(request, "reset_expired")
     try:
         password = password_adapter.validate_python(form.get("password"))
     except ValidationError:
         return render_link_page(request, "password_reset.html", user, 422)
     reset_password(session, get_settings(request), user, password)
-    return render_link_page(request, "password_saved.html", user)
+    is_admin = any(item.role == "admin" for item in list_memberships(session, user.id))
+    admin_url = ADMIN_SIGN_IN_PATH if is_admin else None
+    return render_link_page(request, "password_saved.html", user, admin_url=admin_url)

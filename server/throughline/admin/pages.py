@@ -114,6 +114,7 @@ class PageRoute(APIRoute):
             except UnauthorizedError:
                 return redirect_to("/admin/sign-in")
             except (ApiError, RequestValidationError) as error:
-                return render_page(request, "error.html", error=error)
+                is_admin_page = request.url.path.startswith("/admin")
+                return render_page(request, "error.html", error, is_admin_page=is_admin_page)
 
         return handle_page_request

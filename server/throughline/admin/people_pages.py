@@ -105,6 +105,11 @@ def resend_invitation(admin: Admin, membership_id: UUID, _form: SubmittedForm) -
     )
 
 
+@router.get("/people/{membership_id}/revoke")
+def show_revocation_form(admin: Admin, membership_id: UUID) -> Response:
+    return render_person(admin, "revoke.html", membership_id)
+
+
 @router.post("/people/{membership_id}/revoke")
 def revoke_invitation(admin: Admin, membership_id: UUID, _form: SubmittedForm) -> Response:
     return admin.submit_form(

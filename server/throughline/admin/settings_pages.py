@@ -1,24 +1,32 @@
-"""The organization's settings and agenda templates."""
-
-from uuid import UUID
+"""The organization's settings."""
 
 from fastapi import Response
-from fastapi.datastructures import FormData
 
 from throughline.admin.admin_request import Admin, AdminRequest, create_admin_router
 from throughline.admin.error_texts import METHOD_NAMES
 from throughline.admin.pages import SubmittedForm
 from throughline.auth.provider_sign_in import list_sign_in_methods
 from throughline.core.schemas import get_timezone_names
-from throughline.meetings import templates
-from throughline.meetings.schemas import AgendaTemplateWrite
 from throughline.models.organizations import Organization
+from throughline.people.organization_settings import update_settings
 from throughline.people.schemas import OrganizationSettings
-from throughline.people.service import update_settings
 
 LANGUAGE_NAMES = {"en": "English", "nb": "Norwegian", "sv": "Swedish", "fi": "Finnish"}
+TIMEZONE_AREAS = (
+    "Africa/", "America/", "Antarctica/", "Arctic/", "Asia/",
+    "Atlantic/", "Australia/", "Europe/", "Indian/", "Pacific/",
+)  # fmt: skip
 
 router = create_admin_router()
+
+
+def list_timezone_options(selected_name: object) -> dict[str, str]:
+    """Omits unselected aliases such as `US/Eastern`, which Hermes rejects on iOS."""
+    return {
+        name: name.replace("_", " ")
+        for name in sorted(get_timezone_names())
+        if name.startswith(TIMEZONE_AREAS) or name in ("UTC", selected_name)
+    }
 
 
 def render_settings(
@@ -30,7 +38,7 @@ def render_settings(
         error,
         form=values,
         methods={method: METHOD_NAMES[method] for method in methods},
-        timezones={name: name.replace("_", " ") for name in sorted(get_timezone_names())},
+        timezones=list_timezone_options(values.get("timezone")),
         languages=LANGUAGE_NAMES,
     )
 
@@ -55,59 +63,3 @@ def save_settings(admin: Admin, form: SubmittedForm) -> Response:
         notice="saved",
         render_error=lambda error: render_settings(admin, values, error),
     )
-
-
-def parse_template(form: FormData) -> AgendaTemplateWrite:
-    items = [line for line in str(form.get("items", "")).splitlines() if line.strip()]
-    return AgendaTemplateWrite.model_validate({"name": form.get("name"), "items": items})
-
-
-@router.get("/templates")
-def show_templates(admin: Admin) -> Response:
-    with admin.begin_transaction() as context:
-        agenda_templates = templates.list_templates(context)
-    return admin.render_page("templates.html", templates=agenda_templates)
-
-
-@router.get("/templates/new")
-def show_new_template(admin: Admin) -> Response:
-    return admin.render_page("template.html", template_id=None)
-
-
-@router.post("/templates/new")
-def create_template(admin: Admin, form: SubmittedForm) -> Response:
-    return admin.submit_form(
-        lambda context: templates.create_template(context, parse_template(form)),
-        next_path="templates",
-        notice="saved",
-        render_error=lambda error: admin.render_page(
-            "template.html", error, form=form, template_id=None
-        ),
-    )
-
-
-@router.get("/templates/{template_id}")
-def show_template(admin: Admin, template_id: UUID) -> Response:
-    with admin.begin_transaction() as context:
-        template = templates.load_template(context, template_id)
-    form = {"name": template.name, "items": "\n".join(template.items)}
-    return admin.render_page("template.html", form=form, template_id=template_id)
-
-
-@router.post("/templates/{template_id}")
-def update_template(admin: Admin, template_id: UUID, form: SubmittedForm) -> Response:
-    return admin.submit_form(
-        lambda context: templates.update_template(context, template_id, parse_template(form)),
-        next_path="templates",
-        notice="saved",
-        render_error=lambda error: admin.render_page(
-            "template.html", error, form=form, template_id=template_id
-        ),
-    )
-
-
-@router.post("/templates/{template_id}/delete")
-def delete_template(admin: Admin, template_id: UUID, _form: SubmittedForm) -> Response:
-    with admin.begin_transaction() as context:
-        templates.delete_template(context, template_id)
-    return admin.redirect_with_notice("templates", "deleted")

@@ -46,7 +46,10 @@ router = APIRouter(prefix="/admin", route_class=PageRoute)
 
 
 def render_sign_in(
-    request: Request, error: Exception | None = None, form: FormData | None = None
+    request: Request,
+    error: Exception | None = None,
+    form: FormData | None = None,
+    invitation_token: str = "",
 ) -> Response:
     return render_page(
         request,
@@ -54,7 +57,7 @@ def render_sign_in(
         error,
         form=form or {},
         providers=list_configured_providers(get_settings(request)),
-        invitation=request.query_params.get("invitation", ""),
+        invitation=invitation_token,
     )
 
 
@@ -77,8 +80,8 @@ def show_organizations(request: Request, session: DatabaseSession) -> Response:
 
 
 @router.get("/sign-in")
-def show_sign_in(request: Request) -> Response:
-    return render_sign_in(request)
+def show_sign_in(request: Request, invitation: str = "") -> Response:
+    return render_sign_in(request, invitation_token=invitation)
 
 
 @router.post("/sign-in")
@@ -142,7 +145,7 @@ def complete_provider_sign_in(
                 request, sign_in_with_provider(session, runtime.settings, provider, body)
             )
     except ApiError as error:
-        return render_sign_in(request, error)
+        return render_sign_in(request, error, invitation_token=invitation_token)
 
 
 @router.get("/forgot-password")

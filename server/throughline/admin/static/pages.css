@@ -9,7 +9,9 @@
 * { box-sizing: border-box; }
 body { margin: 0; background: var(--page); color: var(--text); font: 15px/1.45 -apple-system, 'Segoe UI', Roboto, sans-serif; overflow-wrap: break-word; }
 h1, h2, p, ul { margin: 0; }
-h1 { font-size: 24px; }
+ul { padding-left: 20px; }
+li + li { margin-top: 4px; }
+h1 { min-width: 0; font-size: 24px; }
 h2 { font-size: 17px; }
 a { color: var(--tone); font-weight: 600; text-decoration: none; }
 a:hover { text-decoration: underline; }
@@ -22,13 +24,17 @@ main.centered { max-width: 432px; padding-top: 64px; }
 .centered > img { align-self: center; }
 .column { display: flex; flex-direction: column; gap: 16px; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; }
-.fill { flex: 1; }
-.brand { padding-block: 12px; margin-right: 16px; color: var(--text); font-size: 17px; }
+.heading { justify-content: space-between; }
+.fill { flex: 1; min-width: 0; }
+.brand { flex-wrap: nowrap; min-width: 0; padding-block: 12px; margin-right: 16px; color: var(--text); font-size: 17px; }
+.brand span { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+nav { display: flex; flex: 1; gap: 12px; }
 nav a { padding: 16px 6px 14px; border-bottom: 2px solid transparent; color: var(--muted); white-space: nowrap; }
 nav a[aria-current] { border-color: var(--solid); color: var(--tone); }
 .card { padding: 20px; border: 1px solid var(--border); border-radius: 12px; background: var(--card); }
 .narrow { max-width: 560px; }
 .grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 280px), 1fr)); gap: 16px; }
+.tiles { display: grid; grid-template-columns: repeat(3, 1fr); gap: 16px; }
 .muted { color: var(--muted); font-size: 13px; }
 .numeral { font-size: 28px; font-weight: 700; }
 .field { display: flex; flex-direction: column; gap: 4px; margin: 0; padding: 0; border: 0; }
@@ -37,6 +43,10 @@ nav a[aria-current] { border-color: var(--solid); color: var(--tone); }
 .choice { display: flex; align-items: center; gap: 10px; min-height: 44px; }
 .field > .choice { font-size: inherit; font-weight: 400; }
 input, select, textarea { min-height: 44px; padding: 10px 12px; border: 1px solid var(--border); border-radius: 8px; background: var(--input); color: inherit; font: inherit; font-size: 16px; }
+::placeholder { color: var(--muted); opacity: 1; }
+select { padding-right: 36px; background: var(--input) url('chevron.svg') no-repeat right 12px center; appearance: none; }
+input[type='file'] { padding: 6px; }
+::file-selector-button { margin-right: 12px; padding: 6px 12px; border: 1px solid var(--border); border-radius: 6px; background: var(--page); color: var(--text); font: inherit; font-size: 15px; font-weight: 600; cursor: pointer; }
 input[type='checkbox'] { width: 20px; min-height: 20px; margin: 0; accent-color: var(--solid); }
 [aria-invalid] { border-color: #dc2828; }
 .button { display: inline-flex; align-items: center; justify-content: center; min-height: 44px; padding: 8px 18px; border: 1px solid transparent; border-radius: 8px; background: var(--solid); color: var(--on-solid); font: inherit; font-weight: 700; text-align: center; cursor: pointer; }
@@ -53,3 +63,22 @@ th, td { padding: 10px 16px; text-align: left; }
 th { color: var(--muted); font-size: 12px; letter-spacing: 0.5px; text-transform: uppercase; }
 td { border-top: 1px solid var(--border); }
 del { color: var(--muted); }
+
+@media (max-width: 720px) {
+  header > .row { row-gap: 0; }
+  .brand { flex: 1; margin-right: 0; }
+  nav { flex-basis: 100%; order: 1; justify-content: space-between; gap: 0; overflow-x: auto; }
+  nav a { padding: 11px 4px; font-size: 14px; }
+  main { padding-block: 20px; }
+  main.centered { padding-top: 40px; }
+  .card:not(.table) { padding: 16px; }
+  .tiles { gap: 8px; }
+  .tiles > .card { padding: 12px; }
+  .people tr { display: grid; grid-template-columns: minmax(0, 1fr) auto; gap: 2px 8px; padding: 12px 16px; }
+  .people tr:first-child { display: none; }
+  .people tr:nth-child(n + 3) { border-top: 1px solid var(--border); }
+  .people td { padding: 0; border: 0; }
+  .people td:last-child { grid-area: 1 / 2; }
+  .people td[data-label] { grid-column: 1 / -1; font-size: 13px; }
+  .people td[data-label]::before { content: attr(data-label) ': '; color: var(--muted); }
+}

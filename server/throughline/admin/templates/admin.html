@@ -3,8 +3,8 @@
 {% block body %}
 <header>
   <div class="row">
-    <a class="brand row" href="/admin"><img src="/static/logo.svg" width="28" height="28" alt="">{{ organization.name }}</a>
-    <nav class="row fill">
+    <a class="brand row" href="/admin"><img src="/static/logo.svg" width="28" height="28" alt=""><span>{{ organization.name }}</span></a>
+    <nav>
       {% for path, label in [("people", "People"), ("import", "Import"), ("templates", "Agenda templates"), ("settings", "Settings")] %}
       <a href="{{ base_path }}/{{ path }}" {% if path == section %}aria-current="page"{% endif %}>{{ label }}</a>
       {% endfor %}
@@ -13,7 +13,7 @@
   </div>
 </header>
 <main class="column">
-  <div class="row"><h1 class="fill">{{ self.title() }}</h1>{% block actions %}{% endblock %}</div>
+  <div class="row heading"><h1>{{ self.title() }}</h1>{% block actions %}{% endblock %}</div>
   {% include "notices.html" %}
   {% block content %}{% endblock %}
 </main>

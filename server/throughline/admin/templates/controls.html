@@ -4,6 +4,14 @@
 <form method="post" action="{{ action }}">{{ csrf_field() }}<button class="button {{ style }}">{{ label }}</button></form>
 {% endmacro %}
 
+{% macro confirmation_form(message, label, cancel_url) %}
+<form method="post" class="card column narrow">
+  {{ csrf_field() }}
+  <p>{{ message }}</p>
+  <div class="row"><button class="button danger">{{ label }}</button><a class="button secondary" href="{{ cancel_url }}">Cancel</a></div>
+</form>
+{% endmacro %}
+
 {% macro field_message(name, hint=None) %}
 {% if name in errors %}<p class="danger" role="alert" id="{{ name }}-message">{{ errors[name] }}</p>
 {% elif hint %}<p class="muted" id="{{ name }}-message">{{ hint }}</p>{% endif %}

@@ -8,14 +8,14 @@
   <button class="button secondary">Search</button>
 </form>
 {% if people.items %}
-<div class="card table">
+<div class="card table people">
   <table>
     <tr><th>Name</th><th>Manager</th><th>Role</th><th>Status</th></tr>
     {% for person in people.items %}
     <tr>
       <td><a href="{{ base_path }}/people/{{ person.id }}">{{ person.display_name }}</a><p class="muted">{{ person.email }}</p></td>
-      <td>{{ person.manager_name or "–" }}</td>
-      <td>{{ person.role | title }}</td>
+      <td data-label="Manager">{{ person.manager_name or "–" }}</td>
+      <td data-label="Role">{{ person.role | title }}</td>
       <td>{{ controls.status_badge(person) }}</td>
     </tr>
     {% endfor %}

@@ -14,7 +14,7 @@
 <div class="row">
   {% if person.invitation_expires_at %}
   {{ controls.post_button(person_path ~ "/resend", "Resend invitation", "secondary") }}
-  {{ controls.post_button(person_path ~ "/revoke", "Revoke invitation", "danger") }}
+  <a class="button danger" href="{{ person_path }}/revoke">Revoke invitation…</a>
   {% else %}
   <a class="button danger" href="{{ person_path }}/deactivate">Deactivate…</a>
   {% endif %}

@@ -12,5 +12,5 @@
   </div>
   <div class="row"><button class="button">Save</button><a class="button secondary" href="{{ base_path }}/templates">Cancel</a></div>
 </form>
-{% if template_id %}{{ controls.post_button(base_path ~ "/templates/" ~ template_id ~ "/delete", "Delete template", "danger") }}{% endif %}
+{% if template_id %}<div><a class="button danger" href="{{ base_path }}/templates/{{ template_id }}/delete">Delete…</a></div>{% endif %}
 {% endblock %}
