@@ -1,7 +1,5 @@
 """What the Google and Microsoft calendar clients share: types, errors and the OAuth exchange."""
 
-import hashlib
-from base64 import urlsafe_b64encode
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
@@ -10,6 +8,7 @@ from urllib.parse import urlencode
 from uuid import UUID
 
 import httpx2
+from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from pydantic import BaseModel, ValidationError
 
 from throughline.gateways.call_links import is_web_url
@@ -25,7 +24,7 @@ ProviderSettings = GoogleCalendarSettings | MicrosoftCalendarSettings
 
 
 class CalendarError(Exception):
-    """A failure that a later sync may not meet."""
+    """A failure that the next sync retries."""
 
     def __init__(self, message: str, retry_after_seconds: int = 0) -> None:
         super().__init__(message)
@@ -127,11 +126,6 @@ def send_event_request(client: httpx2.Client, method: str, url: str, **options: 
         raise
 
 
-def compute_code_challenge(code_verifier: str) -> str:
-    """The S256 method of RFC 7636."""
-    return urlsafe_b64encode(hashlib.sha256(code_verifier.encode()).digest()).decode().rstrip("=")
-
-
 def build_authorize_url(
     settings: ProviderSettings, redirect_uri: str, state: str, code_verifier: str, **parameters: str
 ) -> str:
@@ -140,7 +134,7 @@ def build_authorize_url(
         "redirect_uri": redirect_uri,
         "response_type": "code",
         "state": state,
-        "code_challenge": compute_code_challenge(code_verifier),
+        "code_challenge": create_s256_code_challenge(code_verifier),
         "code_challenge_method": "S256",
     }
     return f"{settings.authorize_url}?{urlencode(query | parameters)}"

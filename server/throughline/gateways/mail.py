@@ -7,7 +7,6 @@ from fastapi_mail import (
     FastMail,
     MessageSchema,
     MessageType,
-    MultipartSubtypeEnum,
 )
 from pydantic import NameEmail
 
@@ -32,9 +31,7 @@ def build_connection_config(smtp: SmtpSettings) -> ConnectionConfig:
     )
 
 
-def send_email(
-    settings: Settings, *, recipient: str, subject: str, text: str, html: str | None = None
-) -> None:
+def send_email(settings: Settings, *, recipient: str, subject: str, text: str) -> None:
     """Blocks until the SMTP server accepts the message, so it cannot run on an event loop."""
     if settings.smtp is None:
         raise UnavailableError("mail_not_configured", "SMTP__HOST is not set")
@@ -43,7 +40,5 @@ def send_email(
         subject=" ".join(subject.split()),
         body=text,
         subtype=MessageType.plain,
-        alternative_body=html,
-        multipart_subtype=MultipartSubtypeEnum.alternative if html else MultipartSubtypeEnum.mixed,
     )
     asyncio.run(FastMail(build_connection_config(settings.smtp)).send_message(message))

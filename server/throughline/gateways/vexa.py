@@ -29,7 +29,7 @@ class VexaError(Exception):
 
 
 class Bot(BaseModel):
-    """Vexa calls this a meeting: one bot's visit to one call."""
+    """Vexa calls this a meeting: one bot's session in one call."""
 
     id: int
     platform: str
@@ -110,7 +110,7 @@ def find_running_bot(settings: NotetakerSettings, link: CallLink) -> Bot | None:
 
 
 def find_newest_bot(settings: NotetakerSettings, link: CallLink) -> Bot | None:
-    """Returns None when no bot has visited `link`, or when the newest transcript is erased."""
+    """Returns None when no bot has joined `link`, or when the newest transcript is erased."""
     path = f"/transcripts/{link.platform}/{quote(link.native_meeting_id, safe='')}"
     try:
         return parse_body(Bot, send_request(settings, "GET", path))

@@ -15,7 +15,7 @@ from throughline.people.reorganization import apply_roster_changes
 from throughline.people.roster import (
     Roster,
     RosterEntry,
-    find_line_problems,
+    find_line_errors,
     has_admin,
     lock_roster,
 )
@@ -106,9 +106,9 @@ def assign_manager(
 
 def check_changed_roster(plan: ImportPlan, rows_by_id: dict[UUID, CsvRow]) -> None:
     roster = plan.changed_roster
-    for id, problem in find_line_problems(roster).items():
+    for id, error_code in find_line_errors(roster).items():
         line_number = rows_by_id[id].line_number if id in rows_by_id else 0
-        plan.errors.append(RowError(line_number, problem, roster[id].email))
+        plan.errors.append(RowError(line_number, error_code, roster[id].email))
     if not has_admin(roster):
         plan.errors.append(RowError(0, "last_admin", ""))
 

@@ -11,7 +11,7 @@ from throughline.core.errors import NotFoundError
 from throughline.models.organizations import Membership, Organization
 from throughline.organizations.service import create_organization
 from throughline.people.reorganization import apply_roster_changes
-from throughline.people.roster import RosterEntry, find_by_email, lock_roster
+from throughline.people.roster import RosterEntry, find_entry_by_email, lock_roster
 from throughline.people.schemas import OrganizationSettings, PersonInvite
 from throughline.settings import Settings
 
@@ -33,7 +33,7 @@ def restore_admin(session: Session, settings: Settings, org_id: UUID, admin: Per
         raise NotFoundError(f"Organization {org_id}")
     organization.allowed_sign_in = sorted({*organization.allowed_sign_in, "password"})
     roster = lock_roster(session, org_id)
-    entry = find_by_email(roster, admin.email) or RosterEntry(
+    entry = find_entry_by_email(roster, admin.email) or RosterEntry(
         uuid4(), admin.email, admin.name, None, True
     )
     apply_roster_changes(session, org_id, roster, [replace(entry, is_admin=True, active=True)])

@@ -13,7 +13,7 @@ from throughline.models.accounts import User
 from throughline.models.organizations import Membership
 from throughline.organizations.reporting_lines import MAX_REPORTING_LEVELS
 
-LineProblem = Literal["reporting_cycle", "line_too_deep"]
+LineErrorCode = Literal["reporting_cycle", "line_too_deep"]
 
 
 @dataclass(frozen=True)
@@ -50,7 +50,7 @@ def lock_roster(session: Session, org_id: UUID) -> dict[UUID, RosterEntry]:
         return {row.id: RosterEntry(*row) for row in session.execute(statement)}
 
 
-def find_by_email(roster: Roster, email: str) -> RosterEntry | None:
+def find_entry_by_email(roster: Roster, email: str) -> RosterEntry | None:
     return next((entry for entry in roster.values() if entry.email == email), None)
 
 
@@ -58,7 +58,7 @@ def has_admin(roster: Roster) -> bool:
     return any(entry.is_admin and entry.active for entry in roster.values())
 
 
-def find_line_problem(roster: Roster, entry: RosterEntry) -> LineProblem | None:
+def find_line_error(roster: Roster, entry: RosterEntry) -> LineErrorCode | None:
     manager_id = entry.manager_id
     for _ in range(MAX_REPORTING_LEVELS):
         if manager_id is None:
@@ -69,14 +69,14 @@ def find_line_problem(roster: Roster, entry: RosterEntry) -> LineProblem | None:
     return "line_too_deep"
 
 
-def find_line_problems(roster: Roster) -> dict[UUID, LineProblem]:
-    """People below a cycle have no top either, so cycles are reported alone."""
-    problems = {
-        entry.id: problem
+def find_line_errors(roster: Roster) -> dict[UUID, LineErrorCode]:
+    """Returns only the cycles if there are any, because everyone below a cycle is too deep too."""
+    error_codes = {
+        entry.id: error_code
         for entry in roster.values()
-        if (problem := find_line_problem(roster, entry))
+        if (error_code := find_line_error(roster, entry))
     }
-    cycles: dict[UUID, LineProblem] = {
-        id: problem for id, problem in problems.items() if problem == "reporting_cycle"
+    cycles: dict[UUID, LineErrorCode] = {
+        id: error_code for id, error_code in error_codes.items() if error_code == "reporting_cycle"
     }
-    return cycles or problems
+    return cycles or error_codes

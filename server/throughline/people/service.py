@@ -1,38 +1,28 @@
-"""What an admin does to people and to the organization."""
+"""Invites, changes and deactivates people, for an admin."""
 
 from collections.abc import Sequence
 from dataclasses import replace
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
-
 from throughline.auth.invitations import send_invitations
-from throughline.auth.provider_sign_in import list_sign_in_methods
 from throughline.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from throughline.core.member import MemberContext
-from throughline.core.outbox import publish_access_change
-from throughline.models.organizations import Membership, Organization
 from throughline.people.directory import get_person
-from throughline.people.reorganization import (
-    apply_roster_changes,
-    has_transferable_work,
-    transfer_work,
-)
+from throughline.people.reorganization import apply_roster_changes
 from throughline.people.roster import (
     Roster,
     RosterEntry,
-    find_by_email,
-    find_line_problems,
+    find_entry_by_email,
+    find_line_errors,
     has_admin,
     lock_roster,
 )
 from throughline.people.schemas import (
     Deactivation,
-    OrganizationSettings,
     PersonInvite,
     PersonUpdate,
 )
-from throughline.settings import Settings
+from throughline.people.work_transfer import has_transferable_work, transfer_work
 
 
 def get_active_entry(roster: Roster, membership_id: UUID) -> RosterEntry:
@@ -45,7 +35,7 @@ def get_active_entry(roster: Roster, membership_id: UUID) -> RosterEntry:
 def resolve_email(roster: Roster, field: str, email: str | None) -> UUID | None:
     if email is None:
         return None
-    entry = find_by_email(roster, email)
+    entry = find_entry_by_email(roster, email)
     if entry is None or not entry.active:
         raise InvalidFieldError(field, "unknown_person", f"{field} is not an active member")
     return entry.id
@@ -55,8 +45,8 @@ def apply_checked_changes(
     context: MemberContext, roster: Roster, changes: Sequence[RosterEntry], line_field: str
 ) -> None:
     changed_roster = {**roster, **{entry.id: entry for entry in changes}}
-    if problem := next(iter(find_line_problems(changed_roster).values()), None):
-        raise InvalidFieldError(line_field, problem, f"{line_field} causes {problem}")
+    if error_code := next(iter(find_line_errors(changed_roster).values()), None):
+        raise InvalidFieldError(line_field, error_code, f"{line_field} causes {error_code}")
     if not has_admin(changed_roster):
         raise ConflictError("last_admin", "The organization must keep an active admin")
     apply_roster_changes(context.session, context.org_id, roster, changes)
@@ -65,7 +55,7 @@ def apply_checked_changes(
 def invite_person(context: MemberContext, body: PersonInvite) -> None:
     """Also reactivates a deactivated member."""
     roster = lock_roster(context.session, context.org_id)
-    existing = find_by_email(roster, body.email)
+    existing = find_entry_by_email(roster, body.email)
     if existing and existing.active:
         raise InvalidFieldError("email", "already_member", "email is already an active member")
     manager_id = resolve_email(roster, "managerEmail", body.manager_email)
@@ -129,22 +119,3 @@ def revoke_invitation(context: MemberContext, membership_id: UUID) -> None:
     """Deactivates the person, who could otherwise sign in with a verified email and no link."""
     require_open_invitation(context, membership_id)
     deactivate_person(context, membership_id, Deactivation())
-
-
-def update_settings(context: MemberContext, settings: Settings, body: OrganizationSettings) -> None:
-    if context.sign_in_method not in body.allowed_sign_in:
-        raise InvalidFieldError(
-            "allowedSignIn", "own_method_excluded", f"allowedSignIn lacks {context.sign_in_method}"
-        )
-    organization = context.session.get_one(Organization, context.org_id)
-    if set(organization.allowed_sign_in) - set(body.allowed_sign_in):
-        members = select(Membership.id).where(
-            Membership.org_id == context.org_id, Membership.active
-        )
-        publish_access_change(context.session, context.session.scalars(members))
-    organization.name = body.name
-    organization.timezone = body.timezone
-    organization.notes_language = body.notes_language
-    organization.allowed_sign_in = [
-        method for method in list_sign_in_methods(settings) if method in body.allowed_sign_in
-    ]
