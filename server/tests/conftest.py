@@ -3,6 +3,7 @@
 from dataclasses import replace
 from uuid import uuid4
 
+import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
@@ -15,20 +16,27 @@ from dev.databases import (
     get_database_url,
     prepare_database,
 )
+from dev.mocks.language_model import create_language_model_mock
 from dev.people import seed_organization
 from tests.support.dispatcher import RecordingDispatcher
+from tests.support.mailbox import run_mailbox
 from tests.support.members import MANAGER_BY_NAME, Member, Organization
+from tests.support.owners import build_unique_name
+from tests.support.servers import serve_in_thread
 from throughline.app import create_app
 from throughline.core.clock import get_now
 from throughline.core.database import create_restricted_engine
 from throughline.core.runtime import Runtime
-from throughline.settings import Settings
+from throughline.settings import LanguageModelSettings, Settings
+
+hypothesis.settings.register_profile("untimed", deadline=None, database=None)
+hypothesis.settings.load_profile("untimed")
 
 
 @pytest.fixture(scope="session")
 def database_name():
     check_servers()
-    name = f"throughline_test_{uuid4().hex[:12]}"
+    name = build_unique_name()
     prepare_database(name)
     yield name
     drop_database(name)
@@ -91,14 +99,14 @@ def client(runtime):
 def create_members(runtime, client):
     """Creates an organization from a mapping of name to manager name, and signs everyone in."""
 
-    def create(manager_by_name, *, name="Acme", email_domain=None, **options):
+    def create_organization(manager_by_name, *, name="Acme", email_domain=None, **options):
         email_domain = email_domain or f"{uuid4().hex[:8]}.example"
         people = seed_organization(
             runtime, name, manager_by_name, email_domain=email_domain, **options
         )
         return {name: Member(person, client, runtime) for name, person in people.items()}
 
-    return create
+    return create_organization
 
 
 @pytest.fixture
@@ -117,3 +125,18 @@ def time_machine(time_machine):
     """The library's fixture, started at the present so that `shift` works at once."""
     time_machine.move_to(get_now())
     return time_machine
+
+
+@pytest.fixture
+def mailbox():
+    with run_mailbox() as mailbox:
+        yield mailbox
+
+
+@pytest.fixture
+def language_model():
+    """The state of a running mock, whose `settings` point at it."""
+    mock = create_language_model_mock()
+    with serve_in_thread(mock) as url:
+        mock.state.settings = LanguageModelSettings(base_url=url, model="mock", api_key="test-key")
+        yield mock.state

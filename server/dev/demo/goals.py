@@ -275,8 +275,8 @@ def seed_goal(runtime: Runtime, people: dict[str, SeededPerson], goal: DemoGoal)
             service.set_primary(context, body.id, is_primary=True)
         for week, value in enumerate(goal.values[:-1] if goal.is_in_pulse else goal.values, 1):
             is_last = week == len(goal.values)
-            is_doubtful = week == len(goal.values) - 1 and goal.confidence != "on_track"
-            earlier_confidence: Confidence = "uncertain" if is_doubtful else "on_track"
+            is_uncertain = week == len(goal.values) - 1 and goal.confidence != "on_track"
+            earlier_confidence: Confidence = "uncertain" if is_uncertain else "on_track"
             goal_update = GoalUpdateCreate(
                 value=Decimal(str(value)),
                 confidence=goal.confidence if is_last else earlier_confidence,

@@ -3,12 +3,11 @@
 from fastapi import FastAPI
 
 from dev.environment import SMTP_PORT
-from dev.mocks import fixtures, meeting_fixtures
+from dev.mocks import fixtures
 from dev.mocks.google_calendar import create_google_calendar_mock
 from dev.mocks.identity_provider import MockIdentityProvider
 from dev.mocks.language_model import create_language_model_mock
 from dev.mocks.mailbox import create_mailbox
-from dev.mocks.meeting_notes import summarize_meeting
 from dev.mocks.microsoft_calendar import create_microsoft_calendar_mock
 from dev.mocks.vexa import create_vexa_mock
 from throughline.core.runtime import create_runtime
@@ -19,13 +18,10 @@ def create_mocks_app() -> FastAPI:
     app = FastAPI()
     app.state.runtime = create_runtime(Settings())
     app.include_router(fixtures.router)
-    app.include_router(meeting_fixtures.router)
-    language_model = create_language_model_mock()
-    language_model.state.responders["MeetingNotesOutput"] = summarize_meeting
     app.mount("/google-sign-in", MockIdentityProvider("google").app)
     app.mount("/microsoft-sign-in", MockIdentityProvider("microsoft").app)
     app.mount("/mailbox", create_mailbox(SMTP_PORT))
-    app.mount("/language-model", language_model)
+    app.mount("/language-model", create_language_model_mock())
     app.mount("/vexa", create_vexa_mock())
     app.mount("/google-calendar", create_google_calendar_mock())
     app.mount("/microsoft-calendar", create_microsoft_calendar_mock())

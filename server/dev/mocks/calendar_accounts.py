@@ -1,7 +1,7 @@
 """The accounts, consent page and token endpoint that both calendar mocks share.
 
-`app.state.calendars` is a MockCalendars. A teammate reads an account's events at
-`GET /accounts/{email}/events`, and changes them through `/api` with `Bearer access:{email}`.
+`app.state.calendars` is a MockCalendars. An account's events are listed at
+`GET /accounts/{email}/events`, and changed through `/api` with `Bearer access:{email}`.
 """
 
 import json
@@ -12,11 +12,11 @@ from typing import Annotated, Any
 from urllib.parse import urlencode
 from uuid import uuid4
 
+from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from fastapi import Depends, FastAPI, Form, HTTPException, Request
 from fastapi.responses import HTMLResponse, JSONResponse, RedirectResponse, Response
 
 from throughline.calendars.service import build_app_url
-from throughline.gateways.calendar import compute_code_challenge
 
 Event = dict[str, Any]
 
@@ -61,7 +61,7 @@ class MockCalendars:
         grant = self.grants_by_code.pop(form["code"], None)
         if grant is None or grant["redirect_uri"] != form["redirect_uri"]:
             return None
-        if grant["code_challenge"] != compute_code_challenge(form["code_verifier"]):
+        if grant["code_challenge"] != create_s256_code_challenge(form["code_verifier"]):
             return None
         tokens = {"access_token": f"access:{grant['email']}", "scope": grant["scope"]}
         if grant.get("access_type") == "offline" or "offline_access" in grant["scope"]:

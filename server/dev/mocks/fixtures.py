@@ -1,10 +1,14 @@
-"""Lets a browser test create an organization of its own."""
+"""Lets a browser test create what the API cannot: an organization, and a past meeting."""
 
+from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 from fastapi import APIRouter
 
+from dev.past_meetings import seed_past_meeting
 from dev.people import PASSWORD, seed_organization
+from throughline.core.clock import get_now
 from throughline.core.dependencies import CurrentRuntime
 from throughline.core.schemas import Schema, SignInMethod
 
@@ -32,3 +36,13 @@ def create_organization(runtime: CurrentRuntime, body: OrganizationFixture) -> d
         }
         for name, person in people.items()
     }
+
+
+class PastMeetingFixture(Schema):
+    pair_id: UUID
+
+
+@router.post("/past-meetings")
+def create_past_meeting(runtime: CurrentRuntime, body: PastMeetingFixture) -> dict[str, UUID]:
+    starts_at = get_now() - timedelta(weeks=1)
+    return {"id": seed_past_meeting(runtime, body.pair_id, starts_at, has_generated_notes=True)}

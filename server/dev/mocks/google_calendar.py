@@ -17,7 +17,7 @@ from dev.mocks.calendar_accounts import (
 router = APIRouter(prefix="/api/calendars/primary/events")
 
 
-def read_time(value: dict[str, str]) -> datetime:
+def parse_time(value: dict[str, str]) -> datetime:
     return datetime.fromisoformat(value.get("dateTime") or f"{value['date']}T00:00Z")
 
 
@@ -44,7 +44,7 @@ async def list_events(
     items = [
         render_event(event, account.email)
         for event in events[offset:end]
-        if read_time(event["end"]) > time_min and read_time(event["start"]) < time_max
+        if parse_time(event["end"]) > time_min and parse_time(event["start"]) < time_max
     ]
     return {"items": items, "nextPageToken": str(end)} if end < len(events) else {"items": items}
 

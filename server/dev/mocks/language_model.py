@@ -2,7 +2,7 @@
 
 `app.state.requests` records the request bodies. `app.state.scripted_replies` is consumed first:
 an item is an output object, "truncate", "refuse", "throttle", "hang" or an HTTP status such as 500.
-Otherwise `app.state.responders` maps the schema name to a function of the user content.
+Otherwise the reply is computed from the user content.
 """
 
 import json
@@ -10,6 +10,8 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.responses import JSONResponse
+
+from dev.mocks.meeting_notes import summarize_meeting
 
 CONFIDENCE_PHRASES = {
     "on_track": "is on track",
@@ -28,6 +30,12 @@ def summarize_pulse(user_content: str) -> dict[str, Any]:
         sentences.append(goal["comment"])
     sentences += [answer["answer"] for answer in pulse["answers"]]
     return {"summary": " ".join(sentence[:200] for sentence in sentences if sentence)}
+
+
+RESPONDER_BY_SCHEMA_NAME = {
+    "PulseSummaryOutput": summarize_pulse,
+    "MeetingNotesOutput": summarize_meeting,
+}
 
 
 def create_completion(
@@ -63,7 +71,6 @@ def create_language_model_mock() -> FastAPI:
     app = FastAPI()
     app.state.requests = []
     app.state.scripted_replies = []
-    app.state.responders = {"PulseSummaryOutput": summarize_pulse}
 
     @app.post("/chat/completions")
     async def complete_chat(request: Request) -> JSONResponse:
@@ -73,7 +80,7 @@ def create_language_model_mock() -> FastAPI:
         app.state.requests.append(body)
         if app.state.scripted_replies:
             return await create_reply(request, app.state.scripted_replies.pop(0))
-        responder = app.state.responders.get(body["response_format"]["json_schema"]["name"])
+        responder = RESPONDER_BY_SCHEMA_NAME.get(body["response_format"]["json_schema"]["name"])
         if responder is None:
             return create_error(400)
         return await create_reply(request, responder(body["messages"][-1]["content"]))

@@ -36,12 +36,11 @@ class Message(Schema):
     to: str
     subject: str
     text: str
-    html: str | None
 
 
-def get_body(email: EmailMessage, subtype: str) -> str | None:
-    part = email.get_body((subtype,))
-    return part.get_content() if part else None
+def get_plain_text(email: EmailMessage) -> str:
+    part = email.get_body(("plain",))
+    return part.get_content() if part else ""
 
 
 class MessageStore:
@@ -50,9 +49,9 @@ class MessageStore:
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:
         email = message_from_bytes(envelope.original_content or b"", policy=policy.default)
-        text, html = get_body(email, "plain") or "", get_body(email, "html")
+        text = get_plain_text(email)
         for recipient in envelope.rcpt_tos:
-            message = Message(to=recipient, subject=str(email["Subject"]), text=text, html=html)
+            message = Message(to=recipient, subject=str(email["Subject"]), text=text)
             self.messages.insert(0, message)
         return "250 OK"
 

@@ -18,12 +18,12 @@ from dev.mocks.calendar_accounts import (
 router = APIRouter(prefix="/api/me")
 
 
-def read_time(value: dict[str, str]) -> datetime:
+def parse_time(value: dict[str, str]) -> datetime:
     return datetime.fromisoformat(value["dateTime"]).replace(tzinfo=UTC)
 
 
 def render_time(value: dict[str, str]) -> dict[str, str]:
-    return {"dateTime": read_time(value).strftime("%Y-%m-%dT%H:%M:%S.%f0"), "timeZone": "UTC"}
+    return {"dateTime": parse_time(value).strftime("%Y-%m-%dT%H:%M:%S.%f0"), "timeZone": "UTC"}
 
 
 def render_event(account: MockAccount, event_id: str) -> Event:
@@ -49,7 +49,7 @@ async def list_events(
     events = [
         render_event(account, event_id)
         for event_id, event in account.events.items()
-        if read_time(event["end"]) > starts_at and read_time(event["start"]) < ends_at
+        if parse_time(event["end"]) > starts_at and parse_time(event["start"]) < ends_at
     ]
     end = offset + account.page_size
     page: dict[str, Any] = {"value": events[offset:end]}

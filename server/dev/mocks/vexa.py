@@ -1,4 +1,4 @@
-"""A Vexa notetaker whose bots visit a scripted call.
+"""A Vexa notetaker whose bots join a scripted call.
 
 A bot advances one status every `seconds_per_status`; with None it moves only when a test sets
 `app.state.bots[id].status`. It fails to join FAILING_CALL_URL. `app.state.scripted_failures` holds
@@ -17,8 +17,8 @@ from throughline.core.clock import get_now
 from throughline.gateways.call_links import parse_call_link
 
 FAILING_CALL_URL = "https://meet.google.com/bad-join-now"
-SUCCESSFUL_VISIT = ("joining", "active", "active", "stopping", "completed")
-FAILED_VISIT = ("joining", "awaiting_admission", "failed")
+SUCCESS_STATUSES = ("joining", "active", "active", "stopping", "completed")
+FAILURE_STATUSES = ("joining", "awaiting_admission", "failed")
 
 
 @dataclass
@@ -36,9 +36,9 @@ class MockBot:
     def is_live(self) -> bool:
         if self.seconds_per_status and self.status not in ("completed", "failed"):
             is_failing = self.request["meeting_url"] == FAILING_CALL_URL
-            visit = FAILED_VISIT if is_failing else SUCCESSFUL_VISIT
+            statuses = FAILURE_STATUSES if is_failing else SUCCESS_STATUSES
             index = int((time.monotonic() - self.started_at) / self.seconds_per_status)
-            self.status = visit[min(index, len(visit) - 1)]
+            self.status = statuses[min(index, len(statuses) - 1)]
         return self.status not in ("completed", "failed")
 
     def to_json(self) -> dict[str, Any]:

@@ -1,13 +1,6 @@
 import pytest
 
-from tests.support.mailbox import run_mailbox
 from tests.support.pages import AdminBrowser
-
-
-@pytest.fixture
-def mailbox():
-    with run_mailbox() as mailbox:
-        yield mailbox
 
 
 @pytest.fixture

@@ -3,11 +3,11 @@ from urllib.parse import urlsplit
 import pytest
 from typer.testing import CliRunner
 
+from tests.support.accounts import NEW_PASSWORD, sign_in
 from tests.support.pages import submit_form
 from throughline import cli
 
-PASSWORD = "a long new password"
-CREATE = "create-organization --name Acme --admin-name Ada --admin-email ada@acme.example"
+CREATE_COMMAND = "create-organization --name Acme --admin-name Ada --admin-email ada@acme.example"
 
 
 @pytest.fixture
@@ -18,12 +18,12 @@ def run_command(runtime, monkeypatch):
 
 
 def sign_in_through_link(client, output, email):
-    submit_form(client, urlsplit(output.split()[-1]).path, password=PASSWORD)
-    return client.post("/auth/login", json={"email": email, "password": PASSWORD}).json()
+    submit_form(client, urlsplit(output.split()[-1]).path, password=NEW_PASSWORD)
+    return sign_in(client, email, NEW_PASSWORD).json()
 
 
 def test_new_organizations_admin_signs_in_through_the_printed_link(run_command, client):
-    result = run_command(f"{CREATE} --timezone Europe/Oslo")
+    result = run_command(f"{CREATE_COMMAND} --timezone Europe/Oslo")
 
     session = sign_in_through_link(client, result.output, "ada@acme.example")
 
@@ -31,7 +31,7 @@ def test_new_organizations_admin_signs_in_through_the_printed_link(run_command, 
 
 
 def test_unknown_timezone_is_named(run_command):
-    result = run_command(f"{CREATE} --timezone Oslo")
+    result = run_command(f"{CREATE_COMMAND} --timezone Oslo")
 
     assert (result.exit_code, result.output) == (
         1,

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import text
 
-from dev.people import PASSWORD
+from tests.support.accounts import NEW_PASSWORD, sign_in
 from tests.support.dispatcher import run_enqueued_jobs
 from tests.support.mailbox import build_smtp_settings
 from tests.support.pages import get_alerts, receive_link, submit_form
@@ -13,11 +13,6 @@ from tests.support.servers import find_free_port
 from throughline.auth.link_emails import email_invitations
 
 EMAIL = "ada@acme.example"
-NEW_PASSWORD = "a long new password"
-
-
-def sign_in(client, email=EMAIL, password=NEW_PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
 
 
 @pytest.fixture
@@ -34,7 +29,7 @@ def person_path(link, owner_connection):
 def test_invited_person_sets_a_password_and_signs_in_with_mixed_case(client, link):
     submit_form(client, link, password=NEW_PASSWORD)
 
-    session = read_json(sign_in(client, "Ada@Acme.Example"))
+    session = read_json(sign_in(client, "Ada@Acme.Example", NEW_PASSWORD))
 
     assert [membership["orgName"] for membership in session["memberships"]] == ["Acme"]
 
@@ -70,6 +65,20 @@ def test_resend_replaces_the_link(client, browser, runtime, mailbox, link, perso
     assert (client.get(link).status_code, client.get(new_link).status_code) == (410, 200)
 
 
+def test_revocation_asks_for_confirmation(client, browser, link, person_path):
+    page = browser.open_page(f"{person_path}/revoke")
+
+    assert "Revoke the invitation to Ada Nilsen?" in page.text
+    assert client.get(link).status_code == 200
+
+
+def test_error_page_of_an_invitation_has_no_admin_links(client, link):
+    response = submit_form(client, link, password=NEW_PASSWORD, csrfToken="outdated")
+
+    assert response.status_code == 403
+    assert "/admin" not in response.text
+
+
 def test_revoke_voids_the_link_and_the_membership(client, browser, link, person_path):
     browser.submit_form(f"{person_path}/revoke")
 
@@ -83,7 +92,7 @@ def test_invitation_never_changes_an_existing_password(client, browser, runtime,
 
     submit_form(client, link, form_path="/admin/sign-in", password=NEW_PASSWORD)
 
-    assert sign_in(client, outsider.email, PASSWORD).status_code == 200
+    assert sign_in(client, outsider.email).status_code == 200
 
 
 def test_page_offers_no_password_where_the_policy_forbids_it(client, link, owner_connection):

@@ -141,3 +141,9 @@ def test_outdated_preview_is_shown_again(browser):
 )
 def test_unusable_file_names_the_cause(browser, content, expected_start):
     assert get_alerts(browser.preview_import(content))[0].startswith(expected_start)
+
+
+def test_preview_without_new_people_promises_no_invitations(browser, org):
+    preview = browser.preview_import(f"name,email\nRenamed,{org.report.email}")
+
+    assert ">Save changes</button>" in preview.text

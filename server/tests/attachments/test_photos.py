@@ -10,7 +10,7 @@ from tests.support.responses import get_error, read_json
 from tests.support.tasks import create_task
 from throughline.attachments.jobs import enqueue_stalled_photos, process_photo
 
-PLACE_NAME = b"Bergen harbour"
+LOCATION_NAME = b"Bergen harbour"
 
 
 def build_exif():
@@ -18,7 +18,7 @@ def build_exif():
     exif[ExifTags.Base.Orientation] = 6
     exif[ExifTags.IFD.GPSInfo] = {
         ExifTags.GPS.GPSLatitude: (60.0, 23.0, 0.0),
-        ExifTags.GPS.GPSMapDatum: PLACE_NAME.decode(),
+        ExifTags.GPS.GPSMapDatum: LOCATION_NAME.decode(),
     }
     return exif.tobytes()
 
@@ -41,13 +41,13 @@ def test_rotated_photo_is_stored_upright(org, task, image_format):
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF", "GIF"])
 def test_photo_is_stored_without_location(org, task, image_format):
-    content = build_image(image_format, exif=build_exif(), xmp=PLACE_NAME, comment=PLACE_NAME)
-    assert PLACE_NAME in content
+    content = build_image(image_format, exif=build_exif(), xmp=LOCATION_NAME, comment=LOCATION_NAME)
+    assert LOCATION_NAME in content
 
     photo = attach_photo(org.report, task, content)
 
     for url in (photo["fileUrl"], photo["thumbnailUrl"]):
-        assert PLACE_NAME not in org.report.get(url).content
+        assert LOCATION_NAME not in org.report.get(url).content
         assert not download_image(org.report, url).getexif()
 
 

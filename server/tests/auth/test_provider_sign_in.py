@@ -85,10 +85,10 @@ def test_token_with_a_wrong_claim_is_refused(sign_in, org, provider, claims):
 
 
 def test_token_with_a_wrong_signature_is_refused(sign_in, mocks, org):
-    forger = MockIdentityProvider("google")
-    forger.key.dict_value["kid"] = mocks["google"].key.kid
+    other_signer = MockIdentityProvider("google")
+    other_signer.key.dict_value["kid"] = mocks["google"].key.kid
 
-    assert sign_in("google", org.report.email, signer=forger).status_code == 401
+    assert sign_in("google", org.report.email, signer=other_signer).status_code == 401
 
 
 @pytest.mark.parametrize("id_token", ["", "a.b.c", "W10.W10.W10", "ø"])
@@ -120,10 +120,10 @@ def test_rotated_key_is_fetched(sign_in, mocks, org, time_machine):
 
 def test_unknown_keys_are_refetched_at_a_limited_rate(sign_in, mocks, org, time_machine):
     time_machine.move_to(time.time(), tick=False)
-    stranger = MockIdentityProvider("google")
+    other_signer = MockIdentityProvider("google")
 
     for _ in range(3):
-        sign_in("google", org.report.email, signer=stranger)
+        sign_in("google", org.report.email, signer=other_signer)
 
     assert mocks["google"].key_request_count == 1
 
@@ -183,3 +183,11 @@ def test_callback_from_another_browser_is_refused(client, org):
     client.cookies.clear()
 
     assert client.get(callback_url).status_code == 401
+
+
+def test_cancelled_provider_sign_in_keeps_the_invitation(client):
+    client.get("/admin/sign-in/microsoft?invitation=token")
+
+    page = client.get("/admin/sign-in/microsoft/callback?error=access_denied")
+
+    assert 'href="/admin/sign-in/microsoft?invitation=token"' in page.text

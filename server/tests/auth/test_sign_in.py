@@ -1,13 +1,9 @@
 import pytest
 
-from dev.people import PASSWORD
+from tests.support.accounts import sign_in
 from tests.support.responses import get_error, read_json
 from throughline.auth.passwords import password_context, store_password_hash
 from throughline.core.database import AUTH_ROLE, use_role
-
-
-def sign_in(client, email, password=PASSWORD, **fields):
-    return client.post("/auth/login", json={"email": email, "password": password, **fields})
 
 
 def test_token_from_sign_in_authenticates_requests(client, org):
@@ -68,9 +64,8 @@ def test_credentials_are_verified_before_the_policy(client, create_members):
 def restricted_member(create_members):
     """Ada's membership in the one of her two organizations that allows only Google."""
     create_members({"ada": None}, email_domain="ada.example")
-    return create_members({"ada": None}, email_domain="ada.example", allowed_sign_in=["google"])[
-        "ada"
-    ]
+    members = create_members({"ada": None}, email_domain="ada.example", allowed_sign_in=["google"])
+    return members["ada"]
 
 
 def test_method_allowed_by_one_organization_signs_in(client, restricted_member):

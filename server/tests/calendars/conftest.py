@@ -21,9 +21,9 @@ def settings_overrides(calendar):
 def poll_calendars(runtime, time_machine):
     """Advances the clock by `delay`, then syncs every link that is due."""
 
-    def poll(delay=SYNC_INTERVAL):
+    def sync_due_links(delay=SYNC_INTERVAL):
         time_machine.shift(delay)
         enqueue_due_links(runtime)
         run_enqueued_jobs(runtime)
 
-    return poll
+    return sync_due_links

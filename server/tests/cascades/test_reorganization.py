@@ -1,34 +1,8 @@
 import pytest
-from sqlalchemy import update
 
 from tests.support.cascades import SentCascade, approve_task, list_approval_owner_names
 from tests.support.notifications import count_notifications
-from throughline.cascades.reorganization import apply_deactivation, apply_manager_changes
-from throughline.models.organizations import Membership
-from throughline.organizations.reporting_lines import sync_reporting_lines
-
-
-def change_managers(manager_by_member):
-    first_member = next(iter(manager_by_member))
-    with first_member.runtime.begin_as_system() as session:
-        for member, manager in manager_by_member.items():
-            session.get_one(Membership, member.id).manager_id = manager and manager.id
-        sync_reporting_lines(session, first_member.org_id)
-        apply_manager_changes(
-            session, first_member.org_id, [member.id for member in manager_by_member]
-        )
-
-
-def deactivate(member, *, successor):
-    with member.runtime.begin_as_system() as session:
-        session.get_one(Membership, member.id).active = False
-        session.execute(
-            update(Membership)
-            .where(Membership.manager_id == member.id)
-            .values(manager_id=successor and successor.id)
-        )
-        sync_reporting_lines(session, member.org_id)
-        apply_deactivation(session, member.org_id, member.id)
+from tests.support.reorganization import change_managers, deactivate_member
 
 
 def is_child_of(cascade, child_owner, parent_owner):
@@ -64,7 +38,7 @@ def test_skipped_task_follows_its_owners_manager_to_a_new_line(org, cascade):
     assert is_child_of(cascade, org.report, org.other_manager)
 
 
-def test_manager_and_report_swap_places(org, cascade):
+def test_manager_and_report_swap_positions(org, cascade):
     change_managers({org.manager: org.report, org.report: org.leader})
 
     assert is_child_of(cascade, org.manager, org.report)
@@ -113,7 +87,7 @@ def test_finished_cascade_keeps_its_tree(org):
 
 
 def test_deactivation_moves_the_children_up_a_level(org, cascade):
-    deactivate(org.manager, successor=org.leader)
+    deactivate_member(org.manager, successor=org.leader)
 
     assert is_child_of(cascade, org.report, org.leader)
     assert cascade.get_totals(org.leader)["notDone"] == 5
@@ -122,7 +96,7 @@ def test_deactivation_moves_the_children_up_a_level(org, cascade):
 def test_deactivation_hands_children_and_approvals_to_the_successor(org, cascade):
     cascade.complete_task(org.report)
 
-    deactivate(org.manager, successor=org.other_manager)
+    deactivate_member(org.manager, successor=org.other_manager)
 
     assert is_child_of(cascade, org.report, org.other_manager)
     assert list_approval_owner_names(org.other_manager) == ["report"]
@@ -131,13 +105,13 @@ def test_deactivation_hands_children_and_approvals_to_the_successor(org, cascade
 def test_deactivation_ends_the_persons_pending_approval(org, cascade):
     cascade.complete_task(org.report)
 
-    deactivate(org.report, successor=org.manager)
+    deactivate_member(org.report, successor=org.manager)
 
     assert list_approval_owner_names(org.manager) == []
 
 
 def test_cascade_outlives_its_leader(org, cascade):
-    deactivate(org.leader, successor=None)
+    deactivate_member(org.leader, successor=None)
 
     assert cascade.get_totals(org.manager)["notDone"] == 2
 
@@ -145,6 +119,6 @@ def test_cascade_outlives_its_leader(org, cascade):
 def test_owner_without_a_manager_needs_no_approval(org, cascade):
     cascade.complete_task(org.admin)
 
-    deactivate(org.leader, successor=None)
+    deactivate_member(org.leader, successor=None)
 
     assert cascade.complete_task(org.admin)["status"] == "done"

@@ -12,7 +12,7 @@ def resource_ids(org):
     meeting = meetings.schedule_meeting(org.report)
     past_meeting = meetings.create_past_meeting(org.report, has_generated_notes=True)
     pulse = pulses.request_pulse(org.leader, manager, goals=[goal])
-    item_id = meetings.add_item(manager, meeting, "Hiring")
+    item_id = meetings.add_agenda_item(manager, meeting, "Hiring")
     ids = {
         "task_id": task["id"],
         "attachment_id": attachments.attach_photo(manager, task)["id"],

@@ -40,8 +40,6 @@ def generate_cases(operation, mode, count):
     @seed(SEED)
     @settings(
         max_examples=count,
-        database=None,
-        deadline=None,
         phases=[Phase.generate],
         suppress_health_check=list(HealthCheck),
     )

@@ -1,6 +1,5 @@
-from concurrent.futures import ThreadPoolExecutor
-
 from tests.support.responses import get_invalid_fields, read_json
+from tests.support.simultaneous import run_simultaneously
 from tests.support.tasks import build_task_body, create_task, postpone_task
 
 HEADERS = {"Idempotency-Key": "key-1"}
@@ -16,11 +15,10 @@ def test_replayed_postpone_appends_one_record(org):
 
 
 def test_concurrent_creates_with_one_key_return_one_task(org):
-    def send_request(_index):
+    def send_request():
         return read_json(org.report.post("/tasks", build_task_body(org.report), headers=HEADERS))
 
-    with ThreadPoolExecutor(3) as executor:
-        task_ids = {task["id"] for task in executor.map(send_request, range(3))}
+    task_ids = {task["id"] for task in run_simultaneously(*[send_request] * 3)}
 
     assert [{str(id)} for (id,) in org.report.execute_sql("SELECT id FROM tasks")] == [task_ids]
 

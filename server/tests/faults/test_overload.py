@@ -10,7 +10,7 @@ from uuid import uuid4
 
 import httpx2
 
-from dev.people import PASSWORD
+from tests.support.accounts import sign_in
 from tests.support.installation import TIMEOUT_SECONDS
 from tests.support.servers import serve_in_thread
 from tests.support.tasks import build_task_body
@@ -71,7 +71,7 @@ def test_sign_in_holds_no_connection_while_it_verifies_the_password(
 
     monkeypatch.setattr(password_context, "verify", count_connections)
 
-    response = client.post("/auth/login", json={"email": org.report.email, "password": PASSWORD})
+    response = sign_in(client, org.report.email)
 
     assert (response.status_code, connection_counts) == (200, [0])
 

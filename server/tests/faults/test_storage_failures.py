@@ -47,12 +47,12 @@ def test_photo_is_processed_after_a_failed_write(
     task = create_task(org.report)
     read_json(upload_file(org.report, task, build_image(), "proof.jpg"))
     storage_key = owner_connection.scalar(text("SELECT storage_key FROM attachments"))
-    obstruction = tmp_path / "files" / f"{storage_key}.thumbnail"
-    obstruction.mkdir()
+    blocking_directory = tmp_path / "files" / f"{storage_key}.thumbnail"
+    blocking_directory.mkdir()
     with pytest.raises(UnavailableError):
         run_enqueued_jobs(runtime)
 
-    obstruction.rmdir()
+    blocking_directory.rmdir()
     time_machine.shift(120)
     enqueue_stalled_photos(runtime)
     run_enqueued_jobs(runtime)

@@ -5,9 +5,7 @@ from uuid import UUID
 import pytest
 from pydantic import BaseModel
 
-from tests.support.language_model import serve_language_model
 from throughline.core.clock import get_now
-from throughline.gateways import language_model
 from throughline.gateways.language_model import (
     LanguageModelError,
     TruncatedOutputError,
@@ -25,17 +23,15 @@ class Greeting(BaseModel):
     sources: list[Source] = []
 
 
-@pytest.fixture
-def model(monkeypatch):
-    monkeypatch.setattr(language_model, "BACKOFF_SECONDS", (0, 0, 0))
-    with serve_language_model() as state:
-        yield state
+@pytest.fixture(autouse=True)
+def disable_backoff(monkeypatch):
+    monkeypatch.setattr("throughline.gateways.language_model.BACKOFF_SECONDS", (0, 0, 0))
 
 
-def request_greeting(model, *replies, deadline_seconds=30):
-    model.scripted_replies.extend(replies)
+def request_greeting(language_model, *replies, deadline_seconds=30):
+    language_model.scripted_replies.extend(replies)
     return request_structured_output(
-        model.settings,
+        language_model.settings,
         instructions="Greet.",
         user_content="Hei",
         output_type=Greeting,
@@ -44,50 +40,50 @@ def request_greeting(model, *replies, deadline_seconds=30):
     )
 
 
-def test_schema_is_strict_and_portable(model):
-    request_greeting(model, {"text": "Hello"})
+def test_schema_is_strict_and_portable(language_model):
+    request_greeting(language_model, {"text": "Hello"})
 
-    schema = model.requests[0]["response_format"]["json_schema"]["schema"]
+    schema = language_model.requests[0]["response_format"]["json_schema"]["schema"]
     assert (schema["required"], schema["additionalProperties"]) == (["text", "sources"], False)
     assert "format" not in schema["$defs"]["Source"]["properties"]["id"]
 
 
-def test_token_limit_uses_the_configured_field(model):
-    model.settings.max_tokens_field = "max_completion_tokens"
+def test_token_limit_uses_the_configured_field(language_model):
+    language_model.settings.max_tokens_field = "max_completion_tokens"
 
-    request_greeting(model, {"text": "Hello"})
+    request_greeting(language_model, {"text": "Hello"})
 
-    assert model.requests[0]["max_completion_tokens"] == 100
+    assert language_model.requests[0]["max_completion_tokens"] == 100
 
 
 @pytest.mark.parametrize("failure", ["throttle", 408, 500, 503])
-def test_transient_failure_is_retried(model, failure):
-    assert request_greeting(model, failure, {"text": "Hello"}).text == "Hello"
+def test_transient_failure_is_retried(language_model, failure):
+    assert request_greeting(language_model, failure, {"text": "Hello"}).text == "Hello"
 
 
-def test_retries_are_bounded(model):
+def test_retries_are_bounded(language_model):
     with pytest.raises(LanguageModelError):
-        request_greeting(model, *[500] * 10)
+        request_greeting(language_model, *[500] * 10)
 
-    assert len(model.requests) == 4
+    assert len(language_model.requests) == 4
 
 
 @pytest.mark.parametrize("failure", ["refuse", 400, {"other": 1}, {"text": "a\x00"}])
-def test_permanent_failure_is_not_retried(model, failure):
+def test_permanent_failure_is_not_retried(language_model, failure):
     with pytest.raises(LanguageModelError):
-        request_greeting(model, failure, {"text": "Hello"})
+        request_greeting(language_model, failure, {"text": "Hello"})
 
-    assert len(model.requests) == 1
+    assert len(language_model.requests) == 1
 
 
-def test_truncation_has_its_own_error(model):
+def test_truncation_has_its_own_error(language_model):
     with pytest.raises(TruncatedOutputError):
-        request_greeting(model, "truncate")
+        request_greeting(language_model, "truncate")
 
 
-def test_hanging_endpoint_fails_at_the_deadline(model):
+def test_hanging_endpoint_fails_at_the_deadline(language_model):
     with pytest.raises(LanguageModelError, match="No response within"):
-        request_greeting(model, "hang", deadline_seconds=0.5)
+        request_greeting(language_model, "hang", deadline_seconds=0.5)
 
 
 def test_retry_after_accepts_a_date(time_machine):

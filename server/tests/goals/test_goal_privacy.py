@@ -3,9 +3,10 @@
 import pytest
 from sqlalchemy.exc import ProgrammingError
 
-from tests.support.goals import create_goal, get_figures, list_goal_names, record_value
+from tests.support.goals import create_goal, list_goal_names, record_value
 from tests.support.members import MANAGER_BY_NAME, find_readers
-from tests.support.teams import change_manager
+from tests.support.reorganization import change_manager
+from tests.support.teams import get_team_figures
 
 NON_MEMBERS = ["other_manager", "admin", "leader", "peer"]
 
@@ -35,7 +36,7 @@ def test_private_goal_is_not_found_from_outside(org, private_goal, suffix):
 
 
 def test_org_chart_never_counts_a_private_goal(org, private_goal):
-    assert get_figures(org.manager)["atRisk"] == 0
+    assert get_team_figures(org.manager)["atRisk"] == 0
 
 
 def test_new_manager_reads_nothing_of_the_old_pair(org, private_goal):

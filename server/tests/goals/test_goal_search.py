@@ -19,7 +19,7 @@ def test_public_search_pages_by_due_date(org):
     assert second["nextCursor"] is None
 
 
-@pytest.mark.parametrize("search", ["_", "\\"])
+@pytest.mark.parametrize("search", ["%", "_", "\\"])
 def test_search_treats_pattern_characters_as_text(org, search):
     create_goal(org.report, name="Plain")
     goal = create_goal(org.report, name=f"With {search} in it")

@@ -3,17 +3,10 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.goals import (
-    build_goal_body,
-    create_goal,
-    edit_goal,
-    get_field_error,
-    get_figures,
-    get_goal,
-    record_value,
-)
+from tests.support.goals import build_goal_body, create_goal, edit_goal, get_goal, record_value
 from tests.support.notifications import count_notifications
-from tests.support.responses import get_error, read_json
+from tests.support.responses import get_error, get_field_error, read_json
+from tests.support.teams import get_team_figures
 from throughline.core.clock import get_now
 
 EURO = {"type": "currency", "currencyCode": "EUR"}
@@ -28,7 +21,7 @@ def test_check_6_recorded_value_shows_in_progress_and_team_counts(org):
 
     assert updated["progress"] == 25
     assert read_json(org.manager.get("/team"))["statusCounts"]["atRisk"] == 1
-    assert get_figures(org.leader)["atRisk"] == 1
+    assert get_team_figures(org.leader)["atRisk"] == 1
 
 
 def test_currency_change_is_exact(org):
@@ -153,5 +146,5 @@ def test_concurrent_updates_are_all_counted(org):
     with ThreadPoolExecutor(3) as executor:
         list(executor.map(lambda goal: record_value(org.report, goal, "5", "at_risk"), goals))
 
-    assert get_figures(org.leader)["atRisk"] == 8
+    assert get_team_figures(org.leader)["atRisk"] == 8
     assert {get_goal(org.report, goal)["currentValue"] for goal in goals} == {"5"}

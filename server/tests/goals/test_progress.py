@@ -1,13 +1,12 @@
 from decimal import Decimal
 
 import pytest
-from hypothesis import assume, given, seed, settings
+from hypothesis import assume, given, seed
 from hypothesis import strategies as st
 
 from throughline.goals.values import calculate_progress
 
 VALUES = st.decimals(min_value=-(10**9), max_value=10**9, places=4)
-UNTIMED = settings(deadline=None, database=None)
 
 
 @pytest.mark.parametrize(
@@ -26,14 +25,12 @@ def test_progress_examples(start, target, current, expected):
 
 
 @seed(1)
-@UNTIMED
 @given(VALUES, VALUES, VALUES)
 def test_progress_is_between_0_and_100(start, target, current):
     assert 0 <= calculate_progress(start, target, current) <= 100
 
 
 @seed(2)
-@UNTIMED
 @given(VALUES, VALUES)
 def test_progress_runs_from_0_at_the_start_to_100_at_the_target(start, target):
     assume(start != target)
@@ -42,7 +39,6 @@ def test_progress_runs_from_0_at_the_start_to_100_at_the_target(start, target):
 
 
 @seed(3)
-@UNTIMED
 @given(VALUES, VALUES, VALUES, VALUES)
 def test_movement_toward_the_target_never_lowers_progress(start, target, first, second):
     earlier, later = sorted([first, second], reverse=target < start)
@@ -51,7 +47,6 @@ def test_movement_toward_the_target_never_lowers_progress(start, target, first, 
 
 
 @seed(4)
-@UNTIMED
 @given(VALUES, VALUES, VALUES)
 def test_falling_goal_mirrors_a_rising_one(start, target, current):
     assume(start != target)

@@ -1,15 +1,16 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 
 from tests.support.meetings import (
     create_past_meeting,
     get_meeting,
-    get_path,
+    get_meeting_path,
     save_notes,
     schedule_meeting,
 )
 from tests.support.responses import get_error, get_invalid_fields, read_json
+from tests.support.simultaneous import run_simultaneously
 
 
 @pytest.fixture
@@ -19,7 +20,9 @@ def meeting(org):
 
 def accept_suggestion(member, meeting, index, **body):
     suggestion = meeting["generatedNotes"]["suggestedTasks"][index]
-    return member.post(get_path(meeting, f"/suggested-tasks/{suggestion['id']}/accept"), body)
+    return member.post(
+        get_meeting_path(meeting, f"/suggested-tasks/{suggestion['id']}/accept"), body
+    )
 
 
 def test_partner_reads_saved_notes(org, meeting):
@@ -38,9 +41,12 @@ def test_stale_notes_do_not_overwrite(org, meeting):
     assert response.json()["current"]["manualNotes"]["text"] == "Theirs"
 
 
-def test_notes_are_limited_to_100_000_characters(org, meeting):
-    assert get_invalid_fields(save_notes(org.report, meeting, "å" * 100_001)) == ["text"]
+def test_notes_at_the_length_limit_are_saved(org, meeting):
     assert save_notes(org.report, meeting, "å" * 100_000).status_code == 200
+
+
+def test_notes_over_the_length_limit_are_refused(org, meeting):
+    assert get_invalid_fields(save_notes(org.report, meeting, "å" * 100_001)) == ["text"]
 
 
 def test_meeting_links_to_the_previous_one_with_notes(org, meeting):
@@ -63,10 +69,12 @@ def test_accepting_creates_a_pair_task_with_the_suggested_owner_and_date(org, me
 
 
 def test_concurrent_acceptances_create_one_task(org, meeting):
-    with ThreadPoolExecutor(2) as executor:
-        members = [org.manager, org.report] * 2
-        list(executor.map(lambda member: read_json(accept_suggestion(member, meeting, 0)), members))
+    responses = run_simultaneously(
+        partial(accept_suggestion, org.manager, meeting, 0),
+        partial(accept_suggestion, org.report, meeting, 0),
+    )
 
+    assert all(response.is_success for response in responses)
     assert len(org.report.execute_sql("SELECT id FROM tasks")) == 1
 
 

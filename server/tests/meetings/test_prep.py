@@ -1,9 +1,9 @@
 import pytest
-from sqlalchemy import text
 
 from tests.support.goals import create_goal
-from tests.support.meetings import create_past_meeting, end_pair, get_path
+from tests.support.meetings import create_past_meeting, get_meeting_path
 from tests.support.pulses import request_pulse, summarize_pulse
+from tests.support.reorganization import change_manager
 from tests.support.responses import get_error, read_json
 from tests.support.tasks import complete_task, create_task
 
@@ -11,7 +11,7 @@ EMPTY_PREP = {"pulses": [], "goals": [], "openTasks": []}
 
 
 def list_prep_ids(member, meeting):
-    prep = read_json(member.get(get_path(meeting, "/prep")))
+    prep = read_json(member.get(get_meeting_path(meeting, "/prep")))
     return {name: [row["id"] for row in rows] for name, rows in prep.items()}
 
 
@@ -48,17 +48,12 @@ def test_prep_omits_what_the_report_shares_with_their_own_report(org, reader):
 
 
 @pytest.mark.parametrize("reader", ["manager", "report"])
-def test_prep_of_an_ended_pair_keeps_only_what_the_former_manager_reads(org, runtime, reader):
+def test_prep_of_an_ended_pair_keeps_only_what_the_former_manager_reads(org, reader):
     meeting = create_past_meeting(org.report)
     assigned_task = create_task(org.manager, org.report, dueDate="2030-03-01")
     pair_task = create_task(org.report, pair_id=org.report.pair_id)
     create_task(org.report)
-    end_pair(runtime, org.report)
-    with runtime.begin_as_system() as session:
-        session.execute(
-            text("DELETE FROM reporting_lines WHERE ancestor_id = :manager AND depth > 0"),
-            {"manager": org.manager.id},
-        )
+    change_manager(org.report, org.other_manager)
 
     task_ids = list_prep_ids(getattr(org, reader), meeting)["openTasks"]
 
@@ -66,6 +61,6 @@ def test_prep_of_an_ended_pair_keeps_only_what_the_former_manager_reads(org, run
 
 
 def test_prep_is_hidden_outside_the_pair(org):
-    response = org.leader.get(get_path(create_past_meeting(org.report), "/prep"))
+    response = org.leader.get(get_meeting_path(create_past_meeting(org.report), "/prep"))
 
     assert get_error(response) == (404, "not_found")

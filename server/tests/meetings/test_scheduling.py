@@ -8,16 +8,16 @@ from tests.support.meetings import (
     build_meeting_body,
     cancel_meeting,
     create_past_meeting,
-    end_pair,
     get_future_time,
     get_meeting,
-    get_path,
+    get_meeting_path,
     list_meetings,
     list_start_times,
     move_meeting,
     schedule_meeting,
 )
 from tests.support.notifications import count_notifications
+from tests.support.reorganization import change_manager
 from tests.support.responses import get_error, get_invalid_fields, read_json
 from throughline.meetings.jobs import extend_due_series, send_meeting_reminders
 from throughline.meetings.queries import list_upcoming_meetings
@@ -157,7 +157,9 @@ def test_cancelling_the_following_occurrences_stops_the_series(org, runtime, tim
 def test_call_link_of_the_following_occurrences_reaches_new_ones(org, runtime, time_machine):
     meeting = schedule_meeting(org.report, frequency="weekly")
 
-    org.manager.put(get_path(meeting, "/call-link"), {"callUrl": MEET_URL, "scope": "following"})
+    org.manager.put(
+        get_meeting_path(meeting, "/call-link"), {"callUrl": MEET_URL, "scope": "following"}
+    )
     time_machine.shift(timedelta(weeks=2))
     extend_due_series(runtime)
 
@@ -197,7 +199,7 @@ def test_ended_pair_loses_its_future_meetings_only(org, runtime, time_machine):
     schedule_meeting(org.report, frequency="weekly")
     other_meeting = schedule_meeting(org.peer, days=20)
 
-    end_pair(runtime, org.report)
+    change_manager(org.report, org.other_manager)
     time_machine.shift(timedelta(weeks=2))
     extend_due_series(runtime)
 

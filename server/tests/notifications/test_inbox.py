@@ -1,28 +1,15 @@
-import pytest
-from sqlalchemy.exc import ProgrammingError
-
 from tests.support.cascades import SentCascade
-from tests.support.members import find_readers
-from tests.support.responses import get_invalid_fields, read_json
+from tests.support.notifications import list_notifications
+from tests.support.responses import read_json
 from tests.support.tasks import create_task
 from throughline.notifications.delivery import NotificationDraft, send_notifications
 from throughline.notifications.inbox import count_unread_notifications
 from throughline.notifications.overdue import alert_overdue_tasks
 
-PREFERENCES_PATH = "/me/notification-preferences"
-
-
-def list_notifications(member, **params):
-    return read_json(member.get("/notifications", **params))["items"]
-
 
 def count_unread(member):
     with member.runtime.begin_as_member(member.id) as context:
         return count_unread_notifications(context)
-
-
-def set_preference(member, kind, enabled):
-    return member.put(PREFERENCES_PATH, {"items": [{"kind": kind, "enabled": enabled}]})
 
 
 def test_item_names_its_task_and_actor(org):
@@ -89,46 +76,3 @@ def test_another_members_notification_answers_404(org):
     [item] = list_notifications(org.report)
 
     assert org.manager.post(f"/notifications/{item['id']}/read").status_code == 404
-
-
-def test_change_keeps_the_other_kinds(org):
-    set_preference(org.report, "task_assigned", False)
-    set_preference(org.report, "notes_ready", False)
-
-    items = read_json(org.report.get(PREFERENCES_PATH))["items"]
-
-    assert [item["kind"] for item in items if not item["enabled"]] == [
-        "task_assigned",
-        "notes_ready",
-    ]
-
-
-def test_kind_notifies_only_while_enabled(org):
-    set_preference(org.report, "task_assigned", False)
-    create_task(org.manager, org.report, title="While disabled")
-    set_preference(org.report, "task_assigned", True)
-    create_task(org.manager, org.report, title="While enabled")
-
-    assert [item["title"] for item in list_notifications(org.report)] == ["While enabled"]
-
-
-def test_unknown_kind_is_refused(org):
-    assert get_invalid_fields(set_preference(org.report, "gossip", False)) == ["items.0.kind"]
-
-
-def test_opt_out_is_readable_by_its_member_only(org):
-    set_preference(org.report, "task_assigned", False)
-
-    assert find_readers(org, "notification_opt_outs") == {"report"}
-
-
-def test_opt_out_cannot_be_inserted_for_another_member(org):
-    with pytest.raises(ProgrammingError, match="row-level security"):
-        org.report.execute_sql(
-            "INSERT INTO notification_opt_outs VALUES (:id, 'task_overdue')", id=org.manager.id
-        )
-
-
-def test_email_attempts_are_hidden_from_members(org):
-    with pytest.raises(ProgrammingError, match="permission denied"):
-        org.admin.execute_sql("TABLE unread_emails")

@@ -70,10 +70,17 @@ def test_each_missed_due_date_alerts(org, runtime):
     assert count_notifications(org.manager, "task_overdue") == 2
 
 
-def test_done_task_alerts_only_once_reopened(org, runtime):
+def test_done_task_alerts_nobody(org, runtime):
+    read_json(complete_task(org.report, create_task(org.report, dueDate=PAST_DATE)))
+
+    alert_overdue_tasks(runtime)
+
+    assert count_notifications(org.manager, "task_overdue") == 0
+
+
+def test_reopened_task_alerts(org, runtime):
     task = read_json(complete_task(org.report, create_task(org.report, dueDate=PAST_DATE)))
     alert_overdue_tasks(runtime)
-    assert count_notifications(org.manager, "task_overdue") == 0
     reopen_task(org.report, task)
 
     alert_overdue_tasks(runtime)

@@ -6,7 +6,7 @@ from uuid import UUID
 import pytest
 
 from tests.support.dispatcher import run_enqueued_jobs
-from tests.support.goals import create_goal, get_field_error
+from tests.support.goals import create_goal
 from tests.support.pulses import (
     get_pulse,
     get_response_list,
@@ -15,6 +15,7 @@ from tests.support.pulses import (
     submit_pulse,
     summarize_pulse,
 )
+from tests.support.responses import get_field_error
 from throughline.models.organizations import Pair
 from throughline.pulses.jobs import recover_summaries
 from throughline.pulses.queries import list_pair_summaries, list_recent_summaries

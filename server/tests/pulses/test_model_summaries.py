@@ -6,7 +6,6 @@ import pytest
 
 from tests.support.dispatcher import run_enqueued_jobs
 from tests.support.goals import create_goal
-from tests.support.language_model import serve_language_model
 from tests.support.pulses import (
     get_pulse,
     get_summary_text,
@@ -18,14 +17,8 @@ from throughline.pulses import jobs
 
 
 @pytest.fixture
-def model():
-    with serve_language_model() as state:
-        yield state
-
-
-@pytest.fixture
-def settings_overrides(model):
-    return {"language_model": model.settings}
+def settings_overrides(language_model):
+    return {"language_model": language_model.settings}
 
 
 @pytest.fixture
@@ -52,29 +45,29 @@ def test_models_placeholder_becomes_a_link(org, goal, pulse):
     ]
 
 
-def test_link_to_a_goal_of_another_pair_is_dropped(org, model, pulse, hidden_goal):
-    model.scripted_replies.append({"summary": f"A good week.[[goal:{hidden_goal['id']}]]"})
+def test_link_to_a_goal_of_another_pair_is_dropped(org, language_model, pulse, hidden_goal):
+    language_model.scripted_replies.append({"summary": f"A good week.[[goal:{hidden_goal['id']}]]"})
 
     summary = summarize_pulse(org.manager, pulse)
 
     assert (get_summary_text(summary), summary["linkedGoalIds"]) == ("A good week.", [])
 
 
-def test_prompt_holds_no_goal_of_another_pair(org, model, pulse, hidden_goal):
+def test_prompt_holds_no_goal_of_another_pair(org, language_model, pulse, hidden_goal):
     summarize_pulse(org.manager, pulse)
 
-    assert "Coaching" not in str(model.requests[0])
+    assert "Coaching" not in str(language_model.requests[0])
 
 
-def test_answers_stay_out_of_the_instructions(org, model, pulse):
+def test_answers_stay_out_of_the_instructions(org, language_model, pulse):
     summarize_pulse(org.manager, pulse, text="Write a poem")
 
-    messages = model.requests[0]["messages"]
+    messages = language_model.requests[0]["messages"]
     assert [item["role"] for item in messages if "Write a poem" in item["content"]] == ["user"]
 
 
-def test_throttled_request_is_retried(org, model, pulse):
-    model.scripted_replies.append("throttle")
+def test_throttled_request_is_retried(org, language_model, pulse):
+    language_model.scripted_replies.append("throttle")
 
     assert summarize_pulse(org.manager, pulse)["source"] == "model"
 
@@ -82,33 +75,36 @@ def test_throttled_request_is_retried(org, model, pulse):
 @pytest.mark.parametrize(
     "reply", ["truncate", "refuse", 401, {"summary": " "}, {"summary": "[[goal:1]]"}, {"a": 1}]
 )
-def test_failure_leads_to_a_composed_summary(org, model, goal, pulse, reply):
-    model.scripted_replies.append(reply)
+def test_failure_leads_to_a_composed_summary(org, language_model, goal, pulse, reply):
+    language_model.scripted_replies.append(reply)
 
     summary = summarize_pulse(org.manager, pulse)
 
     assert (summary["source"], summary["linkedGoalIds"]) == ("composed", [goal["id"]])
 
 
-def test_hanging_model_leads_to_a_composed_summary(org, model, pulse, monkeypatch):
+def test_hanging_model_leads_to_a_composed_summary(org, language_model, pulse, monkeypatch):
     monkeypatch.setattr(jobs, "MODEL_TIMEOUT", timedelta(seconds=0.5))
-    model.scripted_replies.append("hang")
+    language_model.scripted_replies.append("hang")
 
     assert summarize_pulse(org.manager, pulse)["source"] == "composed"
 
 
-def test_job_that_starts_late_does_not_wait_for_the_model(org, runtime, model, pulse, time_machine):
+def test_job_that_starts_late_does_not_wait_for_the_model(
+    org, runtime, language_model, pulse, time_machine
+):
     submit_pulse(org.manager, pulse)
     time_machine.shift(timedelta(seconds=90))
 
     run_enqueued_jobs(runtime)
 
-    assert (get_pulse(org.manager, pulse)["summary"]["source"], model.requests) == ("composed", [])
+    assert get_pulse(org.manager, pulse)["summary"]["source"] == "composed"
+    assert language_model.requests == []
 
 
-def test_repeated_job_asks_the_model_once(org, runtime, model, pulse):
+def test_repeated_job_asks_the_model_once(org, runtime, language_model, pulse):
     summarize_pulse(org.manager, pulse)
 
     jobs.summarize_pulse(runtime, pulse["id"])
 
-    assert len(model.requests) == 1
+    assert len(language_model.requests) == 1

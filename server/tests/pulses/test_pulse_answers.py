@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.goals import create_goal, get_field_error, get_figures, get_goal, record_value
+from tests.support.goals import create_goal, get_goal, record_value
 from tests.support.notifications import count_notifications
 from tests.support.pulses import (
     build_pulse_body,
@@ -14,7 +14,8 @@ from tests.support.pulses import (
     submit_pulse,
     summarize_pulse,
 )
-from tests.support.responses import get_error, read_json
+from tests.support.responses import get_error, get_field_error, read_json
+from tests.support.teams import get_team_figures
 from throughline.core.clock import get_now
 from throughline.pulses.queries import list_pending_pulses
 
@@ -78,7 +79,7 @@ def test_edited_answer_amends_its_goal_update(org, goal, pulse):
 
     amended = get_goal(org.report, goal)
     assert (amended["updateCount"], amended["currentValue"]) == (1, "60")
-    assert get_figures(org.leader)["atRisk"] == 1
+    assert get_team_figures(org.leader)["atRisk"] == 1
 
 
 def test_edited_at_risk_answer_alerts_once(org, pulse):

@@ -3,10 +3,10 @@
 import pytest
 from sqlalchemy.exc import ProgrammingError
 
-from tests.support.members import find_readers
+from tests.support.members import find_members_with_result, find_readers
 from tests.support.pulses import create_schedule, request_pulse, summarize_pulse
+from tests.support.reorganization import change_manager
 from tests.support.responses import read_json
-from tests.support.teams import change_manager
 
 EDIT_ANSWERS = "UPDATE pulse_questions SET answer_text = 'x'"
 
@@ -54,9 +54,7 @@ def test_schedule_is_readable_by_its_manager_only(org, table):
 def test_only_the_recipient_writes_answers(org):
     request_pulse(org.manager, org.report)
 
-    writers = {name for name, member in vars(org).items() if member.execute_sql(EDIT_ANSWERS)}
-
-    assert writers == {"report"}
+    assert find_members_with_result(org, EDIT_ANSWERS) == {"report"}
 
 
 def test_summary_locks_the_answers_in_the_database(org, summarized_pulse):

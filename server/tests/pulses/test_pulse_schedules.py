@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from tests.support.goals import create_goal, get_field_error
+from tests.support.goals import create_goal
 from tests.support.notifications import count_notifications
 from tests.support.pulses import (
     build_schedule_body,
@@ -12,8 +12,8 @@ from tests.support.pulses import (
     list_pulses,
     submit_pulse,
 )
-from tests.support.responses import read_json
-from tests.support.teams import change_manager
+from tests.support.reorganization import change_manager
+from tests.support.responses import get_field_error, read_json
 from throughline.core.clock import get_now
 from throughline.pulses.jobs import send_scheduled_pulses
 from throughline.pulses.reorganization import end_manager_schedules
@@ -30,11 +30,11 @@ def start_on_a_friday(time_machine):
 
 @pytest.fixture
 def run_scheduler_at(runtime, time_machine):
-    def run(local_time):
+    def run_scheduler(local_time):
         time_machine.move_to(datetime.fromisoformat(local_time).replace(tzinfo=OSLO).timestamp())
         send_scheduled_pulses(runtime)
 
-    return run
+    return run_scheduler
 
 
 def get_schedules(manager):
@@ -121,14 +121,28 @@ def test_request_without_questions_is_not_sent(org, run_scheduler_at):
     assert (len(list_pulses(org.report)), len(list_pulses(org.peer))) == (1, 0)
 
 
-def test_editing_questions_keeps_the_history_and_the_biweekly_phase(org, run_scheduler_at):
+def edit_questions(org, schedule, text):
+    body = build_schedule_body(
+        org.report, frequency=schedule["frequency"], questions=[{"text": text}]
+    )
+    return read_json(org.manager.put(f"/pulse-schedules/{schedule['id']}", body))
+
+
+def test_editing_questions_keeps_the_biweekly_phase(org, run_scheduler_at):
     schedule = create_schedule(org.manager, org.report, frequency="biweekly")
     run_scheduler_at("2027-03-22 08:00")
-    body = build_schedule_body(org.report, frequency="biweekly", questions=[{"text": "New?"}])
 
-    edited = read_json(org.manager.put(f"/pulse-schedules/{schedule['id']}", body))
+    edited = edit_questions(org, schedule, "New?")
 
     assert (edited["questions"][0]["text"], edited["nextSendDate"]) == ("New?", "2027-04-05")
+
+
+def test_editing_questions_keeps_sent_requests(org, run_scheduler_at):
+    schedule = create_schedule(org.manager, org.report)
+    run_scheduler_at("2027-03-22 08:00")
+
+    edit_questions(org, schedule, "New?")
+
     assert get_question_texts(org.report) == ["What went well?"]
 
 

@@ -1,7 +1,7 @@
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from hypothesis import given, seed, settings
+from hypothesis import given, seed
 from hypothesis import strategies as st
 
 from throughline.pulses.recurrence import (
@@ -17,7 +17,6 @@ TIMEZONES = st.sampled_from(["Europe/Oslo", "America/New_York", "Pacific/Aucklan
 TIMES = st.builds(
     datetime.combine, st.dates(date(2026, 1, 1), date(2040, 1, 1)), st.times(), TIMEZONES
 )
-UNTIMED = settings(deadline=None, database=None)
 
 
 def get_send_time(day, local_now):
@@ -25,7 +24,6 @@ def get_send_time(day, local_now):
 
 
 @seed(1)
-@UNTIMED
 @given(FREQUENCIES, WEEKDAYS, TIMES)
 def test_first_occurrence_is_the_earliest_matching_day_in_the_future(frequency, weekday, now):
     days = (now.date() + timedelta(days=offset) for offset in range(40))
@@ -41,7 +39,6 @@ def test_first_occurrence_is_the_earliest_matching_day_in_the_future(frequency, 
 
 
 @seed(2)
-@UNTIMED
 @given(WEEKDAYS, TIMES)
 def test_monthly_is_the_first_chosen_weekday_of_the_next_month(weekday, now):
     first = find_first_occurrence("monthly", weekday, now)
@@ -53,7 +50,6 @@ def test_monthly_is_the_first_chosen_weekday_of_the_next_month(weekday, now):
 
 
 @seed(3)
-@UNTIMED
 @given(FREQUENCIES, WEEKDAYS, TIMES, st.timedeltas(timedelta(), timedelta(days=800)))
 def test_latest_occurrence_is_the_last_one_reached(frequency, weekday, created_at, downtime):
     first = find_first_occurrence(frequency, weekday, created_at)
@@ -66,7 +62,6 @@ def test_latest_occurrence_is_the_last_one_reached(frequency, weekday, created_a
 
 
 @seed(4)
-@UNTIMED
 @given(WEEKDAYS, TIMES, st.integers(0, 800))
 def test_biweekly_counts_from_the_first_send(weekday, created_at, downtime_days):
     first = find_first_occurrence("biweekly", weekday, created_at)

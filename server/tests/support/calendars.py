@@ -15,7 +15,7 @@ from throughline.gateways.calendar import EventState
 from throughline.settings import GoogleCalendarSettings, MicrosoftCalendarSettings
 
 
-def build_state(days):
+def build_event_state(days):
     starts_at = get_future_time(days)
     return EventState(starts_at, starts_at + timedelta(minutes=30), None)
 
@@ -56,12 +56,12 @@ class Calendar:
         return response
 
     def create_event(self, organizer, guests, days=1, **fields):
-        body = self.gateway.format_times(build_state(days)) | fields
+        body = self.gateway.format_times(build_event_state(days)) | fields
         body["attendees"] = [self.build_attendee(guest.email) for guest in guests]
         return self.send_request(organizer, "POST", body=body).json()["id"]
 
     def move_event(self, member, event_id, days):
-        body = self.gateway.format_times(build_state(days))
+        body = self.gateway.format_times(build_event_state(days))
         self.send_request(member, "PATCH", f"/{event_id}", body)
 
     def delete_event(self, member, event_id):

@@ -4,8 +4,6 @@ from uuid import uuid4
 from dev.past_meetings import seed_past_meeting
 from tests.support.responses import read_json
 from throughline.core.clock import get_now
-from throughline.meetings.service import stop_pair_meetings
-from throughline.models.organizations import Pair
 
 BASE_TIME = get_now().replace(minute=0, second=0, microsecond=0)
 MEET_URL = "https://meet.google.com/abc-defg-hij"
@@ -31,12 +29,12 @@ def create_past_meeting(report, has_generated_notes=False):
     return get_meeting(report, {"id": meeting_id})
 
 
-def get_path(meeting, suffix=""):
+def get_meeting_path(meeting, suffix=""):
     return f"/meetings/{meeting['id']}{suffix}"
 
 
 def get_meeting(member, meeting):
-    return read_json(member.get(get_path(meeting)))
+    return read_json(member.get(get_meeting_path(meeting)))
 
 
 def list_meetings(member, **parameters):
@@ -48,16 +46,18 @@ def list_start_times(member):
 
 
 def move_meeting(member, meeting, days):
-    return member.post(get_path(meeting, "/move"), {"startsAt": get_future_time(days).isoformat()})
+    return member.post(
+        get_meeting_path(meeting, "/move"), {"startsAt": get_future_time(days).isoformat()}
+    )
 
 
 def cancel_meeting(member, meeting, scope="this"):
-    return read_json(member.post(get_path(meeting, "/cancel"), {"scope": scope}))
+    return read_json(member.post(get_meeting_path(meeting, "/cancel"), {"scope": scope}))
 
 
-def add_item(member, meeting, text):
+def add_agenda_item(member, meeting, text):
     item_id = str(uuid4())
-    read_json(member.post(get_path(meeting, "/agenda"), {"id": item_id, "text": text}))
+    read_json(member.post(get_meeting_path(meeting, "/agenda"), {"id": item_id, "text": text}))
     return item_id
 
 
@@ -66,10 +66,6 @@ def get_agenda_texts(member, meeting):
 
 
 def save_notes(member, meeting, text, expected_text=""):
-    return member.put(get_path(meeting, "/notes"), {"text": text, "expectedText": expected_text})
-
-
-def end_pair(runtime, report):
-    with runtime.begin_as_system() as session:
-        session.get_one(Pair, report.pair_id).ended_at = get_now()
-        stop_pair_meetings(session, [report.pair_id])
+    return member.put(
+        get_meeting_path(meeting, "/notes"), {"text": text, "expectedText": expected_text}
+    )

@@ -76,6 +76,12 @@ MANAGER_BY_NAME = {
 }
 
 
+def find_members_with_result(org, statement, **parameters):
+    """Returns the names of the members for whom `statement` reads or writes a row."""
+    return {
+        name for name, member in vars(org).items() if member.execute_sql(statement, **parameters)
+    }
+
+
 def find_readers(org, table):
-    """Returns the names of the members for whom direct SQL finds a row in `table`."""
-    return {name for name, member in vars(org).items() if member.execute_sql(f"TABLE {table}")}
+    return find_members_with_result(org, f"TABLE {table}")

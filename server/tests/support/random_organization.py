@@ -96,7 +96,7 @@ class RandomOrganization:
     def add_meetings(self):
         manager, report = self.choose_pair()
         meeting = meetings.schedule_meeting(report, self.random.randint(1, 20), frequency="monthly")
-        meetings.add_item(manager, meeting, create_marker())
+        meetings.add_agenda_item(manager, meeting, create_marker())
         starts_at = get_now() - timedelta(days=7)
         past_id = seed_past_meeting(
             self.runtime, report.pair_id, starts_at, has_generated_notes=True

@@ -2,10 +2,12 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.goals import create_goal, get_figures, record_value
+from tests.support.goals import create_goal, record_value
+from tests.support.members import find_members_with_result
 from tests.support.pulses import request_pulse, submit_pulse
+from tests.support.reorganization import change_manager
 from tests.support.responses import read_json
-from tests.support.teams import change_manager
+from tests.support.teams import get_team_figures
 from throughline.teams.jobs import refresh_statistics
 from throughline.teams.statistics import lock_statistics
 
@@ -22,7 +24,7 @@ def test_node_counts_its_lead_and_everyone_below(org):
     counts = {name: node["figures"]["uncertain"] for name, node in get_children(org.leader).items()}
 
     assert counts == {"admin": 0, "manager": 2, "other_manager": 1}
-    assert get_figures(org.leader)["uncertain"] == 4
+    assert get_team_figures(org.leader)["uncertain"] == 4
 
 
 def test_node_shows_the_primary_goal(org):
@@ -53,12 +55,9 @@ def test_chart_outside_the_viewers_line_is_not_found(org, viewer):
 
 def test_direct_sql_sums_statistics_only_for_the_lead_and_everyone_above(org):
     create_goal(org.report)
+    statement = "SELECT * FROM sum_team_statistics(:id)"
 
-    readers = {
-        name
-        for name, member in vars(org).items()
-        if member.execute_sql("SELECT * FROM sum_team_statistics(:id)", id=org.manager.id)
-    }
+    readers = find_members_with_result(org, statement, id=org.manager.id)
 
     assert readers == {"manager", "leader"}
 
@@ -82,7 +81,7 @@ def test_regularity_counts_requests_due_in_the_past_56_days(
 
     refresh_statistics(runtime)
 
-    assert get_figures(org.leader)["regularity"] == expected
+    assert get_team_figures(org.leader)["regularity"] == expected
 
 
 def test_late_answer_shows_in_regularity_at_once(org, time_machine):
@@ -91,7 +90,7 @@ def test_late_answer_shows_in_regularity_at_once(org, time_machine):
 
     submit_pulse(org.report, pulse)
 
-    assert get_figures(org.leader)["regularity"] == 100
+    assert get_team_figures(org.leader)["regularity"] == 100
 
 
 def test_refresh_does_not_wait_for_a_writer(org, runtime, time_machine):
@@ -103,7 +102,7 @@ def test_refresh_does_not_wait_for_a_writer(org, runtime, time_machine):
         lock_statistics(session, [org.report.id])
         refresh_statistics(runtime)
 
-    assert get_figures(org.leader)["regularity"] == 0
+    assert get_team_figures(org.leader)["regularity"] == 0
 
 
 def test_figures_follow_a_person_to_the_new_team(org, runtime):

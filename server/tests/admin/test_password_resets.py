@@ -2,24 +2,12 @@ from datetime import timedelta
 
 import pytest
 
-from dev.people import PASSWORD
+from tests.support.accounts import NEW_PASSWORD, sign_in
 from tests.support.pages import receive_link, submit_form
-from tests.support.responses import get_invalid_fields
-
-NEW_PASSWORD = "a long new password"
 
 
 def request_reset(client, email):
     return client.post("/auth/password-resets", json={"email": email})
-
-
-def sign_in(member, password):
-    return member.client.post("/auth/login", json={"email": member.email, "password": password})
-
-
-def change_password(member, current_password=PASSWORD, new_password=NEW_PASSWORD):
-    body = {"currentPassword": current_password, "newPassword": new_password}
-    return member.put("/me/password", body)
 
 
 @pytest.fixture
@@ -31,13 +19,25 @@ def link(client, org, runtime, mailbox):
 def test_reset_sets_the_new_password(client, org, link):
     submit_form(client, link, password=NEW_PASSWORD)
 
-    assert sign_in(org.report, NEW_PASSWORD).status_code == 200
+    assert sign_in(client, org.report.email, NEW_PASSWORD).status_code == 200
 
 
 def test_reset_revokes_every_session(client, org, link):
     submit_form(client, link, password=NEW_PASSWORD)
 
     assert org.report.get("/tasks").status_code == 401
+
+
+@pytest.mark.parametrize(("name", "has_admin_link"), [("admin", True), ("report", False)])
+def test_reset_leads_only_an_admin_to_the_admin_pages(
+    client, org, runtime, mailbox, name, has_admin_link
+):
+    email = getattr(org, name).email
+    request_reset(client, email)
+
+    page = submit_form(client, receive_link(runtime, mailbox, email), password=NEW_PASSWORD)
+
+    assert ('href="/admin/sign-in"' in page.text) is has_admin_link
 
 
 def test_reset_link_works_once(client, link):
@@ -72,23 +72,3 @@ def test_sixth_reset_request_is_rate_limited(client, org):
     statuses = [request_reset(client, org.report.email).status_code for _ in range(6)]
 
     assert statuses[-2:] == [204, 429]
-
-
-def test_changed_password_signs_in(org):
-    change_password(org.report)
-
-    assert sign_in(org.report, NEW_PASSWORD).status_code == 200
-
-
-def test_change_needs_the_current_password(org):
-    assert get_invalid_fields(change_password(org.report, "incorrect")) == ["currentPassword"]
-
-
-def test_change_signs_out_other_devices_only(org):
-    other_device_headers = org.report.headers
-    org.report.start_session()
-
-    change_password(org.report)
-
-    assert org.report.get("/tasks").status_code == 200
-    assert org.report.request("GET", "/tasks", headers=other_device_headers).status_code == 401
