@@ -2,7 +2,7 @@
 {% import "controls.html" as controls with context %}
 {% block title %}Forgot password{% endblock %}
 {% block content %}
-<p>We’ll email you a link with which to choose a new one.</p>
+<p>We’ll email you a link to choose a new one.</p>
 <form method="post" class="card column">
   {{ controls.csrf_field() }}
   {{ controls.text_field("email", "Email", "email", autocomplete="username") }}

@@ -4,7 +4,7 @@
 {% block actions %}<a class="button" href="{{ base_path }}/people/invite">Invite a person</a>{% endblock %}
 {% block content %}
 <form class="row" role="search">
-  <input class="fill" type="search" name="search" value="{{ search }}" maxlength="200" aria-label="Search by name or email" placeholder="Search by name or email">
+  <input class="fill" type="search" name="search" value="{{ search }}" maxlength="200" aria-label="Search by name or email" placeholder="Name or email">
   <button class="button secondary">Search</button>
 </form>
 {% if people.items %}
