@@ -3,13 +3,11 @@ from tests.support.notifications import list_notifications
 from tests.support.responses import read_json
 from tests.support.tasks import create_task
 from throughline.notifications.delivery import NotificationDraft, send_notifications
-from throughline.notifications.inbox import count_unread_notifications
 from throughline.notifications.overdue import alert_overdue_tasks
 
 
 def count_unread(member):
-    with member.runtime.begin_as_member(member.id) as context:
-        return count_unread_notifications(context)
+    return member.get_snapshot()["unreadNotificationCount"]
 
 
 def test_item_names_its_task_and_actor(org):
