@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import type { PairRead, Person } from '../api/generated';
 import { getFirstName } from '../utils/people';
@@ -7,15 +8,16 @@ import { Avatar } from './ui/Avatar';
 import { ListCard } from './ui/Card';
 import { ChoiceRow } from './ui/ChoiceRow';
 import { Field } from './ui/Field';
-import { Icon } from './ui/Icon';
-import { ListRow } from './ui/ListRow';
+import { SelectCard } from './ui/SelectCard';
 import { Sheet } from './ui/Sheet';
 
 /** Who owns a new item, and the pair that it is private to, if any. */
-export interface Ownership {
-  ownerId: string;
-  pairId: string | null;
-}
+export const ownershipSchema = z.object({
+  ownerId: z.string(),
+  pairId: z.string().nullable(),
+});
+
+type Ownership = z.infer<typeof ownershipSchema>;
 
 interface OwnershipFieldsProps {
   member: Person;
@@ -52,7 +54,6 @@ export function OwnershipFields({
   const ownerPairs = pairs.filter(({ partner }) =>
     [member.id, partner.id].includes(owner.id),
   );
-  const chevron = <Icon name="chevron-down" />;
 
   function describePerson({ id, displayName }: Person) {
     const title = id === member.id ? t('common.you') : displayName;
@@ -87,25 +88,19 @@ export function OwnershipFields({
   return (
     <>
       <Field label={t('ownership.owner')}>
-        <ListCard>
-          <ListRow
-            {...describePerson(owner)}
-            trailing={chevron}
-            onPress={() => setOpenSheet('owner')}
-          />
-        </ListCard>
+        <SelectCard
+          {...describePerson(owner)}
+          onPress={() => setOpenSheet('owner')}
+        />
       </Field>
       <Field
         label={t('ownership.visibility')}
         hint={t('ownership.visibilityHint')}
       >
-        <ListCard>
-          <ListRow
-            {...describeVisibility(privatePair)}
-            trailing={chevron}
-            onPress={() => setOpenSheet('visibility')}
-          />
-        </ListCard>
+        <SelectCard
+          {...describeVisibility(privatePair)}
+          onPress={() => setOpenSheet('visibility')}
+        />
       </Field>
       {openSheet === 'owner' && (
         <Sheet title={t('ownership.owner')} onClose={closeSheet}>

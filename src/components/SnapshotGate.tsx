@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Snapshot } from '../api/generated';
 import { useSnapshot } from '../hooks/useSnapshot';
-import { QueryState } from './ui/QueryState';
-import { Screen, ScreenScroll } from './ui/Screen';
-import { ScreenHeader } from './ui/ScreenHeader';
+import { QueryStateScreen } from './ui/QueryStateScreen';
 
 interface SnapshotGateProps {
   title: string;
   children(snapshot: Snapshot): ReactNode;
 }
 
-/** Stands in for a form screen until the snapshot, which holds its choices, has loaded. */
+/** Renders a form screen once the snapshot, which holds its choices, has loaded. */
 export function SnapshotGate({ title, children }: SnapshotGateProps) {
   const { t } = useTranslation();
   const query = useSnapshot();
@@ -20,14 +18,10 @@ export function SnapshotGate({ title, children }: SnapshotGateProps) {
     return children(query.data);
   }
   return (
-    <Screen header={<ScreenHeader title={title} />}>
-      <ScreenScroll>
-        <QueryState
-          query={query}
-          data={undefined}
-          errorTitle={t('states.formLoadFailed')}
-        />
-      </ScreenScroll>
-    </Screen>
+    <QueryStateScreen
+      title={title}
+      query={query}
+      errorTitle={t('states.formLoadFailed')}
+    />
   );
 }

@@ -54,13 +54,20 @@ export function formatTime(timestamp: string | Date): string {
   return getFormat('time').format(new Date(timestamp));
 }
 
-/** "Today 15:20" or "8 Jan 15:20", in the device's timezone. */
-export function formatTimestamp(timestamp: string): string {
-  const date = formatRelativeDate(
+/** "Today" or "5 Jan", in the device's timezone. */
+export function formatDay(timestamp: string): string {
+  return formatRelativeDate(
     toCalendarDate(timestamp),
     toCalendarDate(Date.now()),
   );
-  return t('dates.dateAndTime', { date, time: formatTime(timestamp) });
+}
+
+/** "Today, 15:20" or "8 Jan, 15:20", in the device's timezone. */
+export function formatTimestamp(timestamp: string): string {
+  return t('dates.dateAndTime', {
+    date: formatDay(timestamp),
+    time: formatTime(timestamp),
+  });
 }
 
 /** "Today", "Tomorrow", or else "Fri 15 Jan". */

@@ -11,6 +11,7 @@ import { useSignInLinks } from '../hooks/useSignInLinks';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
 import { UnsentChangesScreen } from '../screens/main/UnsentChangesScreen';
+import { InboxScreen } from '../screens/notifications/InboxScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectMembership } from '../store/sessionSlice';
 import type { RootState } from '../store/store';
@@ -77,6 +78,7 @@ export function RootNavigator() {
           {membershipId ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Inbox" component={InboxScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen
                 name="UnsentChanges"

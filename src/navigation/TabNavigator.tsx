@@ -10,6 +10,7 @@ import { useGetSnapshotQuery } from '../api/generated';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
+import { useCalendarConnection } from '../hooks/useCalendarConnection';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
@@ -69,6 +70,8 @@ export function TabNavigator() {
   });
   useLiveUpdates();
   usePushNotifications();
+  // The consent page's callback link can arrive on any screen, or start the app.
+  useCalendarConnection();
 
   return (
     <Tab.Navigator

@@ -1,8 +1,7 @@
-import { CascadesScreen } from '../screens/cascades/CascadesScreen';
-import { CascadeDetailScreen } from '../screens/cascades/CascadeDetailScreen';
 import { ApprovalsScreen } from '../screens/cascades/ApprovalsScreen';
+import { CascadeDetailScreen } from '../screens/cascades/CascadeDetailScreen';
+import { CascadesScreen } from '../screens/cascades/CascadesScreen';
 import { NewCascadeScreen } from '../screens/cascades/NewCascadeScreen';
-import { InboxScreen } from '../screens/notifications/InboxScreen';
 import { Stack } from './routes';
 
 export type CascadeRoutes = {
@@ -10,7 +9,6 @@ export type CascadeRoutes = {
   CascadeDetail: { cascadeId: string; taskId?: string };
   NewCascade: undefined;
   Approvals: undefined;
-  Inbox: undefined;
 };
 
 export const cascadeScreens = (
@@ -19,6 +17,5 @@ export const cascadeScreens = (
     <Stack.Screen name="CascadeDetail" component={CascadeDetailScreen} />
     <Stack.Screen name="NewCascade" component={NewCascadeScreen} />
     <Stack.Screen name="Approvals" component={ApprovalsScreen} />
-    <Stack.Screen name="Inbox" component={InboxScreen} />
   </>
 );

@@ -22,6 +22,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Inbox: undefined;
   Settings: undefined;
   UnsentChanges: undefined;
 } & CascadeRoutes &

@@ -5,16 +5,14 @@ import {
   type CascadeRead,
   useWithdrawCascadeMutation,
 } from '../../api/generated';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { showToast } from '../../utils/toasts';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { OnlineConfirmSheet } from '../ui/ConfirmSheet';
 import { MenuButton } from '../ui/MenuButton';
 
 export function CascadeMenu({ cascade }: { cascade: CascadeRead }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const [withdrawCascade] = useWithdrawCascadeMutation();
-  const [runAction, isRunning] = useOnlineAction();
 
   async function withdrawAndClose() {
     await withdrawCascade({ cascadeId: cascade.id }).unwrap();
@@ -36,12 +34,11 @@ export function CascadeMenu({ cascade }: { cascade: CascadeRead }) {
         ]}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <OnlineConfirmSheet
           title={t('cascades.withdrawTitle')}
           message={t('cascades.withdrawMessage')}
           confirmLabel={t('cascades.withdraw')}
-          isBusy={isRunning}
-          onConfirm={() => runAction(withdrawAndClose)}
+          onConfirm={withdrawAndClose}
           onClose={() => setIsConfirming(false)}
         />
       )}

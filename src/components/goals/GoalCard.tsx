@@ -22,7 +22,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ConfidenceBadge } from './ConfidenceBadge';
 import { GOAL_TYPE_ICONS } from './goalIcons';
-import { GoalProgressBar } from './ProgressBar';
+import { GoalProgressBar } from './GoalProgressBar';
 
 const NO_BREAK_SPACE = '\u00A0';
 

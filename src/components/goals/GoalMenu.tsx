@@ -12,7 +12,7 @@ import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useAppDispatch } from '../../store/hooks';
 import { removeOwnGoal, storeGoal } from '../../sync/goalWrites';
 import { showToast } from '../../utils/toasts';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { OnlineConfirmSheet } from '../ui/ConfirmSheet';
 import { MenuButton } from '../ui/MenuButton';
 
 export function GoalMenu({ goal }: { goal: GoalDetail }) {
@@ -23,7 +23,7 @@ export function GoalMenu({ goal }: { goal: GoalDetail }) {
   const [deleteGoal] = useDeleteGoalMutation();
   const [markPrimary] = useMarkPrimaryGoalMutation();
   const [unmarkPrimary] = useUnmarkPrimaryGoalMutation();
-  const [runAction, isRunning] = useOnlineAction();
+  const [runAction] = useOnlineAction();
   const { canEdit, canDelete, canSetPrimary } = goal.permissions;
 
   async function deleteAndLeave() {
@@ -64,7 +64,7 @@ export function GoalMenu({ goal }: { goal: GoalDetail }) {
         ]}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <OnlineConfirmSheet
           title={t('goals.deleteTitle')}
           message={
             goal.childCount > 0
@@ -72,8 +72,7 @@ export function GoalMenu({ goal }: { goal: GoalDetail }) {
               : t('goals.deleteMessage')
           }
           confirmLabel={t('common.delete')}
-          isBusy={isRunning}
-          onConfirm={() => runAction(deleteAndLeave)}
+          onConfirm={deleteAndLeave}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -19,8 +19,8 @@ import { Text } from '../ui/Text';
 import { ConfidenceBadge } from './ConfidenceBadge';
 import { useChildGoalRows } from './GoalCard';
 import { GoalChart } from './GoalChart';
+import { GoalProgressBar } from './GoalProgressBar';
 import { GoalUpdateRow } from './GoalUpdateRow';
-import { GoalProgressBar } from './ProgressBar';
 
 function RecentUpdates({ goal }: { goal: GoalView }) {
   const { t } = useTranslation();

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { GoalReference } from '../../api/generated';
 import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
 import { Field } from '../ui/Field';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { SelectCard } from '../ui/SelectCard';
 import { Row } from '../ui/Stack';
 import type { GoalFormValues } from './goalForm';
 import { GoalPickerSheet } from './GoalPickerSheet';
@@ -34,14 +32,11 @@ export function ParentGoalField({
 
   return (
     <Field label={t('goalForm.parent')} error={fieldState.error?.message}>
-      <ListCard>
-        <ListRow
-          icon="file-tree-outline"
-          title={nameField.value || t('goalForm.noParent')}
-          trailing={<Icon name="chevron-down" />}
-          onPress={() => setIsPicking(true)}
-        />
-      </ListCard>
+      <SelectCard
+        icon="file-tree-outline"
+        title={nameField.value || t('goalForm.noParent')}
+        onPress={() => setIsPicking(true)}
+      />
       {idField.value !== null && (
         <Row>
           <Button

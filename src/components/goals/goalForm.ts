@@ -11,6 +11,7 @@ import { toInputText } from '../../utils/decimals';
 import { buildOptionalText, buildRequiredText } from '../../utils/formRules';
 import { GOAL_TYPES, type GoalMeasure } from '../../utils/goals';
 import { findValueError, parseValidValue } from '../../utils/goalValueRules';
+import { ownershipSchema } from '../OwnershipFields';
 
 const CURRENCY_CODE_PATTERN = /^[A-Z]{3}$/;
 
@@ -24,7 +25,7 @@ const fieldsSchema = z.object({
   dueDate: z.string(),
   parentGoalId: z.string().nullable(),
   parentName: z.string(),
-  ownership: z.object({ ownerId: z.string(), pairId: z.string().nullable() }),
+  ownership: ownershipSchema,
 });
 
 export type GoalFormValues = z.infer<typeof fieldsSchema>;

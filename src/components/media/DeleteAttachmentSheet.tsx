@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AttachmentRead } from '../../api/generated';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useAppDispatch } from '../../store/hooks';
 import { deleteAttachment } from '../../usecases/attachments';
 import { showToast } from '../../utils/toasts';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { OnlineConfirmSheet } from '../ui/ConfirmSheet';
 
 interface DeleteAttachmentSheetProps {
   attachment: AttachmentRead;
@@ -20,7 +19,6 @@ export function DeleteAttachmentSheet({
 }: DeleteAttachmentSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [runAction, isRunning] = useOnlineAction();
 
   async function deleteAndClose() {
     await dispatch(deleteAttachment(attachment));
@@ -29,14 +27,13 @@ export function DeleteAttachmentSheet({
   }
 
   return (
-    <ConfirmSheet
+    <OnlineConfirmSheet
       title={t('attachments.deleteTitle')}
       message={t('attachments.deleteMessage', {
         fileName: attachment.fileName,
       })}
       confirmLabel={t('common.delete')}
-      isBusy={isRunning}
-      onConfirm={() => runAction(deleteAndClose)}
+      onConfirm={deleteAndClose}
       onClose={onClose}
     />
   );

@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import {
-  api,
   type CalendarLinkRead,
   useDisconnectCalendarMutation,
   useGetCalendarStatusQuery,
 } from '../../api/generated';
 import { useCalendarConnection } from '../../hooks/useCalendarConnection';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { formatTimestamp } from '../../i18n/formatDates';
 import { useAppDispatch } from '../../store/hooks';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { OnlineConfirmSheet } from '../ui/ConfirmSheet';
 import { EmptyCard } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { QueryState } from '../ui/QueryState';
@@ -36,7 +34,6 @@ function LinkCard({ link, isConnecting, onReconnect }: LinkCardProps) {
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const [disconnectCalendar] = useDisconnectCalendarMutation();
-  const [runAction, isRunning] = useOnlineAction();
   const isExpired = link.status === 'expired';
   const syncText = link.syncedAt
     ? t('calendar.syncedAt', { time: formatTimestamp(link.syncedAt) })
@@ -85,12 +82,11 @@ function LinkCard({ link, isConnecting, onReconnect }: LinkCardProps) {
         />
       </ListCard>
       {isConfirming && (
-        <ConfirmSheet
+        <OnlineConfirmSheet
           title={t('calendar.disconnectTitle')}
           message={t('calendar.disconnectMessage')}
           confirmLabel={t('calendar.disconnect')}
-          isBusy={isRunning}
-          onConfirm={() => runAction(removeLink)}
+          onConfirm={removeLink}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -6,8 +6,7 @@ import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Field } from '../ui/Field';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { SelectCard } from '../ui/SelectCard';
 import { Sheet } from '../ui/Sheet';
 
 interface PartnerFieldProps {
@@ -42,18 +41,15 @@ export function PartnerField({
 
   return (
     <Field label={t('meetingForm.partner')} error={error}>
-      <ListCard>
-        <ListRow
-          {...(selectedPair
-            ? describePair(selectedPair)
-            : {
-                icon: 'account-outline',
-                title: t('meetingForm.choosePartner'),
-              })}
-          trailing={<Icon name="chevron-down" />}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </ListCard>
+      <SelectCard
+        {...(selectedPair
+          ? describePair(selectedPair)
+          : {
+              icon: 'account-outline',
+              title: t('meetingForm.choosePartner'),
+            })}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <Sheet
           title={t('meetingForm.choosePartner')}

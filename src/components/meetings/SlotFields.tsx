@@ -1,17 +1,15 @@
 import { sortBy, union } from 'lodash-es';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
 import { formatTime } from '../../i18n/formatDates';
 import { selectNow } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { useTheme } from '../../theme/useTheme';
 import { suggestDatesAfter, toCalendarDate } from '../../utils/dates';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { DateField } from '../ui/DateField';
+import { DateTimeField } from '../ui/DateTimeField';
 import { Field } from '../ui/Field';
 import { getSlotStart, type MeetingSlot, toClockTime } from './meetingSchemas';
 
@@ -24,54 +22,6 @@ interface SlotFieldsProps {
   onChange(slot: MeetingSlot): void;
 }
 
-function TimeField({ value, error, onChange }: SlotFieldsProps) {
-  const { t } = useTranslation();
-  const { scheme } = useTheme();
-  const { DateTimePicker } = useServices();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isCustom = !SUGGESTED_TIMES.includes(value.time);
-
-  function togglePicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(!isPickerOpen);
-  }
-
-  return (
-    <Field label={t('meetingForm.time')} error={error}>
-      <ChipGroup>
-        {SUGGESTED_TIMES.map(time => (
-          <Chip
-            key={time}
-            label={formatTime(getSlotStart({ ...value, time }))}
-            isSelected={time === value.time}
-            onPress={() => onChange({ ...value, time })}
-          />
-        ))}
-        <Chip
-          role="button"
-          icon="clock-outline"
-          label={isCustom ? formatTime(getSlotStart(value)) : undefined}
-          accessibilityLabel={t('meetingForm.pickTime')}
-          isSelected={isCustom}
-          onPress={togglePicker}
-        />
-      </ChipGroup>
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="time"
-          value={getSlotStart(value)}
-          colorScheme={scheme}
-          accessibilityLabel={t('meetingForm.time')}
-          onChange={instant =>
-            onChange({ ...value, time: toClockTime(instant) })
-          }
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </Field>
-  );
-}
-
 /** The date, time and duration of a meeting. */
 export function SlotFields({ value, error, onChange }: SlotFieldsProps) {
   const { t } = useTranslation();
@@ -80,6 +30,7 @@ export function SlotFields({ value, error, onChange }: SlotFieldsProps) {
   const [durations] = useState(
     sortBy(union(DURATIONS_MINUTES, [value.durationMinutes])),
   );
+  const getStartAt = (time: string) => getSlotStart({ ...value, time });
   return (
     <>
       <DateField
@@ -89,7 +40,17 @@ export function SlotFields({ value, error, onChange }: SlotFieldsProps) {
         minimumDate={today}
         onChange={date => onChange({ ...value, date })}
       />
-      <TimeField value={value} error={error} onChange={onChange} />
+      <DateTimeField
+        mode="time"
+        label={t('meetingForm.time')}
+        value={value.time}
+        suggestions={SUGGESTED_TIMES}
+        error={error}
+        formatLabel={time => formatTime(getStartAt(time))}
+        toDate={getStartAt}
+        fromDate={toClockTime}
+        onChange={time => onChange({ ...value, time })}
+      />
       <Field label={t('meetingForm.duration')}>
         <ChipGroup>
           {durations.map(durationMinutes => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PulseQuestionRead } from '../../api/generated';
 import { ConfidenceField } from '../goals/ConfidenceField';
 import { ValueField } from '../goals/ValueField';
+import { ErrorText } from '../ui/Field';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 import type { AnswerFormValues } from './answerForm';
@@ -31,11 +32,7 @@ function TextAnswerInput({ control, question, index }: AnswerInputsProps) {
         isInvalid={fieldState.invalid}
         onChangeText={field.onChange}
       />
-      {fieldState.error && (
-        <Text role="alert" variant="meta" color="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <ErrorText message={fieldState.error?.message} />
     </>
   );
 }

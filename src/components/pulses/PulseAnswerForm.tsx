@@ -11,13 +11,13 @@ import { useSingleSubmit } from '../../hooks/useSingleSubmit';
 import { useAppDispatch } from '../../store/hooks';
 import { submitPulse } from '../../usecases/pulses';
 import { showToast } from '../../utils/toasts';
-import { ProgressBar } from '../goals/ProgressBar';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Screen, ScreenScroll } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Column, Row } from '../ui/Stack';
+import { SubmitFooter } from '../ui/SubmitFooter';
 import { Text } from '../ui/Text';
 import {
   type AnswerFormValues,
@@ -50,7 +50,9 @@ export function PulseAnswerForm({ pulse }: { pulse: PulseDetail }) {
   const answeredCount = answers.filter(isAnswered).length;
   const { errors } = formState;
   const formError =
-    answeredCount === 0 && (errors.answers?.root ?? errors.answers)?.message;
+    answeredCount === 0
+      ? (errors.answers?.root ?? errors.answers)?.message
+      : undefined;
 
   // The store freezes what it holds, and the form mutates its values.
   useEffect(
@@ -75,36 +77,26 @@ export function PulseAnswerForm({ pulse }: { pulse: PulseDetail }) {
   });
 
   const footer = pulse.permissions.canAnswer ? (
-    <>
-      {formError ? <Notice message={formError} /> : null}
-      <Button
-        label={isSubmitted ? t('pulses.update') : t('pulses.submit')}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitFooter
+      error={formError}
+      label={isSubmitted ? t('pulses.update') : t('pulses.submit')}
+      onPress={submitForm}
+    />
   ) : (
-    <>
-      <Notice
-        message={
-          isSubmitted ? t('errors.answers_locked') : t('errors.pulse_missed')
-        }
-      />
-      <Button
-        variant="secondary"
-        label={t('pulses.discardDraft')}
-        onPress={discardDraft}
-      />
-    </>
+    <SubmitFooter
+      error={
+        isSubmitted ? t('errors.answers_locked') : t('errors.pulse_missed')
+      }
+      variant="secondary"
+      label={t('pulses.discardDraft')}
+      onPress={discardDraft}
+    />
   );
 
   return (
     <Screen
       header={<ScreenHeader title={getPulseTitle(pulse)} />}
-      footer={
-        <Column fill gap="sm">
-          {footer}
-        </Column>
-      }
+      footer={footer}
     >
       <ScreenScroll isForm>
         <Column gap="sm">

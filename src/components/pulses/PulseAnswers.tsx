@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { PulseDetail, PulseQuestionRead } from '../../api/generated';
 import { formatValueWithUnit } from '../../i18n/formatGoalValues';
 import { ConfidenceBadge } from '../goals/ConfidenceBadge';
-import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
+import { PersonHeading } from '../ui/PersonHeading';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { describeTiming, getStatusBadge } from './pulseLabels';
@@ -55,16 +55,12 @@ export function PulseAnswers({ pulse }: { pulse: PulseDetail }) {
   const { recipient, summary, status } = pulse;
   return (
     <>
-      <Row gap="md">
-        <Avatar name={recipient.displayName} size="lg" />
-        <Column fill gap="xxs">
-          <Text role="heading" variant="header">
-            {recipient.displayName}
-          </Text>
+      <PersonHeading name={recipient.displayName}>
+        <Row wrap>
+          <Badge {...getStatusBadge(pulse)} />
           <Text variant="meta">{describeTiming(pulse)}</Text>
-        </Column>
-        <Badge {...getStatusBadge(pulse)} />
-      </Row>
+        </Row>
+      </PersonHeading>
       {summary ? (
         <Card stripe="primary">
           <Text variant="section">

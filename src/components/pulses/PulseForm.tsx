@@ -6,11 +6,9 @@ import { useTranslation } from 'react-i18next';
 import type { PairRead, PulseScheduleRead } from '../../api/generated';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
 import { showToast } from '../../utils/toasts';
-import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
-import { Notice } from '../ui/Notice';
 import { Screen, ScreenScroll } from '../ui/Screen';
-import { Column } from '../ui/Stack';
+import { SubmitFooter } from '../ui/SubmitFooter';
 import {
   pulseFormSchema,
   type PulseFormValues,
@@ -81,14 +79,12 @@ export function PulseForm({
     <Screen
       header={header}
       footer={
-        <Column fill gap="sm">
-          {footerError ? <Notice message={footerError} /> : null}
-          <Button
-            label={submitLabel}
-            isBusy={isSubmitting}
-            onPress={submitForm}
-          />
-        </Column>
+        <SubmitFooter
+          error={footerError}
+          label={submitLabel}
+          isBusy={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <ScreenScroll isForm>

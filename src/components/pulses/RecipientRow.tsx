@@ -19,7 +19,7 @@ import { PauseSheet } from './PauseSheet';
 import { describeTiming, getStatusBadge } from './pulseLabels';
 
 // The row's own padding already separates it from the menu button.
-const rowStyle = { marginRight: -spacing.md };
+const contentStyle = { marginRight: -spacing.md };
 
 /** A direct report and their latest Pulse. In a virtualized list it needs a `key`. */
 export function RecipientRow({ recipient }: { recipient: PulseRecipient }) {
@@ -41,7 +41,7 @@ export function RecipientRow({ recipient }: { recipient: PulseRecipient }) {
 
   return (
     <Row gap="xxs">
-      <Column fill style={rowStyle}>
+      <Column fill style={contentStyle}>
         <ListRow
           leading={<Avatar name={displayName} />}
           title={displayName}

@@ -10,8 +10,7 @@ import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Field } from '../ui/Field';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { SelectCard } from '../ui/SelectCard';
 import { Sheet } from '../ui/Sheet';
 import type { PulseFormValues } from './pulseFormValues';
 
@@ -46,20 +45,17 @@ export function RecipientsField({
 
   return (
     <Field label={t('pulseForm.recipients')} error={fieldState.error?.message}>
-      <ListCard>
-        <ListRow
-          icon="account-group-outline"
-          title={t('pulses.recipientCount', { count: recipients.length })}
-          subtitle={
-            recipients.length <= MAX_LISTED_NAMES &&
-            recipients
-              .map(({ displayName }) => getFirstName(displayName))
-              .join(', ')
-          }
-          trailing={<Icon name="chevron-down" />}
-          onPress={() => setIsChoosing(true)}
-        />
-      </ListCard>
+      <SelectCard
+        icon="account-group-outline"
+        title={t('pulses.recipientCount', { count: recipients.length })}
+        subtitle={
+          recipients.length <= MAX_LISTED_NAMES &&
+          recipients
+            .map(({ displayName }) => getFirstName(displayName))
+            .join(', ')
+        }
+        onPress={() => setIsChoosing(true)}
+      />
       {isChoosing && (
         <Sheet title={t('pulseForm.recipients')} onClose={closeSheet}>
           <ListCard>

@@ -3,7 +3,6 @@ import { t } from 'i18next';
 import type { PulseRead, PulseState } from '../../api/generated';
 import {
   formatDate,
-  formatRelativeDate,
   formatTimestamp,
   formatWeekday,
 } from '../../i18n/formatDates';
@@ -23,14 +22,6 @@ export function getPulseTitle({ frequency }: PulseRead): string {
 
 export function getStatusBadge({ status }: PulseState): BadgeProps {
   return { label: t(`pulses.statuses.${status}`), tone: STATUS_TONES[status] };
-}
-
-/** "Today" or "5 Jan", in the device's timezone. */
-export function formatDay(timestamp: string): string {
-  return formatRelativeDate(
-    toCalendarDate(timestamp),
-    toCalendarDate(Date.now()),
-  );
 }
 
 function describeDueTime(dueAt: string): string {

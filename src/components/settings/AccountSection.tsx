@@ -16,8 +16,10 @@ export function AccountSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUserWrites).length;
-  const [openSheet, setOpenSheet] = useState<'signOut' | 'signOutAll'>();
-  const [isChangingPassword, setIsChangingPassword] = useState(false);
+  const [openSheet, setOpenSheet] = useState<
+    'password' | 'signOut' | 'signOutAll'
+  >();
+  const closeSheet = () => setOpenSheet(undefined);
   const canUsePassword = useAppSelector(state =>
     selectMembership(state)?.allowedSignIn.includes('password'),
   );
@@ -36,7 +38,7 @@ export function AccountSection() {
           <ListRow
             icon="key-outline"
             title={t('passwords.change')}
-            onPress={() => setIsChangingPassword(true)}
+            onPress={() => setOpenSheet('password')}
           />
         )}
         <ListRow
@@ -52,10 +54,8 @@ export function AccountSection() {
           onPress={() => setOpenSheet('signOut')}
         />
       </ListCard>
-      {isChangingPassword && (
-        <ChangePasswordSheet onClose={() => setIsChangingPassword(false)} />
-      )}
-      {openSheet && (
+      {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
+      {openSheet && openSheet !== 'password' && (
         <ConfirmSheet
           title={t(`settings.${openSheet}Title`)}
           message={
@@ -68,7 +68,7 @@ export function AccountSection() {
           }
           isBusy={isRunning}
           onConfirm={confirmSignOut}
-          onClose={() => setOpenSheet(undefined)}
+          onClose={closeSheet}
         />
       )}
     </Section>

@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type TaskRead, useDeleteTaskMutation } from '../../api/generated';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { showToast } from '../../utils/toasts';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { OnlineConfirmSheet } from '../ui/ConfirmSheet';
 import { MenuButton } from '../ui/MenuButton';
 
 export function TaskMenu({ task }: { task: TaskRead }) {
@@ -13,7 +12,6 @@ export function TaskMenu({ task }: { task: TaskRead }) {
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   const [deleteTask] = useDeleteTaskMutation();
-  const [runAction, isRunning] = useOnlineAction();
   const { canEdit, canDelete } = task.permissions;
 
   async function deleteAndLeave() {
@@ -41,12 +39,11 @@ export function TaskMenu({ task }: { task: TaskRead }) {
         ]}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <OnlineConfirmSheet
           title={t('tasks.deleteTitle')}
           message={t('tasks.deleteMessage')}
           confirmLabel={t('common.delete')}
-          isBusy={isRunning}
-          onConfirm={() => runAction(deleteAndLeave)}
+          onConfirm={deleteAndLeave}
           onClose={() => setIsConfirming(false)}
         />
       )}

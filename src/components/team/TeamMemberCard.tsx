@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamMember } from '../../api/generated';
+import { formatDay } from '../../i18n/formatDates';
 import type { ColorName } from '../../theme/theme';
-import { formatDay } from '../pulses/pulseLabels';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -20,7 +20,7 @@ const LABEL_COLORS = {
   link: 'primary',
 } satisfies Record<string, ColorName>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof LABEL_COLORS;

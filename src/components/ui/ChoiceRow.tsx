@@ -1,9 +1,7 @@
-import type { ComponentProps } from 'react';
-
 import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { ListRow, type ListRowProps } from './ListRow';
 
-type ChoiceRowProps = ComponentProps<typeof ListRow> & { isSelected: boolean };
+type ChoiceRowProps = ListRowProps & { isSelected: boolean };
 
 /** A ListRow that is one of a set of choices. */
 export function ChoiceRow({

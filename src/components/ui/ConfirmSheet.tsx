@@ -1,42 +1,50 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { Confirmation, type ConfirmationProps } from './Confirmation';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
-interface ConfirmSheetProps {
+interface ConfirmSheetProps extends ConfirmationProps {
   title: string;
-  message: string;
-  confirmLabel: string;
-  isBusy?: boolean;
-  onConfirm(): void;
-  onClose(): void;
 }
 
-/** Asks before a destructive action. */
-export function ConfirmSheet({
-  title,
-  message,
-  confirmLabel,
-  isBusy,
+export function ConfirmSheet({ title, ...confirmation }: ConfirmSheetProps) {
+  return (
+    <Sheet title={title} onClose={confirmation.onClose}>
+      <Confirmation {...confirmation} />
+    </Sheet>
+  );
+}
+
+interface OnlineConfirmSheetProps extends Omit<ConfirmSheetProps, 'isBusy'> {
+  onConfirm(): Promise<unknown>;
+}
+
+/** A ConfirmSheet whose action needs a connection. It stays open when the action fails. */
+export function OnlineConfirmSheet({
   onConfirm,
-  onClose,
-}: ConfirmSheetProps) {
+  ...props
+}: OnlineConfirmSheetProps) {
+  const [runAction, isRunning] = useOnlineAction();
+  return (
+    <ConfirmSheet
+      {...props}
+      isBusy={isRunning}
+      onConfirm={() => runAction(onConfirm)}
+    />
+  );
+}
+
+export function DiscardSheet(
+  props: Pick<ConfirmSheetProps, 'onConfirm' | 'onClose'>,
+) {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Text color="textSecondary">{message}</Text>
-      <Button
-        variant="danger"
-        label={confirmLabel}
-        isBusy={isBusy}
-        onPress={onConfirm}
-      />
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        onPress={onClose}
-      />
-    </Sheet>
+    <ConfirmSheet
+      {...props}
+      title={t('common.discardTitle')}
+      message={t('common.discardMessage')}
+      confirmLabel={t('common.discard')}
+    />
   );
 }

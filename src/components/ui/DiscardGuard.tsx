@@ -4,10 +4,9 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './ConfirmSheet';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
@@ -17,7 +16,6 @@ interface DiscardGuardProps {
 
 /** Asks before a form screen with unsaved changes is left. */
 export function DiscardGuard({ hasChanges, isSaved }: DiscardGuardProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
@@ -33,10 +31,7 @@ export function DiscardGuard({ hasChanges, isSaved }: DiscardGuardProps) {
 
   return (
     blockedAction && (
-      <ConfirmSheet
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
+      <DiscardSheet
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(undefined)}
       />

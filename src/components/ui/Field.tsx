@@ -17,6 +17,14 @@ interface FieldProps {
   children: ReactNode;
 }
 
+export function ErrorText({ message }: { message?: string }) {
+  return message ? (
+    <Text role="alert" aria-live="polite" variant="meta" color="danger">
+      {message}
+    </Text>
+  ) : null;
+}
+
 /** A label above any control, and its error or hint below. */
 export function Field({ label, error, hint, children }: FieldProps) {
   return (
@@ -25,11 +33,7 @@ export function Field({ label, error, hint, children }: FieldProps) {
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text role="alert" variant="meta" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <ErrorText message={error} />
       {hint && !error ? <Text variant="meta">{hint}</Text> : null}
     </Column>
   );

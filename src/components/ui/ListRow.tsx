@@ -8,7 +8,7 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ListRowProps extends Pick<
+export interface ListRowProps extends Pick<
   TouchableProps,
   'role' | 'aria-checked' | 'disabled'
 > {

@@ -25,6 +25,7 @@ export function Notice({
   return (
     <Row
       role="alert"
+      aria-live="polite"
       style={[styles.notice, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name={icon} color={tone} />

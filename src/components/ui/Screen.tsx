@@ -30,6 +30,8 @@ export function Screen({ header, footer, children }: ScreenProps) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so that is not added above it.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       <OfflineBanner />

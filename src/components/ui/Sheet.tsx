@@ -4,13 +4,20 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../theme/theme';
-import { createStyles } from '../../theme/useTheme';
+import { createStyles, ThemeContext, useTheme } from '../../theme/useTheme';
+import { Confirmation } from './Confirmation';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -18,7 +25,7 @@ import { Text } from './Text';
 interface SheetProps {
   title: string;
   subtitle?: string;
-  /** While text is typed, only the close button and Android's back button close the sheet. */
+  /** While text is typed, gestures do not close the sheet, and closing it asks first. */
   hasTypedText?: boolean;
   /** Focus a field here: `autoFocus` raises the keyboard before the sheet has its position. */
   onOpened?(): void;
@@ -36,10 +43,21 @@ export function Sheet({
   children,
 }: SheetProps) {
   const { t } = useTranslation();
+  const theme = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(true);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  const requestClose = useCallback(() => {
+    if (hasTypedText) {
+      Keyboard.dismiss();
+      setIsDiscarding(!isDiscarding);
+    } else {
+      onClose();
+    }
+  }, [hasTypedText, isDiscarding, onClose]);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -54,13 +72,13 @@ export function Sheet({
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
         () => {
-          onClose();
+          requestClose();
           return true;
         },
       );
       return () => subscription.remove();
     }
-  }, [onClose]);
+  }, [requestClose]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -86,38 +104,52 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onChange={index => index === 0 && onOpened?.()}
+      onChange={index => index === 0 && !isDiscarding && onOpened?.()}
       // The closing animation outlives this component, and another sheet may be open by then.
       onDismiss={() => isMountedRef.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          gap="md"
-          style={[
-            styles.content,
-            { paddingBottom: spacing.lg + insets.bottom },
-          ]}
-        >
-          <Row style={styles.header}>
-            <Column fill gap="xxs">
-              <Text role="heading" variant="header" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
-            </Column>
-            <IconButton
-              icon="close"
-              color="textMuted"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </Row>
-          {children}
-        </Column>
-      </BottomSheetScrollView>
+      {/* The content renders in a portal, outside the ThemeContext of a MediaScreen. */}
+      <ThemeContext value={theme}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            gap="md"
+            style={[
+              styles.content,
+              { paddingBottom: spacing.lg + insets.bottom },
+            ]}
+          >
+            <Row style={styles.header}>
+              <Column fill gap="xxs">
+                <Text role="heading" variant="header" numberOfLines={2}>
+                  {isDiscarding ? t('common.discardTitle') : title}
+                </Text>
+                {subtitle && !isDiscarding ? (
+                  <Text variant="meta">{subtitle}</Text>
+                ) : null}
+              </Column>
+              <IconButton
+                icon="close"
+                color="textMuted"
+                label={t('common.close')}
+                onPress={requestClose}
+              />
+            </Row>
+            {isDiscarding ? (
+              <Confirmation
+                message={t('common.discardMessage')}
+                confirmLabel={t('common.discard')}
+                onConfirm={onClose}
+                onClose={() => setIsDiscarding(false)}
+              />
+            ) : (
+              children
+            )}
+          </Column>
+        </BottomSheetScrollView>
+      </ThemeContext>
     </BottomSheetModal>
   );
 }

@@ -39,6 +39,7 @@ export function Skeleton({
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={pulseStyle}

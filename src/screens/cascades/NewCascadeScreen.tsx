@@ -11,19 +11,17 @@ import {
   useCreateCascadeMutation,
 } from '../../api/generated';
 import { taskTextSchema } from '../../components/tasks/taskTextSchema';
-import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
 import { DateField } from '../../components/ui/DateField';
 import { DiscardGuard } from '../../components/ui/DiscardGuard';
 import { TextField } from '../../components/ui/Field';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
-import { Notice } from '../../components/ui/Notice';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen, ScreenScroll } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
-import { Column } from '../../components/ui/Stack';
+import { SubmitFooter } from '../../components/ui/SubmitFooter';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
 import { useAppSelector } from '../../store/hooks';
@@ -92,17 +90,15 @@ export function NewCascadeScreen() {
     <Screen
       header={<ScreenHeader title={t('cascades.new')} />}
       footer={
-        <Column fill gap="md">
-          {formError ? <Notice message={formError} /> : null}
-          <Button
-            label={
-              count ? t('cascadeForm.sendTo', { count }) : t('cascadeForm.send')
-            }
-            disabled={!count}
-            isBusy={isSubmitting}
-            onPress={submitForm}
-          />
-        </Column>
+        <SubmitFooter
+          error={formError}
+          label={
+            count ? t('cascadeForm.sendTo', { count }) : t('cascadeForm.send')
+          }
+          disabled={!count}
+          isBusy={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <ScreenScroll isForm>

@@ -22,14 +22,12 @@ import { MeasureFields } from '../../components/goals/MeasureFields';
 import { ParentGoalField } from '../../components/goals/ParentGoalField';
 import { OwnershipFields } from '../../components/OwnershipFields';
 import { SnapshotGate } from '../../components/SnapshotGate';
-import { Button } from '../../components/ui/Button';
 import { DateField } from '../../components/ui/DateField';
 import { DiscardGuard } from '../../components/ui/DiscardGuard';
 import { TextField } from '../../components/ui/Field';
-import { Notice } from '../../components/ui/Notice';
 import { Screen, ScreenScroll } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { Column } from '../../components/ui/Stack';
+import { SubmitFooter } from '../../components/ui/SubmitFooter';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -98,14 +96,12 @@ function GoalForm({
     <Screen
       header={<ScreenHeader title={title} />}
       footer={
-        <Column fill gap="sm">
-          {footerError ? <Notice message={footerError} /> : null}
-          <Button
-            label={goal ? t('common.save') : t('goalForm.create')}
-            isBusy={isSubmitting}
-            onPress={submitForm}
-          />
-        </Column>
+        <SubmitFooter
+          error={footerError}
+          label={goal ? t('common.save') : t('goalForm.create')}
+          isBusy={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <ScreenScroll isForm>

@@ -10,12 +10,12 @@ import {
 } from '../../api/generated';
 import { ManualNotesCard } from '../../components/meetings/ManualNotesCard';
 import { Button } from '../../components/ui/Button';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { DiscardSheet } from '../../components/ui/ConfirmSheet';
 import { Field } from '../../components/ui/Field';
 import { IconButton } from '../../components/ui/IconButton';
 import { Input } from '../../components/ui/Input';
 import { Notice } from '../../components/ui/Notice';
-import { QueryState } from '../../components/ui/QueryState';
+import { QueryStateScreen } from '../../components/ui/QueryStateScreen';
 import { Screen, ScreenScroll } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useMeeting } from '../../hooks/useMeeting';
@@ -158,10 +158,7 @@ function NotesEditor({ meeting }: { meeting: MeetingRead }) {
         </Field>
       </ScreenScroll>
       {isDiscarding && (
-        <ConfirmSheet
-          title={t('common.discardTitle')}
-          message={t('common.discardMessage')}
-          confirmLabel={t('common.discard')}
+        <DiscardSheet
           onConfirm={discardChanges}
           onClose={() => setIsDiscarding(false)}
         />
@@ -177,15 +174,11 @@ export function MeetingNotesScreen({ route }: ScreenProps<'MeetingNotes'>) {
     return <NotesEditor meeting={meeting} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('notes.title')} />}>
-      <ScreenScroll>
-        <QueryState
-          query={query}
-          data={undefined}
-          errorTitle={t('meetings.loadOneFailed')}
-        />
-      </ScreenScroll>
-    </Screen>
+    <QueryStateScreen
+      title={t('notes.title')}
+      query={query}
+      errorTitle={t('meetings.loadOneFailed')}
+    />
   );
 }
 

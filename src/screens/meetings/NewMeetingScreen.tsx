@@ -17,13 +17,11 @@ import { NoPairs } from '../../components/meetings/NoPairs';
 import { PartnerField } from '../../components/meetings/PartnerField';
 import { SlotFields } from '../../components/meetings/SlotFields';
 import { SnapshotGate } from '../../components/SnapshotGate';
-import { Button } from '../../components/ui/Button';
 import { DiscardGuard } from '../../components/ui/DiscardGuard';
-import { Notice } from '../../components/ui/Notice';
 import { PickerField } from '../../components/ui/PickerField';
 import { Screen, ScreenScroll } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { Column } from '../../components/ui/Stack';
+import { SubmitFooter } from '../../components/ui/SubmitFooter';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
@@ -91,14 +89,12 @@ function NewMeetingForm({
     <Screen
       header={<ScreenHeader title={t('meetings.new')} />}
       footer={
-        <Column fill gap="md">
-          {formError && <Notice message={formError} />}
-          <Button
-            label={t('meetings.schedule')}
-            isBusy={isSubmitting}
-            onPress={submitForm}
-          />
-        </Column>
+        <SubmitFooter
+          error={formError}
+          label={t('meetings.schedule')}
+          isBusy={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <ScreenScroll isForm>

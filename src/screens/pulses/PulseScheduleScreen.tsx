@@ -14,10 +14,9 @@ import {
 } from '../../components/pulses/pulseFormValues';
 import { TimingFields } from '../../components/pulses/TimingFields';
 import { SnapshotGate } from '../../components/SnapshotGate';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { OnlineConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../utils/toasts';
 
@@ -29,7 +28,6 @@ export function PulseScheduleScreen({ route }: ScreenProps<'PulseSchedule'>) {
   const [createSchedule] = useCreatePulseScheduleMutation();
   const [editSchedule] = useEditPulseScheduleMutation();
   const [deleteSchedule, deletion] = useDeletePulseScheduleMutation();
-  const [runAction, isRunning] = useOnlineAction();
   const title = schedule
     ? t('pulseForm.editSchedule')
     : t('pulseForm.newSchedule');
@@ -53,14 +51,11 @@ export function PulseScheduleScreen({ route }: ScreenProps<'PulseSchedule'>) {
         />
       )}
       {isConfirming && (
-        <ConfirmSheet
+        <OnlineConfirmSheet
           title={t('pulseForm.deleteTitle')}
           message={t('pulseForm.deleteMessage')}
           confirmLabel={t('common.delete')}
-          isBusy={isRunning}
-          onConfirm={() =>
-            runAction(() => deleteSchedule({ scheduleId }).unwrap())
-          }
+          onConfirm={() => deleteSchedule({ scheduleId }).unwrap()}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -10,12 +10,11 @@ import {
   useUpdateTaskMutation,
 } from '../../api/generated';
 import { taskTextSchema } from '../../components/tasks/taskTextSchema';
-import { Button } from '../../components/ui/Button';
 import { DiscardGuard } from '../../components/ui/DiscardGuard';
 import { TextField } from '../../components/ui/Field';
-import { Notice } from '../../components/ui/Notice';
 import { Screen, ScreenScroll } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SubmitFooter } from '../../components/ui/SubmitFooter';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { describeError } from '../../i18n/describeError';
 import type { ScreenProps } from '../../navigation/routes';
@@ -31,7 +30,7 @@ export function EditTaskScreen({ route }: ScreenProps<'EditTask'>) {
     description: storedTask.description,
   };
   const [updateTask, { isSuccess }] = useUpdateTaskMutation();
-  const [error, setError] = useState<unknown>();
+  const [error, setError] = useState<string>();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(taskTextSchema),
     defaultValues: expectedText,
@@ -39,7 +38,7 @@ export function EditTaskScreen({ route }: ScreenProps<'EditTask'>) {
 
   // After the user has been told of a conflict, saving again replaces the newer text.
   const [runAction, isRunning] = useOnlineAction(cause => {
-    setError(cause);
+    setError(describeError(cause));
     if (isApiError(cause) && cause.current) {
       setStoredTask(cause.current as TaskRead);
     }
@@ -58,8 +57,8 @@ export function EditTaskScreen({ route }: ScreenProps<'EditTask'>) {
     <Screen
       header={<ScreenHeader title={t('tasks.edit')} />}
       footer={
-        <Button
-          fill
+        <SubmitFooter
+          error={error}
           label={t('common.save')}
           isBusy={isRunning}
           onPress={handleSubmit(text => runAction(() => saveText(text)))}
@@ -67,7 +66,6 @@ export function EditTaskScreen({ route }: ScreenProps<'EditTask'>) {
       }
     >
       <ScreenScroll isForm>
-        {error ? <Notice message={describeError(error)} /> : null}
         <TextField control={control} name="title" label={t('taskForm.title')} />
         <TextField
           control={control}

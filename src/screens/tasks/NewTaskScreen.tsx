@@ -7,6 +7,7 @@ import type { Snapshot } from '../../api/generated';
 import {
   listPossibleOwners,
   OwnershipFields,
+  ownershipSchema,
 } from '../../components/OwnershipFields';
 import { SnapshotGate } from '../../components/SnapshotGate';
 import { taskTextSchema } from '../../components/tasks/taskTextSchema';
@@ -26,7 +27,7 @@ import { showToast } from '../../utils/toasts';
 
 const schema = taskTextSchema.extend({
   dueDate: z.string(),
-  ownership: z.object({ ownerId: z.string(), pairId: z.string().nullable() }),
+  ownership: ownershipSchema,
 });
 
 function NewTaskForm({

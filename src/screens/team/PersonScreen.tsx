@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { PulseList } from '../../components/pulses/PulseList';
 import { PersonGoals, PersonTasks } from '../../components/team/PersonLists';
-import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
+import { PersonHeading } from '../../components/ui/PersonHeading';
 import { contentStyles, Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -67,19 +67,13 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
       }
     >
       <Column gap="md" style={contentStyles.toolbar}>
-        <Row gap="md">
-          <Avatar name={person.displayName} size="lg" />
-          <Column fill gap="xxs">
-            <Text role="heading" variant="pageTitle" numberOfLines={2}>
-              {person.displayName}
+        <PersonHeading name={person.displayName}>
+          {pair && (
+            <Text variant="meta">
+              {t(`team.relations.${pair.partnerRole}`)}
             </Text>
-            {pair && (
-              <Text variant="meta">
-                {t(`team.relations.${pair.partnerRole}`)}
-              </Text>
-            )}
-          </Column>
-        </Row>
+          )}
+        </PersonHeading>
         <SegmentedControl<PersonSection>
           values={sections}
           selectedValue={section}

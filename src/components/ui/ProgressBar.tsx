@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
 
-import type { GoalState } from '../../api/generated';
 import { radii, sizes, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
-import { CONFIDENCE_TONES } from './ConfidenceBadge';
 
 /** Decorative: the figure must also be given as text. `fraction` is 0 to 1. */
 export function ProgressBar({
@@ -28,14 +26,5 @@ export function ProgressBar({
         unfilledColor={colors.border}
       />
     </View>
-  );
-}
-
-export function GoalProgressBar({ goal }: { goal: GoalState }) {
-  return (
-    <ProgressBar
-      fraction={goal.progress / 100}
-      tone={goal.confidence ? CONFIDENCE_TONES[goal.confidence] : 'neutral'}
-    />
   );
 }
