@@ -16,7 +16,8 @@
       #root {
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        /* Unlike `hidden`, this cannot be scrolled to a focused field in a sheet that is still rising. */
+        overflow: clip;
       }
       body {
         background: #cbd3df;
@@ -25,6 +26,11 @@
         display: flex;
         max-width: 430px;
         margin: auto;
+      }
+      /* On a phone, text in a row shrinks only with `flexShrink`, and otherwise overflows. */
+      :where(div[dir='auto']) {
+        flex-shrink: 0;
+        max-width: 100%;
       }
       input,
       textarea {

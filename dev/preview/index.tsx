@@ -4,11 +4,13 @@ import { AppRegistry, TextInput } from 'react-native';
 import { App } from '../../App';
 import { createPreviewServices } from '../services/previewServices';
 import { connectAppLinks } from './appLinks';
+import { applyBrowserFontScale } from './fontScale';
 
 // The bottom sheet calls this on blur, and react-native-web has it only under its former name.
 TextInput.State.currentlyFocusedInput = TextInput.State
   .currentlyFocusedField as never;
 
+applyBrowserFontScale();
 connectAppLinks();
 
 const rootTag = document.getElementById('root')!;

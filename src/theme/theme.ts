@@ -106,6 +106,14 @@ export const typography = {
   tab: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
 
+/** Multiples of the default text size. Titles, bars and badges grow less than body text. */
+export const fontScales = {
+  large: 1.5,
+  maxBody: 2,
+  maxTitle: 1.5,
+  maxCompact: 1.3,
+} as const;
+
 export const shadows = {
   card: '0 1px 2px rgba(15, 23, 42, 0.05)',
   floating: '0 4px 12px rgba(15, 23, 42, 0.22)',

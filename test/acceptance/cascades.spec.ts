@@ -9,16 +9,15 @@ import {
   signIn,
   test,
 } from '../browser/app';
+import { createCascade, submitFirstTask } from '../browser/cascades';
 import {
-  createCascade,
   denyCamera,
   getNotificationTitles,
   grantCamera,
   PDF_FILE,
   pickFile,
   recordNotifications,
-  submitFirstTask,
-} from '../browser/cascades';
+} from '../browser/device';
 import {
   callApi,
   createOrganization,

@@ -6,10 +6,12 @@ import {
   goBack,
   openTab,
   pressButton,
+  pressExactButton,
+  selectSegment,
   signIn,
   test,
 } from '../browser/app';
-import { createGoal, pressExactButton, selectSegment } from '../browser/goals';
+import { createGoal } from '../browser/goals';
 import { callApi, createOrganization } from '../browser/server';
 
 test('check 6: a value recorded at risk shows its progress and raises the team’s at-risk count', async ({

@@ -5,10 +5,10 @@ import {
   goBack,
   openTab,
   pressButton,
+  pressExactButton,
   signIn,
   test,
 } from '../browser/app';
-import { pressExactButton } from '../browser/goals';
 import { createOrganization } from '../browser/server';
 
 test('the org chart drills down, and its breadcrumb leads back up', async ({

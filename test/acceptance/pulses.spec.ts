@@ -6,15 +6,11 @@ import {
   findText,
   openTab,
   pressButton,
+  pressExactButton,
   signIn,
   test,
 } from '../browser/app';
-import {
-  createGoal,
-  openPulseOverview,
-  pressExactButton,
-  requestPulse,
-} from '../browser/goals';
+import { createGoal, openPulseOverview, requestPulse } from '../browser/goals';
 import { callApi, createOrganization } from '../browser/server';
 
 const SUMMARY_TIMEOUT_MS = 120_000;

@@ -7,7 +7,7 @@ import type {
   PagePulseRead,
   QuestionInput,
 } from '../../src/api/generated';
-import { t } from './app';
+import { pressExactButton, t } from './app';
 import { callApi, getDate, type Person } from './server';
 
 export function createGoal(
@@ -42,17 +42,6 @@ export async function requestPulse(
     `/pulses?recipientId=${recipient.id}`,
   );
   return items[0]!.id;
-}
-
-export async function selectSegment(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).first().click();
-}
-
-export async function pressExactButton(
-  page: Page,
-  name: string,
-): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 export async function openPulseOverview(page: Page): Promise<void> {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { test } from '../browser/app';
 import type { Credentials } from '../browser/server';
+import { expectUnclippedText } from './clipping';
 import { expectAccessibleControls } from './controls';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'docs/screenshots';
@@ -10,9 +11,18 @@ const VIEWPORT = {
   height: 844,
 };
 
+const FONT_SIZE = 16 * Number(process.env.SCREENSHOT_FONT_SCALE ?? 1);
+
 export const screenshotTest = test.extend({
   viewport: VIEWPORT,
   contextOptions: { reducedMotion: 'reduce' },
+  page: async ({ page, context }, runTest) => {
+    const session = await context.newCDPSession(page);
+    await session.send('Page.setFontSizes', {
+      fontSizes: { standard: FONT_SIZE },
+    });
+    await runTest(page);
+  },
 });
 
 /** The demo person with this email prefix, for example `ingrid.berg`. */
@@ -32,7 +42,7 @@ async function saveStableScreenshot(page: Page, path: string): Promise<void> {
   }
 }
 
-/** Writes `<screen>-<state>-<theme>.png` for both themes, and checks the screen's controls. */
+/** Writes `<screen>-<state>-<theme>.png` for both themes, and checks the controls and the text. */
 export async function captureScreen(
   page: Page,
   screen: string,
@@ -46,6 +56,7 @@ export async function captureScreen(
     );
   }
   await expectAccessibleControls(page, `${screen}-${state}`);
+  await expectUnclippedText(page, `${screen}-${state}`);
 }
 
 /** Captures the loading and error states of the screen that `openScreen` opens. */

@@ -2,23 +2,18 @@ import type { Page } from '@playwright/test';
 
 import {
   closeSheet,
+  discardSheet,
   fillField,
   findText,
   goBack,
   openTab,
   pressButton,
+  pressExactButton,
   signIn,
   t,
 } from '../browser/app';
-import {
-  createCascade,
-  denyCamera,
-  grantCamera,
-  PDF_FILE,
-  pickFile,
-  submitFirstTask,
-} from '../browser/cascades';
-import { callApi, createOrganization, createTask } from '../browser/server';
+import { createCascade, submitFirstTask } from '../browser/cascades';
+import { callApi, createOrganization } from '../browser/server';
 import {
   captureLoadingAndError,
   captureScreen,
@@ -30,13 +25,7 @@ const TITLE = 'Check fire exits';
 
 async function openCascades(page: Page): Promise<void> {
   await openTab(page, 'Tasks');
-  await page
-    .getByRole('button', { name: t('cascades.title'), exact: true })
-    .click();
-}
-
-async function openInbox(page: Page): Promise<void> {
-  await pressButton(page, t('inbox.title'));
+  await pressExactButton(page, t('cascades.title'));
 }
 
 function waitForPhoto(page: Page): Promise<void> {
@@ -98,7 +87,7 @@ test('a manager’s approvals', async ({ page }) => {
     'The photo shows only one of the two exits.',
   );
   await captureScreen(page, 'reject');
-  await closeSheet(page);
+  await discardSheet(page);
   await pressButton(page, 'exit-2.jpg');
   await page.getByRole('button', { name: t('viewer.zoom') }).waitFor();
   await captureScreen(page, 'photo-viewer');
@@ -127,26 +116,6 @@ test('a rejected task', async ({ page }) => {
   await captureScreen(page, 'task-detail', 'rejected');
 });
 
-test('inbox and notification settings', async ({ page }) => {
-  await signIn(page, getDemoLogin('ingrid.berg'));
-  await captureLoadingAndError(page, 'inbox', /\/notifications$/, () =>
-    openInbox(page),
-  );
-  await pressButton(page, t('common.tryAgain'));
-  await page
-    .getByRole('img', { name: t('inbox.unread') })
-    .first()
-    .waitFor();
-  await captureScreen(page, 'inbox');
-  await goBack(page);
-  await pressButton(page, t('settings.title'));
-  await findText(
-    page,
-    t('notifications.deliveryHint'),
-  ).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings', 'notifications');
-});
-
 test('empty lists and a withdrawn cascade', async ({ page }) => {
   const { Ada, Ben } = await createOrganization({
     Ada: null,
@@ -154,7 +123,7 @@ test('empty lists and a withdrawn cascade', async ({ page }) => {
     Cleo: 'Ada',
   });
   await signIn(page, Ada);
-  await openInbox(page);
+  await pressButton(page, t('inbox.title'));
   await findText(page, t('inbox.empty')).waitFor();
   await captureScreen(page, 'inbox', 'empty');
   await goBack(page);
@@ -172,57 +141,4 @@ test('empty lists and a withdrawn cascade', async ({ page }) => {
   await callApi(Ada, 'POST', `/cascades/${cascade.id}/withdraw`);
   await findText(page, t('tasks.cancelled')).waitFor();
   await captureScreen(page, 'cascade-detail', 'withdrawn');
-});
-
-test('camera and uploads', async ({ page, context }) => {
-  const { Ada } = await createOrganization({ Ada: null });
-  await createTask(Ada, { title: TITLE });
-  await grantCamera(page);
-  await signIn(page, Ada);
-  await pressButton(page, TITLE);
-  await pickFile(page, PDF_FILE);
-  await page.getByRole('button', { name: PDF_FILE.name, exact: true }).click();
-  await captureScreen(page, 'attachment', 'menu');
-  await pressButton(page, t('attachments.delete'));
-  await findText(page, t('attachments.deleteTitle')).waitFor();
-  await captureScreen(page, 'attachment', 'delete');
-  await closeSheet(page);
-  await pressButton(page, t('attachments.takePhoto'));
-  await page
-    .getByRole('button', { name: t('camera.shutter'), disabled: false })
-    .waitFor();
-  await captureScreen(page, 'camera');
-  await pressButton(page, t('camera.shutter'));
-  await findText(page, t('camera.retake')).waitFor();
-  await captureScreen(page, 'camera', 'review');
-  await context.setOffline(true);
-  await pressButton(page, t('camera.usePhoto'));
-  await page.getByRole('button', { name: t('attachments.waiting') }).waitFor();
-  await captureScreen(page, 'task-detail', 'upload-waiting');
-  await pressButton(page, t('attachments.waiting'));
-  await captureScreen(page, 'attachment', 'remove-upload');
-  await closeSheet(page);
-  await page.route(/\/attachments\?/, () => undefined);
-  await context.setOffline(false);
-  await page
-    .getByRole('button', { name: t('attachments.waiting') })
-    .waitFor({ state: 'hidden' });
-  await captureScreen(page, 'task-detail', 'uploading');
-});
-
-test('refused camera and file', async ({ page }) => {
-  const { Ada } = await createOrganization({ Ada: null });
-  await createTask(Ada, { title: TITLE });
-  await denyCamera(page);
-  await signIn(page, Ada);
-  await pressButton(page, TITLE);
-  await pressButton(page, t('attachments.takePhoto'));
-  await captureScreen(page, 'task-detail', 'camera-refused');
-  await pickFile(page, {
-    name: 'logo.svg',
-    mimeType: 'image/svg+xml',
-    buffer: Buffer.from('<svg/>'),
-  });
-  await findText(page, t('sync.dismiss')).waitFor();
-  await captureScreen(page, 'task-detail', 'upload-refused');
 });

@@ -1,20 +1,17 @@
 import {
   closeSheet,
+  discardSheet,
   fillField,
   findText,
   goBack,
   openTab,
   pressButton,
+  pressExactButton,
+  selectSegment,
   signIn,
   t,
 } from '../browser/app';
-import {
-  createGoal,
-  openPulseOverview,
-  pressExactButton,
-  requestPulse,
-  selectSegment,
-} from '../browser/goals';
+import { createGoal, openPulseOverview, requestPulse } from '../browser/goals';
 import { callApi, createOrganization } from '../browser/server';
 import {
   captureLoadingAndError,
@@ -36,7 +33,7 @@ test('goal lists and details', async ({ page }) => {
   await pressButton(page, t('goals.record'));
   await fillField(page, t('goals.newValue'), '4');
   await captureScreen(page, 'record-value');
-  await closeSheet(page);
+  await discardSheet(page);
   await goBack(page);
   await pressButton(page, 'Revenue, West');
   await captureScreen(page, 'goal-detail', 'currency');

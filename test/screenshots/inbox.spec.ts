@@ -5,7 +5,12 @@ import { findText, goBack, pressButton, signIn, t } from '../browser/app';
 import { createCascade, submitFirstTask } from '../browser/cascades';
 import { createGoal } from '../browser/goals';
 import { callApi, createOrganization } from '../browser/server';
-import { captureScreen, screenshotTest as test } from './capture';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  getDemoLogin,
+  screenshotTest as test,
+} from './capture';
 
 test('notifications about a direct report', async ({ page }) => {
   const { Ada, Ben } = await createOrganization({ Ada: null, Ben: 'Ada' });
@@ -27,4 +32,24 @@ test('notifications about a direct report', async ({ page }) => {
     t('notifications.byActor.approval_requested', { name: 'Ben' }),
   );
   await expect(findText(page, t('approvals.history'))).toBeVisible();
+});
+
+test('inbox and notification settings', async ({ page }) => {
+  await signIn(page, getDemoLogin('ingrid.berg'));
+  await captureLoadingAndError(page, 'inbox', /\/notifications$/, () =>
+    pressButton(page, t('inbox.title')),
+  );
+  await pressButton(page, t('common.tryAgain'));
+  await page
+    .getByRole('img', { name: t('inbox.unread') })
+    .first()
+    .waitFor();
+  await captureScreen(page, 'inbox');
+  await goBack(page);
+  await pressButton(page, t('settings.title'));
+  await findText(
+    page,
+    t('notifications.deliveryHint'),
+  ).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings', 'notifications');
 });

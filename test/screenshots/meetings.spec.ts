@@ -8,6 +8,8 @@ import {
   goBack,
   openTab,
   pressButton,
+  pressExactButton,
+  selectSegment,
   signIn,
   t,
 } from '../browser/app';
@@ -28,12 +30,6 @@ import {
 } from './capture';
 
 test.describe.configure({ timeout: 240_000 });
-
-async function openPeriod(page: Page, period: 'upcoming' | 'past') {
-  await page
-    .getByRole('tab', { name: t(`meetings.periods.${period}`) })
-    .click();
-}
 
 async function openMenuItem(page: Page, label: string) {
   await pressButton(page, t('common.moreActions'));
@@ -66,7 +62,7 @@ test('1:1 lists and scheduling', async ({ page }) => {
   await captureScreen(page, 'pair-meetings');
   await goBack(page);
   await captureLoadingAndError(page, 'meetings', /period=past/, () =>
-    openPeriod(page, 'past'),
+    selectSegment(page, t('meetings.periods.past')),
   );
   await pressButton(page, t('common.tryAgain'));
   await findText(page, t('notes.title')).first().waitFor();
@@ -74,9 +70,7 @@ test('1:1 lists and scheduling', async ({ page }) => {
   await pressButton(page, t('meetings.new'));
   await captureScreen(page, 'new-meeting');
   await fillField(page, t('meetingForm.callUrl'), 'not a link');
-  await page
-    .getByRole('button', { name: t('meetings.schedule'), exact: true })
-    .click();
+  await pressExactButton(page, t('meetings.schedule'));
   await captureScreen(page, 'new-meeting', 'invalid');
   await pressButton(page, t('meetingForm.choosePartner'));
   await captureScreen(page, 'new-meeting', 'partner');

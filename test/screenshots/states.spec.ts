@@ -4,17 +4,13 @@ import {
   goBack,
   openTab,
   pressButton,
+  pressExactButton,
+  selectSegment,
   signIn,
   submitSignIn,
   t,
 } from '../browser/app';
-import {
-  createGoal,
-  openPulseOverview,
-  pressExactButton,
-  requestPulse,
-  selectSegment,
-} from '../browser/goals';
+import { createGoal, openPulseOverview, requestPulse } from '../browser/goals';
 import { scheduleMeeting } from '../browser/meetings';
 import { createOrganization, createTask, getDate } from '../browser/server';
 import {
@@ -131,4 +127,22 @@ test('searching, discarding and having nothing unsent', async ({ page }) => {
   await goBack(page);
   await findText(page, t('common.discardTitle')).waitFor();
   await captureScreen(page, 'new-task', 'discard');
+});
+
+test('a screen that fails to render', async ({ page }) => {
+  await signIn(page, getDemoLogin('ingrid.berg'));
+  // React logs the render error that this test causes.
+  page.removeAllListeners('console');
+  await page.route(/\/notifications$/, route =>
+    route.fulfill({
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: {
+        items: [{ id: 'id', kind: 'task_assigned', createdAt: 'invalid' }],
+        nextCursor: null,
+      },
+    }),
+  );
+  await pressButton(page, t('inbox.title'));
+  await findText(page, t('states.crashMessage')).waitFor();
+  await captureScreen(page, 'error-boundary');
 });

@@ -1,10 +1,12 @@
 import {
   closeSheet,
+  discardSheet,
   fillField,
   findText,
   goBack,
   openTab,
   pressButton,
+  pressExactButton,
   signIn,
   submitSignIn,
   t,
@@ -27,9 +29,7 @@ test('dashboard and settings', async ({ page }) => {
   await closeSheet(page);
   await pressButton(page, t('settings.title'));
   await captureScreen(page, 'settings');
-  await page
-    .getByRole('button', { name: t('settings.signOut'), exact: true })
-    .click();
+  await pressExactButton(page, t('settings.signOut'));
   await captureScreen(page, 'settings', 'sign-out');
 });
 
@@ -46,7 +46,10 @@ test('tasks', async ({ page }) => {
     'Waiting for the Tromsø recount.',
   );
   await captureScreen(page, 'postpone');
-  await closeSheet(page);
+  await pressButton(page, t('common.close'));
+  await captureScreen(page, 'postpone', 'discard');
+  await pressButton(page, t('common.cancel'));
+  await discardSheet(page);
   await goBack(page);
   await page.getByRole('radio', { name: t('tasks.scopes.following') }).click();
   await captureScreen(page, 'tasks', 'following');
@@ -54,9 +57,7 @@ test('tasks', async ({ page }) => {
   await captureScreen(page, 'new-task');
   await pressButton(page, t('taskForm.create'));
   await captureScreen(page, 'new-task', 'invalid');
-  await page
-    .getByRole('button', { name: t('common.you'), exact: true })
-    .click();
+  await pressExactButton(page, t('common.you'));
   await captureScreen(page, 'new-task', 'owner');
 });
 

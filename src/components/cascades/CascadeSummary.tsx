@@ -69,7 +69,7 @@ export function CascadeSummary({ cascade }: { cascade: CascadeDetail }) {
               ? t('cascades.sentByYou')
               : t('cascades.sentBy', { name: cascade.creator.displayName })
           }
-          trailing={<NodeBadges node={node} />}
+          aside={<NodeBadges node={node} />}
           onPress={() => navigation.navigate('TaskDetail', { taskId: node.id })}
         />
       </ListCard>

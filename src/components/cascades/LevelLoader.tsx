@@ -5,7 +5,8 @@ import { ActivityIndicator } from 'react-native';
 import { useChildPagesInfiniteQuery } from '../../api/cascadePages';
 import { Button } from '../ui/Button';
 import { rowStyle } from '../ui/ListRow';
-import { Column, Row } from '../ui/Stack';
+import { RowContent } from '../ui/RowContent';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** Keeps one open level loaded and current, also while its rows are scrolled out of view. */
@@ -36,10 +37,17 @@ export function LevelLoader({ parentId }: { parentId: string }) {
   }
   return (
     <Row style={rowStyle}>
-      <Column fill>
+      <RowContent
+        aside={
+          <Button
+            variant="link"
+            label={t('common.tryAgain')}
+            onPress={refetch}
+          />
+        }
+      >
         <Text color="textSecondary">{t('cascades.loadLevelFailed')}</Text>
-      </Column>
-      <Button variant="link" label={t('common.tryAgain')} onPress={refetch} />
+      </RowContent>
     </Row>
   );
 }

@@ -90,7 +90,7 @@ export function NodeRow({ node, depth, isExpanded, onToggle }: NodeRowProps) {
       {node.permissions.canApprove && (
         <Column key={node.id} gap="md" style={styles.approval}>
           {node.attachmentCount > 0 && <ProofTiles taskId={node.id} />}
-          <Row>
+          <Row wrap>
             <ApprovalButtons compact task={node} />
           </Row>
         </Column>

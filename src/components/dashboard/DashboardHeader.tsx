@@ -8,7 +8,7 @@ import { selectNow } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectSnapshot, selectToday } from '../../store/selectors';
 import { selectMembership } from '../../store/sessionSlice';
-import { sizes, spacing } from '../../theme/theme';
+import { fontScales, sizes, spacing } from '../../theme/theme';
 import { getFirstName } from '../../utils/people';
 import { InboxButton } from '../notifications/InboxButton';
 import { OrganizationSheet } from '../OrganizationSheet';
@@ -47,16 +47,25 @@ export function DashboardHeader() {
         style={styles.switcher}
       >
         <Row gap="xxs">
-          <Text variant="meta" numberOfLines={1} style={styles.orgName}>
+          <Text
+            variant="meta"
+            maxFontSizeMultiplier={fontScales.maxCompact}
+            numberOfLines={1}
+            style={styles.orgName}
+          >
             {orgName}
           </Text>
           <Icon name="chevron-down" size="sm" />
           <Text
             variant="meta"
-            style={styles.date}
+            maxFontSizeMultiplier={fontScales.maxCompact}
           >{` · ${formatLongDate(today)}`}</Text>
         </Row>
-        <Text variant="pageTitle" numberOfLines={2}>
+        <Text
+          variant="pageTitle"
+          maxFontSizeMultiplier={fontScales.maxCompact}
+          numberOfLines={2}
+        >
           {t(`dashboard.greeting.${dayPeriod}`, {
             name: getFirstName(displayName),
           })}
@@ -85,5 +94,4 @@ const styles = StyleSheet.create({
   },
   switcher: { flex: 1, minHeight: sizes.touchTarget },
   orgName: { flexShrink: 1 },
-  date: { flexShrink: 0 },
 });

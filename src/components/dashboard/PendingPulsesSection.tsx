@@ -36,7 +36,7 @@ export function PendingPulsesSection() {
               leading={<Icon name="pulse" size="lg" color="primary" />}
               title={getPulseTitle(pulse)}
               subtitle={`${describeTiming(pulse)} · ${t('pulses.questionCount', { count: pulse.questions.length })}`}
-              trailing={
+              aside={
                 <Button
                   compact
                   label={t('pulses.answer')}

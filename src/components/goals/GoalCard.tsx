@@ -17,6 +17,7 @@ import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow, rowStyle } from '../ui/ListRow';
 import { MetaLine } from '../ui/MetaLine';
+import { RowContent } from '../ui/RowContent';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -39,7 +40,7 @@ function ChildGoalRow({ child }: { child: GoalRow }) {
       }
     >
       <Icon name="subdirectory-arrow-right" />
-      <Column fill gap="xxs">
+      <RowContent aside={<ConfidenceBadge confidence={goal.confidence} />}>
         <Text variant="label" numberOfLines={2}>
           {goal.name}
         </Text>
@@ -51,8 +52,7 @@ function ChildGoalRow({ child }: { child: GoalRow }) {
               t('goals.childCount', { count: goal.childCount }),
           ]}
         />
-      </Column>
-      <ConfidenceBadge confidence={goal.confidence} />
+      </RowContent>
     </Touchable>
   );
 }
@@ -100,7 +100,7 @@ export function GoalCard({ goal: listedGoal }: { goal: GoalRead }) {
       >
         <Row gap="md">
           <Icon name={GOAL_TYPE_ICONS[goal.type]} color="textSecondary" />
-          <Column fill gap="xxs">
+          <RowContent aside={<ConfidenceBadge confidence={goal.confidence} />}>
             <Text variant="rowTitle" numberOfLines={2}>
               {goal.name}
             </Text>
@@ -126,8 +126,7 @@ export function GoalCard({ goal: listedGoal }: { goal: GoalRead }) {
                 },
               ]}
             />
-          </Column>
-          <ConfidenceBadge confidence={goal.confidence} />
+          </RowContent>
         </Row>
         <GoalProgressBar goal={goal} />
         <Row>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 
 import { type ColorName, radii, sizes, spacing } from '../../theme/theme';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createStyles, useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,7 +22,7 @@ export function getFileIcon(mime: string): IconName {
   );
 }
 
-/** Three tiles to a line. */
+/** Three tiles to a line, or two with large text. */
 export function TileGrid({ children }: { children: ReactNode }) {
   return <View style={useStyles().grid}>{children}</View>;
 }
@@ -54,8 +55,9 @@ export function Tile({
 }: TileProps) {
   const { tones } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.cell}>
+    <View style={isLargeText ? styles.wideCell : styles.cell}>
       <Touchable
         aria-label={accessibilityLabel}
         aria-busy={isBusy}
@@ -88,6 +90,7 @@ export function Tile({
 const useStyles = createStyles(({ colors, tones }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '33.33%', padding: spacing.xs },
+  wideCell: { width: '50%', padding: spacing.xs },
   tile: {
     flexGrow: 1,
     minHeight: sizes.tile,

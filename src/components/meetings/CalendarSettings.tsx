@@ -57,7 +57,7 @@ function LinkCard({ link, isConnecting, onReconnect }: LinkCardProps) {
           title={t(`calendar.providers.${link.provider}`)}
           subtitle={isExpired ? t('calendar.expiredHint') : syncText}
           stripe={isExpired ? 'warning' : undefined}
-          trailing={
+          aside={
             <Badge
               tone={isExpired ? 'warning' : 'success'}
               label={t(`calendar.statuses.${link.status}`)}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { compact } from 'lodash-es';
-import { StyleSheet } from 'react-native';
 
 import type { MeetingListItem } from '../../api/generated';
 import { formatTimestamp } from '../../i18n/formatDates';
@@ -48,11 +47,7 @@ export function MeetingRow({ meeting, showsPartner }: MeetingRowProps) {
         leading={<Avatar name={meeting.partner.displayName} />}
         title={meeting.partner.displayName}
         subtitle={agenda}
-        trailing={
-          <Text color="textSecondary" style={styles.time}>
-            {time}
-          </Text>
-        }
+        aside={<Text color="textSecondary">{time}</Text>}
         onPress={openMeeting}
       />
     );
@@ -67,7 +62,7 @@ export function MeetingRow({ meeting, showsPartner }: MeetingRowProps) {
     <ListRow
       title={time}
       subtitle={facts.join(' · ')}
-      trailing={
+      aside={
         meeting.hasNotes ? (
           <Badge
             tone="primary"
@@ -80,7 +75,3 @@ export function MeetingRow({ meeting, showsPartner }: MeetingRowProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  time: { maxWidth: '40%', textAlign: 'right' },
-});

@@ -8,7 +8,8 @@ import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { Column, Row } from '../ui/Stack';
+import { RowContent } from '../ui/RowContent';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { MeetingRow } from './MeetingRow';
 
@@ -25,32 +26,35 @@ export function PairCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const partnerName = pair.partner.displayName;
+  const openAllMeetings = () =>
+    navigation.navigate('PairMeetings', {
+      pairId: pair.id,
+      partnerName,
+      period,
+    });
   return (
     <View style={styles.group}>
       <Row gap="md" style={styles.header}>
         <Avatar name={partnerName} />
-        <Column fill>
+        <RowContent
+          aside={
+            pair.meetings.length > MAX_ROWS && (
+              <Button
+                variant="link"
+                label={t('common.seeAll')}
+                accessibilityLabel={`${t('common.seeAll')}, ${partnerName}`}
+                onPress={openAllMeetings}
+              />
+            )
+          }
+        >
           <Text role="heading" variant="header">
             {partnerName}
           </Text>
           <Text variant="meta">
             {t(`meetings.partnerRoles.${pair.partnerRole}`)}
           </Text>
-        </Column>
-        {pair.meetings.length > MAX_ROWS && (
-          <Button
-            variant="link"
-            label={t('common.seeAll')}
-            accessibilityLabel={`${t('common.seeAll')}, ${partnerName}`}
-            onPress={() =>
-              navigation.navigate('PairMeetings', {
-                pairId: pair.id,
-                partnerName,
-                period,
-              })
-            }
-          />
-        )}
+        </RowContent>
       </Row>
       <ListCard>
         {pair.meetings.slice(0, MAX_ROWS).map(meeting => (

@@ -21,12 +21,10 @@ import { TaskRow } from '../tasks/TaskRow';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
 import { EmptyCard } from '../ui/EmptyState';
-import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import type { QueryStatus } from '../ui/QueryState';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
-import { Row } from '../ui/Stack';
 import { CompactRow } from './CompactRow';
 
 function PrepTaskRow({ task }: { task: TaskRead }) {
@@ -78,7 +76,7 @@ function PrepCard({
           key={id}
           icon="flag-outline"
           text={t('prep.goal', { name, percent: formatPercent(progress) })}
-          trailing={confidence && <ConfidenceBadge confidence={confidence} />}
+          badge={confidence && <ConfidenceBadge confidence={confidence} />}
           onPress={() => navigation.navigate('GoalDetail', { goalId: id })}
         />
       ))}
@@ -86,17 +84,15 @@ function PrepCard({
         <CompactRow
           icon="checkbox-marked-circle-outline"
           text={t('prep.openTasks', { count: openTasks.length })}
-          trailing={
-            <Row>
-              {overdueCount > 0 && (
-                <Badge
-                  tone="danger"
-                  label={t('prep.overdueCount', { count: overdueCount })}
-                />
-              )}
-              <Icon name={areTasksExpanded ? 'chevron-up' : 'chevron-down'} />
-            </Row>
+          badge={
+            overdueCount > 0 && (
+              <Badge
+                tone="danger"
+                label={t('prep.overdueCount', { count: overdueCount })}
+              />
+            )
           }
+          trailingIcon={areTasksExpanded ? 'chevron-up' : 'chevron-down'}
           onPress={() => setAreTasksExpanded(!areTasksExpanded)}
         />
       )}

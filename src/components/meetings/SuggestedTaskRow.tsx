@@ -61,7 +61,7 @@ export function SuggestedTaskRow({
       <ListRow
         title={title}
         subtitle={subtitle}
-        trailing={
+        aside={
           <Badge
             tone="success"
             icon="check"
@@ -77,7 +77,7 @@ export function SuggestedTaskRow({
       <ListRow
         title={title}
         subtitle={subtitle}
-        trailing={
+        aside={
           <Button
             compact
             variant="tinted"

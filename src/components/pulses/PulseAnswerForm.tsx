@@ -14,6 +14,7 @@ import { showToast } from '../../utils/toasts';
 import { Avatar } from '../ui/Avatar';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
+import { RowContent } from '../ui/RowContent';
 import { Screen, ScreenScroll } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Column, Row } from '../ui/Stack';
@@ -102,10 +103,13 @@ export function PulseAnswerForm({ pulse }: { pulse: PulseDetail }) {
         <Column gap="sm">
           <Row>
             <Avatar name={manager.displayName} size="sm" />
-            <Column fill>
+            <RowContent
+              aside={
+                draft && <Text variant="meta">{t('pulses.draftSaved')}</Text>
+              }
+            >
               <Text variant="meta">{`${t('pulses.from', { name: manager.displayName })} · ${describeTiming(pulse)}`}</Text>
-            </Column>
-            {draft && <Text variant="meta">{t('pulses.draftSaved')}</Text>}
+            </RowContent>
           </Row>
           <ProgressBar
             fraction={answeredCount / questions.length}

@@ -33,7 +33,7 @@ export function PulseRow({ pulse: listedPulse }: { pulse: PulseRead }) {
         leading={<Avatar name={recipient.displayName} />}
         title={isOwn ? t('common.you') : recipient.displayName}
         subtitle={describeTiming(pulse)}
-        trailing={
+        aside={
           summary?.confidence ? (
             <ConfidenceBadge confidence={summary.confidence} />
           ) : (

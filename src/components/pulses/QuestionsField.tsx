@@ -6,8 +6,9 @@ import {
   useWatch,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { spacing, typography } from '../../theme/theme';
+import { fontScales, spacing, typography } from '../../theme/theme';
 import { GoalPickerSheet } from '../goals/GoalPickerSheet';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -21,12 +22,6 @@ import {
   MAX_QUESTION_COUNT,
   type PulseFormValues,
 } from './pulseFormValues';
-
-// Aligns the remove button with the input below the field's label.
-const removeButtonStyle = {
-  marginTop: typography.label.lineHeight + spacing.xs,
-  marginRight: -spacing.sm,
-};
 
 interface QuestionsFieldProps {
   control: Control<PulseFormValues>;
@@ -42,6 +37,10 @@ export function QuestionsField({
   const recipientIds = useWatch({ control, name: 'recipientIds' });
   const errors = useFormState({ control }).errors.questions;
   const listError = (errors?.root ?? errors)?.message;
+  // The remove button aligns with the input below the field's label.
+  const labelHeight =
+    typography.label.lineHeight *
+    Math.min(useWindowDimensions().fontScale, fontScales.maxBody);
   const isFull = fields.length >= MAX_QUESTION_COUNT;
   return (
     <>
@@ -71,7 +70,12 @@ export function QuestionsField({
                 />
               )}
             </Column>
-            <Column style={removeButtonStyle}>
+            <Column
+              style={[
+                styles.removeButton,
+                { marginTop: labelHeight + spacing.xs },
+              ]}
+            >
               <IconButton
                 icon="close"
                 color="textMuted"
@@ -122,3 +126,7 @@ export function QuestionsField({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { marginRight: -spacing.sm },
+});

@@ -50,7 +50,8 @@ export function RecipientRow({ recipient }: { recipient: PulseRecipient }) {
               ? t('pulses.pausedUntil', { date: formatDate(pausedUntil) })
               : timing
           }
-          trailing={latestPulse && <Badge {...getStatusBadge(latestPulse)} />}
+          trailing={null}
+          aside={latestPulse && <Badge {...getStatusBadge(latestPulse)} />}
           onPress={
             latestPulse
               ? () =>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../store/hooks';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { toggleTask } from '../../usecases/tasks';
 import type { TaskView } from '../../utils/tasks';
 import { ApprovalButtons } from '../cascades/ApprovalButtons';
@@ -27,6 +28,7 @@ export function TaskButtons({ task }: { task: TaskView }) {
   const dispatch = useAppDispatch();
   const [isPostponing, setIsPostponing] = useState(false);
   const { canApprove, canPostpone, canToggle } = getActions(task);
+  const isLargeText = useIsLargeText();
   const isOpen = task.status === 'open';
 
   if (canApprove) {
@@ -37,7 +39,7 @@ export function TaskButtons({ task }: { task: TaskView }) {
       {canPostpone && (
         <Button
           variant="secondary"
-          fill={!canToggle}
+          fill={!canToggle || isLargeText}
           label={t('postpone.title')}
           onPress={() => setIsPostponing(true)}
         />

@@ -11,6 +11,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { OrgChartNode } from '../../api/generated';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { radii, sizes, spacing } from '../../theme/theme';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 import { Column, Row } from '../ui/Stack';
 import { OrgChartCard } from './OrgChartCard';
@@ -26,7 +27,7 @@ interface ConnectorProps {
 /** Joins the trunk to the one or two cards of a row. One SVG per row keeps each surface small. */
 function Connector({ cardWidth, cardCount, hasNextRow }: ConnectorProps) {
   const { tones } = useTheme();
-  const trunkX = cardWidth + COLUMN_GAP / 2;
+  const trunkX = (cardWidth * cardCount + COLUMN_GAP) / 2;
   const branchY = sizes.connector / 2;
   const branchLength = (cardWidth + COLUMN_GAP) / 2 - radii.md;
   const trunk = `M${trunkX} 0 V${hasNextRow || cardCount === 1 ? sizes.connector : branchY}`;
@@ -55,8 +56,8 @@ interface OrgChartTreeProps {
 }
 
 /**
- * A lead above their direct reports, two to a row. The rows are a list, so that a large team is
- * virtualized and a screen reader scrolls through it in order.
+ * A lead above their direct reports, two to a row, or one with large text. The rows are a list, so
+ * that a large team is virtualized and a screen reader scrolls through it in order.
  */
 export function OrgChartTree({
   lead,
@@ -70,8 +71,9 @@ export function OrgChartTree({
     useWindowDimensions().width - spacing.lg * 2,
     sizes.formWidth,
   );
-  const cardWidth = (treeWidth - COLUMN_GAP) / 2;
-  const rows = chunk(reports, 2);
+  const columnCount = useIsLargeText() ? 1 : 2;
+  const cardWidth = (treeWidth - COLUMN_GAP) / columnCount;
+  const rows = chunk(reports, columnCount);
   const renderCard = (node: OrgChartNode) => (
     <OrgChartCard
       key={node.id}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TeamMember } from '../../api/generated';
 import { formatDay } from '../../i18n/formatDates';
 import type { ColorName } from '../../theme/theme';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -22,8 +23,9 @@ function Figure({
   label: string;
   color?: ColorName;
 }) {
+  const isLargeText = useIsLargeText();
   return (
-    <Column fill>
+    <Column fill={!isLargeText}>
       <Text variant="rowTitle" color={color}>
         {value}
       </Text>
@@ -57,7 +59,7 @@ export function TeamMemberCard({ member }: { member: TeamMember }) {
         </Column>
         <Icon name="chevron-right" />
       </Row>
-      <Row align="flex-start">
+      <Row wrap align="flex-start" justify="space-between">
         <Figure value={member.openTaskCount} label={t('team.open')} />
         <Figure
           value={overdueTaskCount}

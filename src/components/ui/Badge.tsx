@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
       {icon && <Icon name={icon} size="sm" color={tone} />}
-      <Text variant="badge" color={tone} maxFontSizeMultiplier={1.4}>
+      <Text variant="badge" color={tone} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -25,7 +25,9 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   badge: {
+    maxWidth: '100%',
     borderRadius: radii.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,

@@ -7,6 +7,7 @@ import {
   sizes,
   spacing,
 } from '../../theme/theme';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createStyles, useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -27,7 +28,7 @@ export interface ButtonProps {
   icon?: IconName;
   /** The smaller size, for a button inside a row or card. */
   compact?: boolean;
-  /** Shares the width of a Row. */
+  /** Shares the width of a wrapping Row, or with large text takes a line of it. */
   fill?: boolean;
   isBusy?: boolean;
   disabled?: boolean;
@@ -47,6 +48,7 @@ export function Button({
 }: ButtonProps) {
   const theme = useTheme();
   const styles = useStyles();
+  const fillStyle = useIsLargeText() ? styles.fullWidth : styles.fill;
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -58,7 +60,7 @@ export function Button({
         styles.button,
         compact && styles.compact,
         styles[variant],
-        fill && styles.fill,
+        fill && fillStyle,
       ]}
     >
       {isBusy ? (
@@ -81,6 +83,7 @@ export function Button({
 const useStyles = createStyles(({ colors, tones }) => ({
   button: {
     minHeight: sizes.button,
+    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
@@ -91,6 +94,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   compact: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
   fill: { flex: 1, paddingHorizontal: spacing.sm },
+  fullWidth: { width: '100%' },
   label: { flexShrink: 1 },
   primary: { backgroundColor: tones.primary.solid },
   secondary: {

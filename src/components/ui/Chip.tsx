@@ -36,7 +36,7 @@ export function Chip({
       <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} color={color} />}
         {label ? (
-          <Text variant="label" color={color} numberOfLines={1}>
+          <Text variant="label" color={color} style={styles.label}>
             {label}
           </Text>
         ) : null}
@@ -58,6 +58,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     borderWidth: sizes.border,
     borderColor: colors.border,
   },
+  label: { flexShrink: 1, paddingVertical: spacing.xs },
   selected: {
     backgroundColor: tones.primary.solid,
     borderColor: tones.primary.solid,

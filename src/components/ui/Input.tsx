@@ -5,7 +5,13 @@ import {
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { radii, sizes, spacing, typography } from '../../theme/theme';
+import {
+  fontScales,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme/theme';
 import { createStyles, useTheme } from '../../theme/useTheme';
 
 export interface InputProps extends TextInputProps {
@@ -41,7 +47,7 @@ export function Input({
       <Component
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={fontScales.maxBody}
         {...props}
         onFocus={() => setIsFocused(true)}
         onBlur={event => {

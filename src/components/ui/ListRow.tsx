@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, sizes, spacing, type Tone } from '../../theme/theme';
 import { Stripe } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { RowContent } from './RowContent';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -19,6 +19,8 @@ export interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** Replaces the chevron with content that holds text; see RowContent. */
+  aside?: ReactNode;
   color?: ColorName;
   stripe?: Tone;
   onPress?(): void;
@@ -31,6 +33,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  aside,
   color,
   stripe,
   onPress,
@@ -45,13 +48,13 @@ export function ListRow({
     >
       {stripe && <Stripe tone={stripe} />}
       {leading ?? (icon && <Icon name={icon} color={color} />)}
-      <Column fill gap="xxs">
+      <RowContent aside={aside}>
         <Text variant="rowTitle" color={color}>
           {title}
         </Text>
         {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
-      </Column>
-      {trailing === undefined && onPress ? (
+      </RowContent>
+      {trailing === undefined && !aside && onPress ? (
         <Icon name="chevron-right" />
       ) : (
         trailing

@@ -4,6 +4,7 @@ import { radii, sizes, spacing, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { RowContent } from './RowContent';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -29,10 +30,11 @@ export function Notice({
       style={[styles.notice, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name={icon} color={tone} />
-      <Text color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="link" {...action} />}
+      <RowContent aside={action && <Button variant="link" {...action} />}>
+        <Text color={tone} style={styles.message}>
+          {message}
+        </Text>
+      </RowContent>
     </Row>
   );
 }
@@ -43,5 +45,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     paddingHorizontal: spacing.md,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { paddingVertical: spacing.md },
 });

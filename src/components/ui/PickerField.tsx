@@ -5,6 +5,7 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { type ColorName, radii, sizes, spacing } from '../../theme/theme';
 import { createStyles, useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
+import { RowContent } from './RowContent';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -44,10 +45,9 @@ export function PickerField<Value extends string>({
   const summary = (
     <Row style={styles.summary}>
       {selected?.icon && <Icon name={selected.icon} color={selected.color} />}
-      <Text variant="rowTitle" style={styles.value}>
-        {selected?.label}
-      </Text>
-      <Text variant="meta">{label}</Text>
+      <RowContent aside={<Text variant="meta">{label}</Text>}>
+        <Text variant="rowTitle">{selected?.label}</Text>
+      </RowContent>
       <Icon name={isWheelOpen ? 'chevron-up' : 'chevron-down'} />
     </Row>
   );
@@ -90,8 +90,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.input,
   },
-  summary: { minHeight: sizes.button, paddingHorizontal: spacing.md },
-  value: { flex: 1 },
+  summary: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   // Not fully transparent, because screen readers skip a view with no opacity.
   overlay: { ...StyleSheet.absoluteFill, opacity: 0.01 },
 }));

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../../theme/theme';
-import { Column, Row } from './Stack';
+import { spacing } from '../../theme/theme';
+import { RowContent } from './RowContent';
 import { Touchable } from './Touchable';
 
 interface RowLinkProps {
   leading?: ReactNode;
-  /** They wrap below the text when it would otherwise become too narrow. */
+
   badges: ReactNode;
   children: ReactNode;
   onPress(): void;
@@ -18,12 +18,7 @@ export function RowLink({ leading, badges, children, onPress }: RowLinkProps) {
   return (
     <Touchable style={styles.link} onPress={() => onPress()}>
       {leading}
-      <Row fill wrap gap="xs">
-        <Column gap="xxs" style={styles.text}>
-          {children}
-        </Column>
-        {badges}
-      </Row>
+      <RowContent aside={badges}>{children}</RowContent>
     </Touchable>
   );
 }
@@ -37,5 +32,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingRight: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.minRowText },
 });

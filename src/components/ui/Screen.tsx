@@ -42,6 +42,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
       </View>
       {footer ? (
         <Row
+          wrap
           gap="md"
           style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}
         >

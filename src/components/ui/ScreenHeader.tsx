@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../../theme/theme';
+import { fontScales, sizes, spacing } from '../../theme/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -28,6 +28,7 @@ export function ScreenHeader({ title, children }: HeaderProps) {
       <Text
         role="heading"
         variant="header"
+        maxFontSizeMultiplier={fontScales.maxTitle}
         numberOfLines={1}
         style={styles.title}
       >

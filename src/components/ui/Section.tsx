@@ -14,7 +14,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, count, action }: SectionHeaderProps) {
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row wrap justify="space-between" style={styles.header}>
       <Text role="heading" variant="section" style={styles.title}>
         {count ? `${title} · ${count}` : title}
       </Text>
@@ -44,6 +44,6 @@ export function Section({
 const styles = StyleSheet.create({
   // The header's touch height already holds most of the gap to the previous block.
   section: { marginTop: -spacing.sm },
-  header: { minHeight: sizes.touchTarget },
+  header: { minHeight: sizes.touchTarget, rowGap: 0, alignContent: 'center' },
   title: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, shadows, sizes, spacing } from '../../theme/theme';
+import { fontScales, radii, shadows, sizes, spacing } from '../../theme/theme';
 import { createStyles } from '../../theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,6 +36,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? 'text' : 'textMuted'}
                 centered
+                maxFontSizeMultiplier={fontScales.maxCompact}
               >
                 {getLabel(value)}
               </Text>

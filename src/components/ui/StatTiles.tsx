@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { formatLocale } from '../../i18n/i18n';
 import { radii, sizes, spacing, type Tone } from '../../theme/theme';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createStyles, useTheme } from '../../theme/useTheme';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -16,14 +17,18 @@ export interface Stat {
 export function StatTiles({ stats }: { stats: Stat[] }) {
   const { tones } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       {stats.map(({ label, count, tone }) => (
         <View
           key={label}
           accessible
           aria-label={`${label}: ${count}`}
-          style={styles.tile}
+          style={[
+            styles.tile,
+            isLargeText ? styles.wideTile : styles.narrowTile,
+          ]}
         >
           <View
             style={[styles.stripe, { backgroundColor: tones[tone].solid }]}
@@ -61,8 +66,14 @@ export function StatBar({ stats }: { stats: Stat[] }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  narrowTile: { flex: 1 },
+  wideTile: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   tile: {
-    flex: 1,
     padding: spacing.md,
     borderRadius: radii.lg,
     borderWidth: sizes.border,

@@ -3,16 +3,29 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import { type ColorName, resolveColor, typography } from '../../theme/theme';
+import {
+  type ColorName,
+  fontScales,
+  resolveColor,
+  typography,
+} from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;
 }
 
-const MUTED_VARIANTS = ['meta', 'section'];
+type TextVariant = keyof typeof typography;
+
+const MUTED_VARIANTS: TextVariant[] = ['meta', 'section'];
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  numeral: fontScales.maxTitle,
+  pageTitle: fontScales.maxTitle,
+  badge: fontScales.maxTitle,
+  tab: fontScales.maxCompact,
+};
 
 export function Text({
   variant = 'body',
@@ -27,7 +40,7 @@ export function Text({
   const textAlign = centered ? 'center' : undefined;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? fontScales.maxBody}
       {...props}
       style={[
         typography[variant],

@@ -12,6 +12,7 @@ import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { MetaLine } from '../../components/ui/MetaLine';
 import { PagedList } from '../../components/ui/PagedList';
+import { RowContent } from '../../components/ui/RowContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Column, Row } from '../../components/ui/Stack';
@@ -42,7 +43,13 @@ function ApprovalCard({ task }: { task: TaskRead }) {
         >
           <Row gap="md" style={headingStyle}>
             <Avatar name={task.owner.displayName} />
-            <Column fill gap="xxs">
+            <RowContent
+              aside={
+                isOverdue(task, today) && (
+                  <Badge tone="danger" label={t('tasks.overdue')} />
+                )
+              }
+            >
               <Text variant="rowTitle" numberOfLines={2}>
                 {task.title}
               </Text>
@@ -52,10 +59,7 @@ function ApprovalCard({ task }: { task: TaskRead }) {
                   task.completedAt && formatTimestamp(task.completedAt),
                 ]}
               />
-            </Column>
-            {isOverdue(task, today) && (
-              <Badge tone="danger" label={t('tasks.overdue')} />
-            )}
+            </RowContent>
             <Icon name="chevron-right" />
           </Row>
         </Touchable>
@@ -73,7 +77,7 @@ function ApprovalCard({ task }: { task: TaskRead }) {
         ) : (
           <Text variant="meta">{t('approvals.noProof')}</Text>
         )}
-        <Row>
+        <Row wrap>
           <ApprovalButtons key={task.id} compact task={task} />
         </Row>
       </Column>

@@ -14,9 +14,10 @@ import { Card } from '../../components/ui/Card';
 import { FloatingButton } from '../../components/ui/FloatingButton';
 import { MetaLine } from '../../components/ui/MetaLine';
 import { PagedList } from '../../components/ui/PagedList';
+import { RowContent } from '../../components/ui/RowContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { Column, Row } from '../../components/ui/Stack';
+import { Row } from '../../components/ui/Stack';
 import { StatBar } from '../../components/ui/StatTiles';
 import { Text } from '../../components/ui/Text';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -35,15 +36,14 @@ function CascadeCard({ cascade }: { cascade: CascadeRead }) {
       }
     >
       <Row align="flex-start">
-        <Column fill gap="xxs">
+        <RowContent aside={<NodeBadges node={node} />}>
           <Text variant="rowTitle" numberOfLines={2}>
             {cascade.title}
           </Text>
           <MetaLine
             items={[cascade.creator.displayName, describeDueDate(cascade)]}
           />
-        </Column>
-        <NodeBadges node={node} />
+        </RowContent>
       </Row>
       {progress ? (
         <>
