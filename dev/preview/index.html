@@ -16,8 +16,7 @@
       #root {
         height: 100%;
         margin: 0;
-        /* Unlike `hidden`, this cannot be scrolled to a focused field in a sheet that is still rising. */
-        overflow: clip;
+        overflow: hidden;
       }
       body {
         background: #cbd3df;

@@ -10,6 +10,20 @@ import { applyBrowserFontScale } from './fontScale';
 TextInput.State.currentlyFocusedInput = TextInput.State
   .currentlyFocusedField as never;
 
+// A browser scrolls even a view with hidden overflow to show a focused field. A phone does not.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflowY === 'hidden'
+    ) {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
+
 applyBrowserFontScale();
 connectAppLinks();
 

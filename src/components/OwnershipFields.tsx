@@ -93,10 +93,7 @@ export function OwnershipFields({
           onPress={() => setOpenSheet('owner')}
         />
       </Field>
-      <Field
-        label={t('ownership.visibility')}
-        hint={t('ownership.visibilityHint')}
-      >
+      <Field label={t('ownership.visibility')} hint={t('common.permanentHint')}>
         <SelectCard
           {...describeVisibility(privatePair)}
           onPress={() => setOpenSheet('visibility')}

@@ -62,16 +62,30 @@ export function formatDay(timestamp: string): string {
   );
 }
 
-/** "Today, 15:20" or "8 Jan, 15:20", in the device's timezone. */
+function appendTime(dayText: string, time: string): string {
+  const key = /\d/.test(dayText) ? 'dates.dateAndTime' : 'dates.dayAndTime';
+  return t(key, { date: dayText, time });
+}
+
+/** "Today 15:20" or "8 Jan, 15:20", in the device's timezone. */
 export function formatTimestamp(timestamp: string): string {
-  return t('dates.dateAndTime', {
-    date: formatDay(timestamp),
-    time: formatTime(timestamp),
-  });
+  return appendTime(formatDay(timestamp), formatTime(timestamp));
 }
 
 /** "Today", "Tomorrow", or else "Fri 15 Jan". */
 export function formatUpcomingDate(date: string, today: string): string {
   const isNear = [0, 1].includes(countDaysBetween(today, date));
   return isNear ? formatRelativeDate(date, today) : formatLongDate(date);
+}
+
+/** "Today 13:00–13:30" or "Fri 15 Jan, 13:00–13:30", in the device's timezone. */
+export function formatTimeRange(
+  startsAt: string,
+  endsAt: string,
+  today: string,
+): string {
+  return appendTime(
+    formatUpcomingDate(toCalendarDate(startsAt), today),
+    `${formatTime(startsAt)}–${formatTime(endsAt)}`,
+  );
 }

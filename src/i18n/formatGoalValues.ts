@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { memoize } from 'lodash-es';
+import { compact, memoize } from 'lodash-es';
 
 import type { GoalState } from '../api/generated';
 import { splitDecimal } from '../utils/decimals';
@@ -88,4 +88,13 @@ export function describeTarget(goal: GoalState): string {
         start: formatValue(goal, goal.startValue),
         target,
       });
+}
+
+/** "50 of 200 members", "5% · from 8% to 3%" or "Yes" */
+export function describeValue(goal: GoalState): string {
+  const parts = compact([
+    formatValue(goal, goal.currentValue),
+    describeTarget(goal),
+  ]);
+  return parts.join(Number(goal.startValue) === 0 ? ' ' : ' · ');
 }

@@ -32,6 +32,7 @@ function listColorPairs({ colors, tones }: Theme): string[][] {
     ),
     ...toneColors.map(tone => [tone.text, tone.tint]),
     [colors.onSolid, tones.primary.solid],
+    [colors.text, colors.raised],
     [colors.onToast, colors.toast],
     [colors.toastAction, colors.toast],
   ];

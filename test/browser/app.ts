@@ -24,9 +24,16 @@ i18n.init({
 
 export const { t } = i18n;
 
-/** The browser's reports of failed requests, and notices from libraries' web builds. */
-const FOREIGN_MESSAGES =
-  /Failed to load resource|WebSocket connection|is deprecated|useNativeDriver|\[Reanimated\] Reduced motion|could not find scrollable ref/;
+/** Messages that neither the app causes nor a phone shows. */
+const FOREIGN_MESSAGES = [
+  // Chromium reports each request that a test fails on purpose.
+  /^Failed to load resource: /,
+  /^WebSocket connection to '[^']+' failed: /,
+  // Reanimated reports the setting that the screenshots use.
+  /^\[Reanimated\] Reduced motion setting is enabled on this device\./,
+  // The web build of @gorhom/bottom-sheet treats its own text input as a scroll view.
+  /^could not find scrollable ref!$/,
+];
 
 /** Fails a test during which the app logs an error or a warning. */
 export const test = baseTest.extend({
@@ -37,7 +44,7 @@ export const test = baseTest.extend({
     page.on('console', message => {
       if (
         ['error', 'warning'].includes(message.type()) &&
-        !FOREIGN_MESSAGES.test(message.text())
+        !FOREIGN_MESSAGES.some(pattern => pattern.test(message.text()))
       ) {
         messages.push(message.text());
       }
@@ -64,6 +71,17 @@ export async function pressButton(
   await scope.getByRole('button', { name }).last().click();
 }
 
+export async function pressExactButton(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function selectSegment(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name, exact: true }).first().click();
+}
+
 export async function fillField(
   page: Page,
   label: string,
@@ -81,9 +99,7 @@ export async function submitSignIn(
 ): Promise<void> {
   await fillField(page, t('signIn.email'), email);
   await page.getByLabel(t('signIn.password'), { exact: true }).fill(password);
-  await page
-    .getByRole('button', { name: t('signIn.submit'), exact: true })
-    .click();
+  await pressExactButton(page, t('signIn.submit'));
 }
 
 export async function signIn(
@@ -104,12 +120,18 @@ export async function openTab(
 }
 
 export async function goBack(page: Page): Promise<void> {
-  await page
-    .getByRole('button', { name: t('common.back'), exact: true })
-    .click();
+  await pressExactButton(page, t('common.back'));
 }
 
 export async function closeSheet(page: Page): Promise<void> {
   await pressButton(page.getByRole('dialog'), t('common.close'));
   await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** Closes a sheet that holds typed text. */
+export async function discardSheet(page: Page): Promise<void> {
+  const sheet = page.getByRole('dialog');
+  await pressButton(sheet, t('common.close'));
+  await pressButton(sheet, t('common.discard'));
+  await expect(sheet).toHaveCount(0);
 }

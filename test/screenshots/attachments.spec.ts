@@ -19,6 +19,7 @@ import { createOrganization, createTask } from '../browser/server';
 import { captureScreen, screenshotTest as test } from './capture';
 
 const TITLE = 'Check fire exits';
+const FILE_NAME = 'Floor plan.pdf';
 
 async function openNewTask(page: Page): Promise<void> {
   const { Ada } = await createOrganization({ Ada: null });
@@ -30,8 +31,8 @@ async function openNewTask(page: Page): Promise<void> {
 test('camera and uploads', async ({ page, context }) => {
   await grantCamera(page);
   await openNewTask(page);
-  await pickFile(page, PDF_FILE);
-  await pressExactButton(page, PDF_FILE.name);
+  await pickFile(page, { ...PDF_FILE, name: FILE_NAME });
+  await pressExactButton(page, FILE_NAME);
   await captureScreen(page, 'attachment', 'menu');
   await pressButton(page, t('attachments.delete'));
   await findText(page, t('attachments.deleteTitle')).waitFor();

@@ -32,7 +32,9 @@ export async function expectUnclippedText(
   screenshotName: string,
 ): Promise<void> {
   const texts = await page
-    .locator('#root div[dir="auto"]:visible:not([aria-hidden="true"] *)')
+    .locator(
+      '#root div[dir="auto"]:visible:not([aria-hidden="true"], [aria-hidden="true"] *)',
+    )
     .evaluateAll(findOverflowingTexts);
   expect.soft(texts, `Overflowing text of ${screenshotName}`).toEqual([]);
 }

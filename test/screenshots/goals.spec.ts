@@ -102,7 +102,7 @@ test('the team and its Pulses', async ({ page }) => {
   await pressButton(page, t('pulses.pause'));
   await captureScreen(page, 'pulse-overview', 'pause');
   await closeSheet(page);
-  await pressButton(page, t('pulses.frequencies.weekly'));
+  await pressButton(page, t('dates.frequencies.weekly'));
   await captureScreen(page, 'pulse-schedule');
   await goBack(page);
   await pressButton(page, t('pulses.requestNow'));

@@ -102,7 +102,7 @@ test('a 1:1 before the call', async ({ page }) => {
   await captureScreen(page, 'agenda', 'menu');
   await pressButton(page, t('agenda.delete'));
   await captureSheet(page, 'agenda', 'delete');
-  await pressButton(page, t('prep.showMore'));
+  await pressButton(page, t('common.showMore'));
   await pressButton(page, t('prep.openTasks', { count: 3 }));
   await captureScreen(page, 'meeting-detail', 'prep');
 });

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -19,11 +19,13 @@ const schema = z.object({
 
 interface PasswordSignInFormProps {
   isBusy: boolean;
+  errorNotice: ReactNode;
   onSubmit(email: string, password: string): void;
 }
 
 export function PasswordSignInForm({
   isBusy,
+  errorNotice,
   onSubmit,
 }: PasswordSignInFormProps) {
   const [isResetOpen, setIsResetOpen] = useState(false);
@@ -54,6 +56,7 @@ export function PasswordSignInForm({
           returnKeyType="go"
           onSubmitEditing={() => submitForm()}
         />
+        {errorNotice}
         <Button
           label={t('signIn.submit')}
           isBusy={isBusy}

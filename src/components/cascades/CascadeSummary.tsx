@@ -7,6 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMembershipId } from '../../store/selectors';
 import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/Card';
+import { DetailTitle } from '../ui/DetailTitle';
 import { EmptyCard } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { MetaLine } from '../ui/MetaLine';
@@ -29,9 +30,7 @@ export function CascadeSummary({ cascade }: { cascade: CascadeDetail }) {
   return (
     <>
       <Column gap="xxs">
-        <Text role="heading" variant="pageTitle" selectable>
-          {cascade.title}
-        </Text>
+        <DetailTitle title={cascade.title} />
         <MetaLine
           items={[
             describeDueDate(cascade),

@@ -4,11 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { GoalRead, GoalRow } from '../../api/generated';
 import { formatDate } from '../../i18n/formatDates';
-import {
-  describeTarget,
-  formatPercent,
-  formatValue,
-} from '../../i18n/formatGoalValues';
+import { describeValue, formatPercent } from '../../i18n/formatGoalValues';
 import { selectOwnGoal } from '../../store/goalSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/theme';
@@ -131,9 +127,7 @@ export function GoalCard({ goal: listedGoal }: { goal: GoalRead }) {
         <GoalProgressBar goal={goal} />
         <Row>
           <Column fill>
-            <Text color="textSecondary">
-              {`${formatValue(goal, goal.currentValue)} ${describeTarget(goal)}`.trim()}
-            </Text>
+            <Text color="textSecondary">{describeValue(goal)}</Text>
           </Column>
           <Text variant="rowTitle">{formatPercent(goal.progress)}</Text>
         </Row>

@@ -10,6 +10,7 @@ import {
 import type { GoalView } from '../../utils/goals';
 import { Badge } from '../ui/Badge';
 import { Card, ListCard } from '../ui/Card';
+import { DetailTitle } from '../ui/DetailTitle';
 import { EmptyCard } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { MetaLine } from '../ui/MetaLine';
@@ -73,9 +74,7 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
         )}
       </Row>
       <Column gap="xxs">
-        <Text role="heading" variant="pageTitle" selectable>
-          {goal.name}
-        </Text>
+        <DetailTitle title={goal.name} />
         <MetaLine
           items={[
             goal.owner.displayName,

@@ -90,7 +90,7 @@ export function GoalPickerSheet({
       {query.hasNextPage && (
         <Button
           variant="secondary"
-          label={t('goals.showMore')}
+          label={t('common.showMore')}
           isBusy={query.isFetching}
           onPress={loadNextPage}
         />

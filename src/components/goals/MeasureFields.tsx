@@ -35,7 +35,7 @@ export function MeasureFields({ control, isNew }: MeasureFieldsProps) {
   return (
     <>
       {isNew && (
-        <Field label={t('goalForm.type')} hint={t('ownership.visibilityHint')}>
+        <Field label={t('goalForm.type')} hint={t('common.permanentHint')}>
           <ChipGroup>
             {GOAL_TYPES.map(type => (
               <Chip

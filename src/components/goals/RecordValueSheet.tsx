@@ -58,10 +58,14 @@ export function RecordValueSheet({
   return (
     <Sheet
       title={t('goals.record')}
-      subtitle={t('goals.recordSubtitle', {
-        current: formatValue(goal, goal.currentValue),
-        target: formatValueWithUnit(goal, goal.targetValue),
-      })}
+      subtitle={
+        goal.type === 'boolean'
+          ? goal.name
+          : t('goals.recordSubtitle', {
+              current: formatValue(goal, goal.currentValue),
+              target: formatValueWithUnit(goal, goal.targetValue),
+            })
+      }
       hasTypedText={formState.isDirty}
       onClose={onClose}
     >

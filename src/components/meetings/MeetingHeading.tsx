@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MeetingRead } from '../../api/generated';
-import { formatTime, formatUpcomingDate } from '../../i18n/formatDates';
+import { formatTimeRange } from '../../i18n/formatDates';
 import { selectNow } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { toCalendarDate } from '../../utils/dates';
@@ -16,16 +16,13 @@ export function MeetingHeading({ meeting }: { meeting: MeetingRead }) {
   return (
     <PersonHeading name={partner.displayName}>
       <Text color="textSecondary">
-        {t('dates.dateAndTime', {
-          date: formatUpcomingDate(toCalendarDate(startsAt), today),
-          time: `${formatTime(startsAt)}–${formatTime(endsAt)}`,
-        })}
+        {formatTimeRange(startsAt, endsAt, today)}
       </Text>
       <MetaLine
         items={[
           frequency && {
             icon: 'repeat',
-            text: t(`meetings.frequencies.${frequency}`),
+            text: t(`dates.frequencies.${frequency}`),
           },
           { icon: 'lock-outline', text: t('meetings.onlyYouTwo') },
         ]}

@@ -56,7 +56,7 @@ export function MeetingRow({ meeting, showsPartner }: MeetingRowProps) {
   const facts = compact([
     meeting.cancelledAt && t('meetings.cancelled'),
     agenda,
-    frequency && t(`meetings.frequencies.${frequency}`),
+    frequency && t(`dates.frequencies.${frequency}`),
   ]);
   return (
     <ListRow

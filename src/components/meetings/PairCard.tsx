@@ -52,7 +52,7 @@ export function PairCard({
             {partnerName}
           </Text>
           <Text variant="meta">
-            {t(`meetings.partnerRoles.${pair.partnerRole}`)}
+            {t(`common.partnerRoles.${pair.partnerRole}`)}
           </Text>
         </RowContent>
       </Row>

@@ -29,7 +29,7 @@ export function PartnerField({
   function describePair({ partner, partnerRole }: PairRead) {
     return {
       title: partner.displayName,
-      subtitle: t(`meetings.partnerRoles.${partnerRole}`),
+      subtitle: t(`common.partnerRoles.${partnerRole}`),
       leading: <Avatar name={partner.displayName} />,
     };
   }

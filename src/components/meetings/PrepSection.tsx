@@ -131,7 +131,7 @@ export function PrepSection({ meetingId }: { meetingId: string }) {
     (prep.pulses.length > MAX_COLLAPSED_PULSES ||
       prep.goals.length > MAX_COLLAPSED_GOALS);
   const toggleAction = {
-    label: isExpanded ? t('prep.showLess') : t('prep.showMore'),
+    label: isExpanded ? t('common.showLess') : t('common.showMore'),
     onPress: () => setIsExpanded(!isExpanded),
   };
   return (

@@ -89,7 +89,7 @@ export function PulseAnswerForm({ pulse }: { pulse: PulseDetail }) {
         isSubmitted ? t('errors.answers_locked') : t('errors.pulse_missed')
       }
       variant="secondary"
-      label={t('pulses.discardDraft')}
+      label={t('common.discardDraft')}
       onPress={discardDraft}
     />
   );

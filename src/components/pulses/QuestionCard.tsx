@@ -22,7 +22,7 @@ export function QuestionCard({ question, index, children }: QuestionCardProps) {
       <Text role="heading" variant="header">
         {question.text}
       </Text>
-      {goal && (
+      {goal && goal.type !== 'boolean' && (
         <Text variant="meta">
           {t('pulses.previousValue', {
             previous: formatValue(goal, goal.currentValue),

@@ -6,9 +6,9 @@ import {
   useWatch,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { fontScales, spacing, typography } from '../../theme/theme';
+import { spacing } from '../../theme/theme';
 import { GoalPickerSheet } from '../goals/GoalPickerSheet';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -16,7 +16,7 @@ import { Field, TextField } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 import {
   buildTextQuestion,
   MAX_QUESTION_COUNT,
@@ -37,53 +37,47 @@ export function QuestionsField({
   const recipientIds = useWatch({ control, name: 'recipientIds' });
   const errors = useFormState({ control }).errors.questions;
   const listError = (errors?.root ?? errors)?.message;
-  // The remove button aligns with the input below the field's label.
-  const labelHeight =
-    typography.label.lineHeight *
-    Math.min(useWindowDimensions().fontScale, fontScales.maxBody);
   const isFull = fields.length >= MAX_QUESTION_COUNT;
   return (
     <>
       {fields.map(({ id, goalId, text, goalOwner }, index) => {
         const label = t('pulseForm.questionNumber', { number: index + 1 });
-        return (
-          <Row key={id} gap="xs" align="flex-start">
-            <Column fill>
-              {goalId ? (
-                <Field label={label} error={errors?.[index]?.goalId?.message}>
-                  <ListCard>
-                    <ListRow
-                      icon="flag-outline"
-                      title={text}
-                      subtitle={t('pulseForm.goalRecipient', {
-                        name: goalOwner?.displayName,
-                      })}
-                    />
-                  </ListCard>
-                </Field>
-              ) : (
-                <TextField
-                  control={control}
-                  name={`questions.${index}.text`}
-                  label={label}
-                  placeholder={t('pulseForm.questionPlaceholder')}
-                />
-              )}
-            </Column>
-            <Column
-              style={[
-                styles.removeButton,
-                { marginTop: labelHeight + spacing.xs },
-              ]}
-            >
-              <IconButton
-                icon="close"
-                color="textMuted"
-                label={t('pulseForm.removeQuestion', { number: index + 1 })}
-                onPress={() => remove(index)}
+        const removeButton = (
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('pulseForm.removeQuestion', { number: index + 1 })}
+            onPress={() => remove(index)}
+          />
+        );
+        return goalId ? (
+          <Field
+            key={id}
+            label={label}
+            error={errors?.[index]?.goalId?.message}
+          >
+            <ListCard>
+              <ListRow
+                icon="flag-outline"
+                title={text}
+                subtitle={t('pulseForm.goalRecipient', {
+                  name: goalOwner?.displayName,
+                })}
+                trailing={
+                  <View style={styles.removeButton}>{removeButton}</View>
+                }
               />
-            </Column>
-          </Row>
+            </ListCard>
+          </Field>
+        ) : (
+          <TextField
+            key={id}
+            control={control}
+            name={`questions.${index}.text`}
+            label={label}
+            placeholder={t('pulseForm.questionPlaceholder')}
+            accessory={removeButton}
+          />
         );
       })}
       {listError ? <Notice message={listError} /> : null}
@@ -127,6 +121,7 @@ export function QuestionsField({
   );
 }
 
+// The margin cancels the row's padding, which aligns the button with those in the text fields.
 const styles = StyleSheet.create({
-  removeButton: { marginRight: -spacing.sm },
+  removeButton: { marginRight: -spacing.lg },
 });

@@ -39,7 +39,7 @@ export function SchedulesSection({
                   ? 'calendar-sync-outline'
                   : 'pause-circle-outline'
               }
-              title={`${t(`pulses.frequencies.${schedule.frequency}`)} · ${formatWeekdayNumber(schedule.weekday)}`}
+              title={`${t(`dates.frequencies.${schedule.frequency}`)} · ${formatWeekdayNumber(schedule.weekday)}`}
               subtitle={[
                 t('pulses.questionCount', { count: schedule.questions.length }),
                 t('pulses.recipientCount', {

@@ -45,7 +45,7 @@ export function TimingFields({
             label={t('pulseForm.frequency')}
             options={FREQUENCIES.map(value => ({
               value,
-              label: t(`pulses.frequencies.${value}`),
+              label: t(`dates.frequencies.${value}`),
               icon: 'repeat',
             }))}
             value={frequency.value}

@@ -38,9 +38,41 @@ async function openSettings(device: ReturnType<typeof createDevice>) {
 }
 
 function deliverUrl(url: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
-  act(() => listener({ url }));
+  const { calls } = jest.mocked(Linking.addEventListener).mock;
+  act(() => calls.forEach(([, listener]) => listener({ url })));
 }
+
+function createConnectingDevice() {
+  const device = createCalendarDevice(null);
+  device.api.setResponse('POST /calendar/complete', {
+    configuredProviders: ['google'],
+    link,
+  });
+  return device;
+}
+
+beforeEach(() => {
+  jest.mocked(Linking.addEventListener).mockClear();
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+});
+
+test('a callback link that arrives outside Settings connects the calendar', async () => {
+  await renderSignedInApp(createConnectingDevice());
+
+  deliverUrl('throughline://calendar?code=dashboard&state=c');
+
+  expect(await screen.findByText('Calendar connected')).toBeOnTheScreen();
+});
+
+test('a callback link that starts the app connects the calendar', async () => {
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValue('throughline://calendar?code=start&state=c');
+
+  await renderSignedInApp(createConnectingDevice());
+
+  expect(await screen.findByText('Calendar connected')).toBeOnTheScreen();
+});
 
 test('Reconnect opens the consent page for an expired link', async () => {
   const device = createCalendarDevice({ ...link, status: 'expired' });

@@ -87,14 +87,14 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ scheme, colors }) => ({
   card: {
     padding: spacing.md,
     gap: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: sizes.border,
     borderColor: colors.border,
-    backgroundColor: colors.page,
+    backgroundColor: scheme === 'dark' ? colors.card : colors.page,
     boxShadow: shadows.card,
   },
 }));

@@ -111,7 +111,7 @@ const useStyles = createStyles(({ scheme, colors }) => ({
   viewport: {
     flex: 1,
     overflow: 'hidden',
-    backgroundColor: scheme === 'dark' ? colors.card : colors.input,
+    backgroundColor: scheme === 'dark' ? colors.page : colors.input,
   },
   content: {
     position: 'absolute',
@@ -127,7 +127,7 @@ const useStyles = createStyles(({ scheme, colors }) => ({
     borderRadius: radii.lg,
     borderWidth: sizes.border,
     borderColor: colors.border,
-    backgroundColor: colors.page,
+    backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
 }));

@@ -42,7 +42,7 @@ export function DateTimeField({
   const customLabel =
     value && !suggestions.includes(value) ? formatLabel(value) : undefined;
   const pickerLabel =
-    mode === 'date' ? t('dates.pickDate') : t('meetingForm.pickTime');
+    mode === 'date' ? t('dates.pickDate') : t('dates.pickTime');
 
   function togglePicker() {
     Keyboard.dismiss();

@@ -48,7 +48,7 @@ export function PagedList<Item extends { id: string }>({
         )
       }
       ListHeaderComponent={
-        <Column gap="md" style={styles.header}>
+        <Column gap="md">
           {notice}
           <QueryState query={query} data={items} errorTitle={errorTitle}>
             {({ length }) => (
@@ -70,7 +70,6 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs },
   spinner: { paddingVertical: spacing.md },
   card: { paddingBottom: spacing.md },
 });

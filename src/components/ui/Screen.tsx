@@ -87,10 +87,11 @@ export const contentStyles = StyleSheet.create({
   /** Lets the last row scroll clear of a FloatingButton. */
   list: {
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
     paddingBottom: sizes.floatingButton + spacing.xxl,
   },
   /** Filters between the header and a list. */
-  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
 
 const useStyles = createStyles(({ colors }) => ({

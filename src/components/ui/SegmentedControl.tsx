@@ -56,5 +56,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.md },
-  selected: { backgroundColor: colors.page, boxShadow: shadows.card },
+  selected: { backgroundColor: colors.raised, boxShadow: shadows.card },
 }));

@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '../../theme/theme';
+import { radii, sizes, spacing } from '../../theme/theme';
 import { createStyles, ThemeContext, useTheme } from '../../theme/useTheme';
 import { Confirmation } from './Confirmation';
 import { IconButton } from './IconButton';
@@ -155,7 +155,14 @@ export function Sheet({
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  background: { backgroundColor: colors.page, borderRadius: radii.xl },
+  background: {
+    backgroundColor: colors.page,
+    borderRadius: radii.xl,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    borderTopWidth: sizes.border,
+    borderColor: colors.border,
+  },
   handle: { backgroundColor: tones.neutral.solid },
   content: { paddingHorizontal: spacing.lg },
   header: { marginRight: -spacing.sm },

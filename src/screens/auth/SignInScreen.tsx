@@ -49,6 +49,28 @@ export function SignInScreen() {
     useSignIn();
   const providers = methods.filter(method => method !== 'password');
   const hasPassword = methods.includes('password');
+  // With the keyboard open, only the form is in view, so its errors show inside it.
+  const [isPasswordAttempt, setIsPasswordAttempt] = useState(false);
+  const isErrorInForm = isPasswordAttempt && hasPassword;
+  const errorNotice = error ? (
+    <Notice
+      message={describeError(error)}
+      action={retry && { label: t('common.tryAgain'), onPress: retry }}
+    />
+  ) : null;
+
+  function submitProvider(provider: (typeof providers)[number]) {
+    setIsPasswordAttempt(false);
+    startAttempt({ method: provider, signIn: signInWithProvider(provider) });
+  }
+
+  function submitPassword(email: string, password: string) {
+    setIsPasswordAttempt(true);
+    startAttempt({
+      method: 'password',
+      signIn: signInWithPassword(email, password),
+    });
+  }
 
   return (
     <Screen>
@@ -65,12 +87,7 @@ export function SignInScreen() {
                 : t('signIn.tagline')}
             </Text>
           </Column>
-          {error ? (
-            <Notice
-              message={describeError(error)}
-              action={retry && { label: t('common.tryAgain'), onPress: retry }}
-            />
-          ) : null}
+          {!isErrorInForm && errorNotice}
           {providers.map(provider => (
             <Button
               key={provider}
@@ -80,12 +97,7 @@ export function SignInScreen() {
                 provider: t(`signIn.methods.${provider}`),
               })}
               isBusy={runningMethod === provider}
-              onPress={() =>
-                startAttempt({
-                  method: provider,
-                  signIn: signInWithProvider(provider),
-                })
-              }
+              onPress={() => submitProvider(provider)}
             />
           ))}
           {providers.length > 0 && hasPassword && (
@@ -96,12 +108,8 @@ export function SignInScreen() {
           {hasPassword && (
             <PasswordSignInForm
               isBusy={runningMethod === 'password'}
-              onSubmit={(email, password) =>
-                startAttempt({
-                  method: 'password',
-                  signIn: signInWithPassword(email, password),
-                })
-              }
+              errorNotice={isErrorInForm && errorNotice}
+              onSubmit={submitPassword}
             />
           )}
           {orgName ? <OtherOrganizationButton /> : null}

@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
-  buildAttachment,
   buildCascade,
   buildNode,
   buildPage,
@@ -67,35 +66,6 @@ test('a task with outstanding children is not completed', async () => {
   expect(
     screen.getByRole('checkbox', { name: cascadeTask.title }),
   ).not.toBeChecked();
-});
-
-test('a task with ten attachments offers no way to add another', async () => {
-  const attachments = Array.from({ length: 10 }, (_, index) =>
-    buildAttachment({ id: `attachment-${index}` }),
-  );
-  await renderWithTask(buildTask({ attachments }));
-
-  await pressText('Count the stock');
-
-  await screen.findByText('Attachments · 10 of 10');
-  expect(screen.queryByText('Attach file')).toBeNull();
-});
-
-test('an attachment is deleted after a confirmation', async () => {
-  const device = await renderWithTask(
-    buildTask({ attachments: [buildAttachment()] }),
-  );
-  device.api.setResponse('DELETE /attachments/{attachment_id}', null);
-  await pressText('Count the stock');
-  await pressText('plan.pdf');
-  await pressText('Delete attachment');
-
-  await pressText('Delete');
-
-  await screen.findByText('Attachment deleted');
-  expect(
-    device.api.getRequests('DELETE /attachments/{attachment_id}'),
-  ).toHaveLength(1);
 });
 
 test('opening a node loads every page of its level', async () => {

@@ -86,7 +86,7 @@ function NotesEditor({ meeting }: { meeting: MeetingRead }) {
           {draft.hasChanges && (
             <IconButton
               icon="trash-can-outline"
-              label={t('notes.discardDraft')}
+              label={t('common.discardDraft')}
               onPress={() => setIsDiscarding(true)}
             />
           )}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { NoPairs } from '../../components/meetings/NoPairs';
 import { PairCard } from '../../components/meetings/PairCard';
@@ -15,7 +14,6 @@ import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { useMeetingGroups } from '../../hooks/useMeetingGroups';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { spacing } from '../../theme/theme';
 import type { MeetingPeriod } from '../../utils/meetings';
 
 export function MeetingsScreen() {
@@ -44,21 +42,19 @@ export function MeetingsScreen() {
         keyExtractor={pair => pair.id}
         renderItem={({ item }) => <PairCard pair={item} period={period} />}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <QueryState
-              query={query}
-              data={groups}
-              errorTitle={t('meetings.loadFailed')}
-            >
-              {({ length }) => length === 0 && emptyState}
-            </QueryState>
-          </View>
+          <QueryState
+            query={query}
+            data={groups}
+            errorTitle={t('meetings.loadFailed')}
+          >
+            {({ length }) => length === 0 && emptyState}
+          </QueryState>
         }
         ListFooterComponent={
           query.hasNextPage ? (
             <Button
               variant="secondary"
-              label={t('meetings.loadMore')}
+              label={t('common.showMore')}
               isBusy={query.isFetchingNextPage}
               onPress={loadNextPage}
             />
@@ -74,5 +70,3 @@ export function MeetingsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingTop: spacing.sm } });

@@ -114,7 +114,7 @@ function NewMeetingForm({
           value={frequencyField.value}
           options={FREQUENCIES.map(value => ({
             value,
-            label: t(`meetings.frequencies.${value}`),
+            label: t(`dates.frequencies.${value}`),
             icon: value === 'once' ? 'repeat-off' : 'repeat',
           }))}
           onChange={frequencyField.onChange}

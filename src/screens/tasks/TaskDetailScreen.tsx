@@ -13,6 +13,7 @@ import {
 import { TaskFacts } from '../../components/tasks/TaskFacts';
 import { TaskMenu } from '../../components/tasks/TaskMenu';
 import { Badge } from '../../components/ui/Badge';
+import { DetailTitle } from '../../components/ui/DetailTitle';
 import { Notice } from '../../components/ui/Notice';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen, ScreenScroll } from '../../components/ui/Screen';
@@ -44,9 +45,7 @@ function TaskContent({ task }: { task: TaskView }) {
           ))}
         </Row>
       )}
-      <Text role="heading" variant="pageTitle" selectable>
-        {task.title}
-      </Text>
+      <DetailTitle title={task.title} />
       {task.description ? (
         <Text color="textSecondary" selectable>
           {task.description}

@@ -135,6 +135,30 @@ test('a postpone without a reason shows a message at the field', async () => {
   expect(await screen.findByText('Say why it’s postponed.')).toBeOnTheScreen();
 });
 
+async function closePostponeSheetWithReason() {
+  await renderWithTasks();
+  await pressText(task.title);
+  await pressText('Postpone');
+  await fillField('Reason', 'Waiting for parts');
+  await pressLabel('Close');
+}
+
+test('closing a sheet with typed text asks first', async () => {
+  await closePostponeSheetWithReason();
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('declining to discard returns to the sheet with its text', async () => {
+  await closePostponeSheetWithReason();
+
+  await pressText('Cancel');
+
+  expect(
+    await screen.findByDisplayValue('Waiting for parts'),
+  ).toBeOnTheScreen();
+});
+
 test('a deleted task says so', async () => {
   const device = await renderWithTasks();
   device.api.setResponse('GET /tasks/{task_id}', answerError(404, 'not_found'));

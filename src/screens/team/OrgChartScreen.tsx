@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { isNotFound } from '../../api/errors';
 import type { OrgChartNode } from '../../api/generated';
@@ -7,13 +8,14 @@ import { Breadcrumb } from '../../components/team/Breadcrumb';
 import { OrgChartTree } from '../../components/team/OrgChartTree';
 import { ZoomView } from '../../components/team/ZoomView';
 import { QueryState } from '../../components/ui/QueryState';
-import { contentStyles, Screen } from '../../components/ui/Screen';
+import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Column } from '../../components/ui/Stack';
 import { usePagedItems } from '../../hooks/usePagedItems';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectMembership } from '../../store/sessionSlice';
+import { spacing } from '../../theme/theme';
 
 /** Each level is its own screen, so that Back goes up one level. */
 export function OrgChartScreen({ route, navigation }: ScreenProps<'OrgChart'>) {
@@ -37,7 +39,7 @@ export function OrgChartScreen({ route, navigation }: ScreenProps<'OrgChart'>) {
 
   return (
     <Screen header={<ScreenHeader title={t('orgChart.title')} />}>
-      <Column style={contentStyles.toolbar}>
+      <Column style={styles.queryState}>
         <QueryState
           query={query}
           data={level}
@@ -65,3 +67,7 @@ export function OrgChartScreen({ route, navigation }: ScreenProps<'OrgChart'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  queryState: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

@@ -70,7 +70,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
         <PersonHeading name={person.displayName}>
           {pair && (
             <Text variant="meta">
-              {t(`team.relations.${pair.partnerRole}`)}
+              {t(`common.partnerRoles.${pair.partnerRole}`)}
             </Text>
           )}
         </PersonHeading>

@@ -37,7 +37,7 @@ function TeamSummary({ team }: { team: TeamPage }) {
             />
           )}
           <ListRow
-            icon="file-tree-outline"
+            icon="file-tree"
             title={t('cascades.title')}
             onPress={() => navigation.navigate('Cascades')}
           />
