@@ -6,10 +6,10 @@ import {
   goBack,
   openTab,
   pressButton,
+  selectSegment,
   signIn,
   t,
 } from '../browser/app';
-import { selectSegment } from '../browser/goals';
 import { captureScreen, getDemoLogin, screenshotTest as test } from './capture';
 
 test.beforeEach(({ page }) => signIn(page, getDemoLogin('ingrid.berg')));

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatDate } from '../../i18n/formatDates';
 import {
@@ -85,14 +86,12 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
         />
       </Column>
       <Card>
-        <Row align="baseline">
-          <Row fill wrap gap="xs" align="baseline">
-            <Text variant="numeral">
-              {formatValue(goal, goal.currentValue)}
-            </Text>
-            <Text color="textSecondary">{describeTarget(goal)}</Text>
-          </Row>
-          <Text variant="header">{formatPercent(goal.progress)}</Text>
+        <Row wrap gap="xs" align="baseline">
+          <Text variant="numeral">{formatValue(goal, goal.currentValue)}</Text>
+          <Text color="textSecondary">{describeTarget(goal)}</Text>
+          <Text variant="header" style={styles.percent}>
+            {formatPercent(goal.progress)}
+          </Text>
         </Row>
         <GoalProgressBar goal={goal} />
         {goal.type !== 'boolean' && <GoalChart goal={goal} />}
@@ -122,3 +121,5 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ percent: { marginLeft: 'auto' } });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import {
+  api,
   type CalendarLinkRead,
   useDisconnectCalendarMutation,
   useGetCalendarStatusQuery,

@@ -85,7 +85,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     minHeight: sizes.button,
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.md,
     flexDirection: 'row',
     alignItems: 'center',
@@ -104,5 +104,5 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   tinted: { backgroundColor: tones.primary.tint },
   danger: { backgroundColor: tones.danger.tint },
-  link: { paddingHorizontal: 0 },
+  link: { paddingHorizontal: 0, paddingVertical: 0 },
 }));

@@ -50,6 +50,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     minHeight: sizes.chip,

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   // The header's touch height already holds most of the gap to the previous block.
   section: { marginTop: -spacing.sm },
   header: { minHeight: sizes.touchTarget, rowGap: 0, alignContent: 'center' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.md },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { selectIsOnline } from '../../store/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectRejectedCount } from '../../store/selectors';
-import { sizes, spacing } from '../../theme/theme';
+import { fontScales, sizes, spacing } from '../../theme/theme';
 import { createStyles } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -21,7 +21,12 @@ export function OfflineBanner() {
   return (
     <Row role="alert" style={[styles.banner, styles.offline]}>
       <Icon name="cloud-off-outline" size="sm" color="warning" />
-      <Text variant="label" color="warning" style={styles.text}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={fontScales.maxCompact}
+        color="warning"
+        style={styles.text}
+      >
         {t('sync.offlineBanner')}
       </Text>
     </Row>
@@ -42,7 +47,12 @@ export function RejectedChangesBanner() {
       style={[styles.banner, styles.rejected]}
     >
       <Icon name="alert-circle-outline" size="sm" color="danger" />
-      <Text variant="label" color="danger" style={styles.text}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={fontScales.maxCompact}
+        color="danger"
+        style={styles.text}
+      >
         {t('sync.rejectedBanner', { count })}
       </Text>
       <Icon name="chevron-right" color="danger" />
