@@ -35,6 +35,10 @@
       textarea {
         outline: none;
       }
+      /* On a phone, a multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Metro inlines the `native` branch of Platform.select here too, which gives the rows of
          react-native-sortables an opaque shadow beside their own drop-shadow filter. */
       [style*='drop-shadow'] {

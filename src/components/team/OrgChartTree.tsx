@@ -1,4 +1,5 @@
 import { chunk } from 'lodash-es';
+import type { ReactNode } from 'react';
 import {
   ActivityIndicator,
   FlatList,
@@ -17,6 +18,7 @@ import { Column, Row } from '../ui/Stack';
 import { OrgChartCard } from './OrgChartCard';
 
 const COLUMN_GAP = spacing.lg;
+const SIDE_INDENT = spacing.xxl;
 
 interface ConnectorProps {
   cardWidth: number;
@@ -27,7 +29,7 @@ interface ConnectorProps {
 /** Joins the trunk to the one or two cards of a row. One SVG per row keeps each surface small. */
 function Connector({ cardWidth, cardCount, hasNextRow }: ConnectorProps) {
   const { tones } = useTheme();
-  const trunkX = (cardWidth * cardCount + COLUMN_GAP) / 2;
+  const trunkX = cardWidth + COLUMN_GAP / 2;
   const branchY = sizes.connector / 2;
   const branchLength = (cardWidth + COLUMN_GAP) / 2 - radii.md;
   const trunk = `M${trunkX} 0 V${hasNextRow || cardCount === 1 ? sizes.connector : branchY}`;
@@ -44,6 +46,24 @@ function Connector({ cardWidth, cardCount, hasNextRow }: ConnectorProps) {
         strokeWidth={sizes.line}
       />
     </Svg>
+  );
+}
+
+/** In a single column, a trunk through the cards would read as a chain, so it runs beside them. */
+function SideBranch({
+  hasNextRow,
+  children,
+}: {
+  hasNextRow: boolean;
+  children: ReactNode;
+}) {
+  const borderColor = useTheme().tones.neutral.solid;
+  return (
+    <View style={styles.sideBranch}>
+      <View style={[styles.elbow, { borderColor }]} />
+      {hasNextRow && <View style={[styles.sideTrunk, { borderColor }]} />}
+      {children}
+    </View>
   );
 }
 
@@ -71,14 +91,16 @@ export function OrgChartTree({
     useWindowDimensions().width - spacing.lg * 2,
     sizes.formWidth,
   );
-  const columnCount = useIsLargeText() ? 1 : 2;
-  const cardWidth = (treeWidth - COLUMN_GAP) / columnCount;
-  const rows = chunk(reports, columnCount);
+  const isSingleColumn = useIsLargeText();
+  const cardWidth = isSingleColumn
+    ? treeWidth - SIDE_INDENT
+    : (treeWidth - COLUMN_GAP) / 2;
+  const rows = chunk(reports, isSingleColumn ? 1 : 2);
   const renderCard = (node: OrgChartNode) => (
     <OrgChartCard
       key={node.id}
       node={node}
-      width={cardWidth}
+      width={isSingleColumn && node === lead ? treeWidth : cardWidth}
       onPress={() => onPressNode(node)}
     />
   );
@@ -97,6 +119,13 @@ export function OrgChartTree({
       }
       renderItem={({ item: row, index }) => {
         const hasNextRow = index < rows.length - 1;
+        if (isSingleColumn) {
+          return (
+            <SideBranch hasNextRow={hasNextRow}>
+              {row.map(renderCard)}
+            </SideBranch>
+          );
+        }
         return (
           <Column align="center">
             <Connector
@@ -134,6 +163,28 @@ const styles = StyleSheet.create({
     left: '50%',
     width: sizes.line,
     marginLeft: -sizes.line / 2,
+  },
+  sideBranch: {
+    alignSelf: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: SIDE_INDENT,
+  },
+  sideTrunk: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: SIDE_INDENT / 2,
+    borderLeftWidth: sizes.line,
+  },
+  elbow: {
+    position: 'absolute',
+    top: 0,
+    left: SIDE_INDENT / 2,
+    width: SIDE_INDENT / 2,
+    height: sizes.connector,
+    borderLeftWidth: sizes.line,
+    borderBottomWidth: sizes.line,
+    borderBottomLeftRadius: radii.md,
   },
   spinner: { padding: spacing.lg },
 });

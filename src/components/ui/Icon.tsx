@@ -1,7 +1,12 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { ComponentProps } from 'react';
 
-import { type ColorName, iconSizes, resolveColor } from '../../theme/theme';
+import {
+  type ColorName,
+  fontScales,
+  iconSizes,
+  resolveColor,
+} from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
@@ -20,6 +25,9 @@ export function Icon({ name, size = 'md', color = 'textMuted' }: IconProps) {
       aria-hidden
       name={name}
       size={iconSizes[size]}
+      // The smaller sizes stand beside text, and grow with it.
+      allowFontScaling={size === 'sm' || size === 'md'}
+      maxFontSizeMultiplier={fontScales.maxTitle}
       color={resolveColor(theme, color)}
     />
   );

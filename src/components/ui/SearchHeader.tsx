@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
   },
 });

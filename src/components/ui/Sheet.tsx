@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, sizes, spacing } from '../../theme/theme';
+import { radii, sizes, spacing, typography } from '../../theme/theme';
 import { createStyles, ThemeContext, useTheme } from '../../theme/useTheme';
 import { Confirmation } from './Confirmation';
 import { IconButton } from './IconButton';
@@ -121,8 +121,8 @@ export function Sheet({
               { paddingBottom: spacing.lg + insets.bottom },
             ]}
           >
-            <Row style={styles.header}>
-              <Column fill gap="xxs">
+            <Row align="flex-start" style={styles.header}>
+              <Column fill gap="xxs" style={styles.title}>
                 <Text role="heading" variant="header" numberOfLines={2}>
                   {isDiscarding ? t('common.discardTitle') : title}
                 </Text>
@@ -166,4 +166,5 @@ const useStyles = createStyles(({ colors, tones }) => ({
   handle: { backgroundColor: tones.neutral.solid },
   content: { paddingHorizontal: spacing.lg },
   header: { marginRight: -spacing.sm },
+  title: { paddingTop: (sizes.touchTarget - typography.header.lineHeight) / 2 },
 }));
