@@ -19,6 +19,7 @@ import { OrgChartCard } from './OrgChartCard';
 
 const COLUMN_GAP = spacing.lg;
 const SIDE_INDENT = spacing.xxl;
+const MIN_CARD_WIDTH = 150;
 
 interface ConnectorProps {
   cardWidth: number;
@@ -76,8 +77,8 @@ interface OrgChartTreeProps {
 }
 
 /**
- * A lead above their direct reports, two to a row, or one with large text. The rows are a list, so
- * that a large team is virtualized and a screen reader scrolls through it in order.
+ * A lead above their direct reports, two to a row where they fit. The rows are a list, so that a
+ * large team is virtualized and a screen reader scrolls through it in order.
  */
 export function OrgChartTree({
   lead,
@@ -91,10 +92,9 @@ export function OrgChartTree({
     useWindowDimensions().width - spacing.lg * 2,
     sizes.formWidth,
   );
-  const isSingleColumn = useIsLargeText();
-  const cardWidth = isSingleColumn
-    ? treeWidth - SIDE_INDENT
-    : (treeWidth - COLUMN_GAP) / 2;
+  const columnWidth = (treeWidth - COLUMN_GAP) / 2;
+  const isSingleColumn = useIsLargeText() || columnWidth < MIN_CARD_WIDTH;
+  const cardWidth = isSingleColumn ? treeWidth - SIDE_INDENT : columnWidth;
   const rows = chunk(reports, isSingleColumn ? 1 : 2);
   const renderCard = (node: OrgChartNode) => (
     <OrgChartCard

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
@@ -26,12 +26,15 @@ export function Notice({
   return (
     <Row
       role="alert"
+      align="flex-start"
       aria-live="polite"
       style={[styles.notice, { backgroundColor: tones[tone].tint }]}
     >
-      <Icon name={icon} color={tone} />
+      <View style={styles.line}>
+        <Icon name={icon} color={tone} />
+      </View>
       <RowContent aside={action && <Button variant="link" {...action} />}>
-        <Text color={tone} style={styles.message}>
+        <Text color={tone} style={styles.line}>
           {message}
         </Text>
       </RowContent>
@@ -45,5 +48,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     paddingHorizontal: spacing.md,
   },
-  message: { paddingVertical: spacing.md },
+  line: { paddingVertical: spacing.md },
 });
