@@ -8,9 +8,7 @@ function isKnownCode(code: string | undefined): code is keyof typeof en.errors {
   return code !== undefined && code in en.errors;
 }
 
-export function describeAllowedMethods(
-  methods: ErrorBody['allowedMethods'],
-): string {
+function describeAllowedMethods(methods: ErrorBody['allowedMethods']): string {
   const names = methods.map(method => t(`signIn.methods.${method}`));
   return t('signIn.methodNotAllowed', {
     methods: names.join(t('signIn.methodSeparator')),

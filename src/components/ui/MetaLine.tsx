@@ -4,7 +4,7 @@ import { Fragment } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export type MetaItem =
+type MetaItem =
   string | { icon: IconName; text: string } | false | null | undefined;
 
 /** Short facts on one wrapping line: "You · Friday · With Jonas". */

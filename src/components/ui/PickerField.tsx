@@ -10,7 +10,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface PickerOption<Value> {
+interface PickerOption<Value> {
   value: Value;
   label: string;
   icon?: IconName;
