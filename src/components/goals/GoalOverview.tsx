@@ -88,10 +88,16 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
       <Card>
         <Row wrap gap="xs" align="baseline">
           <Text variant="numeral">{formatValue(goal, goal.currentValue)}</Text>
-          <Text color="textSecondary">{describeTarget(goal)}</Text>
-          <Text variant="header" style={styles.percent}>
-            {formatPercent(goal.progress)}
-          </Text>
+          <Row
+            align="baseline"
+            justify="space-between"
+            style={styles.targetLine}
+          >
+            <Text color="textSecondary" style={styles.target}>
+              {describeTarget(goal)}
+            </Text>
+            <Text variant="header">{formatPercent(goal.progress)}</Text>
+          </Row>
         </Row>
         <GoalProgressBar goal={goal} />
         {goal.type !== 'boolean' && <GoalChart goal={goal} />}
@@ -122,4 +128,7 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
   );
 }
 
-const styles = StyleSheet.create({ percent: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  targetLine: { flexGrow: 1, maxWidth: '100%' },
+  target: { flexShrink: 1 },
+});

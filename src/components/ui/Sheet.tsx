@@ -14,6 +14,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 
 import { radii, sizes, spacing, typography } from '../../theme/theme';
 import { createStyles, ThemeContext, useTheme } from '../../theme/useTheme';
@@ -61,6 +62,8 @@ export function Sheet({
 
   useEffect(() => {
     isMountedRef.current = true;
+    // An earlier toast would cover the sheet's text.
+    Toast.hide();
     modalRef.current?.present();
     return () => {
       isMountedRef.current = false;

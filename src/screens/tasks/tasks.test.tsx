@@ -159,6 +159,17 @@ test('declining to discard returns to the sheet with its text', async () => {
   ).toBeOnTheScreen();
 });
 
+test('opening a sheet hides the toast that would cover it', async () => {
+  const device = await renderWithTasks();
+  device.setOnline(false);
+  fireEvent.press(screen.getByRole('checkbox', { name: task.title }));
+  await screen.findByText('Undo');
+
+  await pressLabel(/switch organization/);
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test('a deleted task says so', async () => {
   const device = await renderWithTasks();
   device.api.setResponse('GET /tasks/{task_id}', answerError(404, 'not_found'));
