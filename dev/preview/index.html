@@ -26,9 +26,18 @@
         max-width: 430px;
         margin: auto;
       }
+      /* On a phone, text in a row shrinks only with `flexShrink`, and otherwise overflows. */
+      :where(div[dir='auto']) {
+        flex-shrink: 0;
+        max-width: 100%;
+      }
       input,
       textarea {
         outline: none;
+      }
+      /* On a phone, a multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
       }
       /* Metro inlines the `native` branch of Platform.select here too, which gives the rows of
          react-native-sortables an opaque shadow beside their own drop-shadow filter. */

@@ -4,11 +4,27 @@ import { AppRegistry, TextInput } from 'react-native';
 import { App } from '../../App';
 import { createPreviewServices } from '../services/previewServices';
 import { connectAppLinks } from './appLinks';
+import { applyBrowserFontScale } from './fontScale';
 
 // The bottom sheet calls this on blur, and react-native-web has it only under its former name.
 TextInput.State.currentlyFocusedInput = TextInput.State
   .currentlyFocusedField as never;
 
+// A browser scrolls even a view with hidden overflow to show a focused field. A phone does not.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflowY === 'hidden'
+    ) {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
+
+applyBrowserFontScale();
 connectAppLinks();
 
 const rootTag = document.getElementById('root')!;

@@ -9,6 +9,7 @@ const lightColors = {
   page: '#FFFFFF',
   card: '#F8FAFC',
   input: '#F1F5F9',
+  raised: '#FFFFFF',
   border: '#E1E7EF',
   text: '#1D283A',
   textSecondary: '#344256',
@@ -23,6 +24,7 @@ const darkColors: typeof lightColors = {
   page: '#11141D',
   card: '#171C26',
   input: '#2A2F3C',
+  raised: '#454D5F',
   border: '#2F3541',
   text: '#E7EBEF',
   textSecondary: '#CBD5E1',
@@ -105,6 +107,14 @@ export const typography = {
   },
   tab: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
+
+/** Multiples of the default text size. Titles, bars and badges grow less than body text. */
+export const fontScales = {
+  large: 1.5,
+  maxBody: 2,
+  maxTitle: 1.5,
+  maxCompact: 1.3,
+} as const;
 
 export const shadows = {
   card: '0 1px 2px rgba(15, 23, 42, 0.05)',

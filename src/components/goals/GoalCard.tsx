@@ -4,11 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { GoalRead, GoalRow } from '../../api/generated';
 import { formatDate } from '../../i18n/formatDates';
-import {
-  describeTarget,
-  formatPercent,
-  formatValue,
-} from '../../i18n/formatGoalValues';
+import { describeValue, formatPercent } from '../../i18n/formatGoalValues';
 import { selectOwnGoal } from '../../store/goalSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/theme';
@@ -17,12 +13,13 @@ import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow, rowStyle } from '../ui/ListRow';
 import { MetaLine } from '../ui/MetaLine';
+import { RowContent } from '../ui/RowContent';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ConfidenceBadge } from './ConfidenceBadge';
 import { GOAL_TYPE_ICONS } from './goalIcons';
-import { GoalProgressBar } from './ProgressBar';
+import { GoalProgressBar } from './GoalProgressBar';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -39,7 +36,7 @@ function ChildGoalRow({ child }: { child: GoalRow }) {
       }
     >
       <Icon name="subdirectory-arrow-right" />
-      <Column fill gap="xxs">
+      <RowContent aside={<ConfidenceBadge confidence={goal.confidence} />}>
         <Text variant="label" numberOfLines={2}>
           {goal.name}
         </Text>
@@ -51,8 +48,7 @@ function ChildGoalRow({ child }: { child: GoalRow }) {
               t('goals.childCount', { count: goal.childCount }),
           ]}
         />
-      </Column>
-      <ConfidenceBadge confidence={goal.confidence} />
+      </RowContent>
     </Touchable>
   );
 }
@@ -100,7 +96,7 @@ export function GoalCard({ goal: listedGoal }: { goal: GoalRead }) {
       >
         <Row gap="md">
           <Icon name={GOAL_TYPE_ICONS[goal.type]} color="textSecondary" />
-          <Column fill gap="xxs">
+          <RowContent aside={<ConfidenceBadge confidence={goal.confidence} />}>
             <Text variant="rowTitle" numberOfLines={2}>
               {goal.name}
             </Text>
@@ -126,15 +122,12 @@ export function GoalCard({ goal: listedGoal }: { goal: GoalRead }) {
                 },
               ]}
             />
-          </Column>
-          <ConfidenceBadge confidence={goal.confidence} />
+          </RowContent>
         </Row>
         <GoalProgressBar goal={goal} />
         <Row>
           <Column fill>
-            <Text color="textSecondary">
-              {`${formatValue(goal, goal.currentValue)} ${describeTarget(goal)}`.trim()}
-            </Text>
+            <Text color="textSecondary">{describeValue(goal)}</Text>
           </Column>
           <Text variant="rowTitle">{formatPercent(goal.progress)}</Text>
         </Row>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatDate } from '../../i18n/formatDates';
 import {
@@ -10,6 +11,7 @@ import {
 import type { GoalView } from '../../utils/goals';
 import { Badge } from '../ui/Badge';
 import { Card, ListCard } from '../ui/Card';
+import { DetailTitle } from '../ui/DetailTitle';
 import { EmptyCard } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { MetaLine } from '../ui/MetaLine';
@@ -19,8 +21,8 @@ import { Text } from '../ui/Text';
 import { ConfidenceBadge } from './ConfidenceBadge';
 import { useChildGoalRows } from './GoalCard';
 import { GoalChart } from './GoalChart';
+import { GoalProgressBar } from './GoalProgressBar';
 import { GoalUpdateRow } from './GoalUpdateRow';
-import { GoalProgressBar } from './ProgressBar';
 
 function RecentUpdates({ goal }: { goal: GoalView }) {
   const { t } = useTranslation();
@@ -73,9 +75,7 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
         )}
       </Row>
       <Column gap="xxs">
-        <Text role="heading" variant="pageTitle" selectable>
-          {goal.name}
-        </Text>
+        <DetailTitle title={goal.name} />
         <MetaLine
           items={[
             goal.owner.displayName,
@@ -86,14 +86,18 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
         />
       </Column>
       <Card>
-        <Row align="baseline">
-          <Row fill wrap gap="xs" align="baseline">
-            <Text variant="numeral">
-              {formatValue(goal, goal.currentValue)}
+        <Row wrap gap="xs" align="baseline">
+          <Text variant="numeral">{formatValue(goal, goal.currentValue)}</Text>
+          <Row
+            align="baseline"
+            justify="space-between"
+            style={styles.targetLine}
+          >
+            <Text color="textSecondary" style={styles.target}>
+              {describeTarget(goal)}
             </Text>
-            <Text color="textSecondary">{describeTarget(goal)}</Text>
+            <Text variant="header">{formatPercent(goal.progress)}</Text>
           </Row>
-          <Text variant="header">{formatPercent(goal.progress)}</Text>
         </Row>
         <GoalProgressBar goal={goal} />
         {goal.type !== 'boolean' && <GoalChart goal={goal} />}
@@ -123,3 +127,8 @@ export function GoalOverview({ goal }: { goal: GoalView }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  targetLine: { flexGrow: 1, maxWidth: '100%' },
+  target: { flexShrink: 1 },
+});

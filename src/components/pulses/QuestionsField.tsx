@@ -6,8 +6,9 @@ import {
   useWatch,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing, typography } from '../../theme/theme';
+import { spacing } from '../../theme/theme';
 import { GoalPickerSheet } from '../goals/GoalPickerSheet';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -15,18 +16,12 @@ import { Field, TextField } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 import {
   buildTextQuestion,
   MAX_QUESTION_COUNT,
   type PulseFormValues,
 } from './pulseFormValues';
-
-// Aligns the remove button with the input below the field's label.
-const removeButtonStyle = {
-  marginTop: typography.label.lineHeight + spacing.xs,
-  marginRight: -spacing.sm,
-};
 
 interface QuestionsFieldProps {
   control: Control<PulseFormValues>;
@@ -47,39 +42,42 @@ export function QuestionsField({
     <>
       {fields.map(({ id, goalId, text, goalOwner }, index) => {
         const label = t('pulseForm.questionNumber', { number: index + 1 });
-        return (
-          <Row key={id} gap="xs" align="flex-start">
-            <Column fill>
-              {goalId ? (
-                <Field label={label} error={errors?.[index]?.goalId?.message}>
-                  <ListCard>
-                    <ListRow
-                      icon="flag-outline"
-                      title={text}
-                      subtitle={t('pulseForm.goalRecipient', {
-                        name: goalOwner?.displayName,
-                      })}
-                    />
-                  </ListCard>
-                </Field>
-              ) : (
-                <TextField
-                  control={control}
-                  name={`questions.${index}.text`}
-                  label={label}
-                  placeholder={t('pulseForm.questionPlaceholder')}
-                />
-              )}
-            </Column>
-            <Column style={removeButtonStyle}>
-              <IconButton
-                icon="close"
-                color="textMuted"
-                label={t('pulseForm.removeQuestion', { number: index + 1 })}
-                onPress={() => remove(index)}
+        const removeButton = (
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('pulseForm.removeQuestion', { number: index + 1 })}
+            onPress={() => remove(index)}
+          />
+        );
+        return goalId ? (
+          <Field
+            key={id}
+            label={label}
+            error={errors?.[index]?.goalId?.message}
+          >
+            <ListCard>
+              <ListRow
+                icon="flag-outline"
+                title={text}
+                subtitle={t('pulseForm.goalRecipient', {
+                  name: goalOwner?.displayName,
+                })}
+                trailing={
+                  <View style={styles.removeButton}>{removeButton}</View>
+                }
               />
-            </Column>
-          </Row>
+            </ListCard>
+          </Field>
+        ) : (
+          <TextField
+            key={id}
+            control={control}
+            name={`questions.${index}.text`}
+            label={label}
+            placeholder={t('pulseForm.questionPlaceholder')}
+            accessory={removeButton}
+          />
         );
       })}
       {listError ? <Notice message={listError} /> : null}
@@ -122,3 +120,8 @@ export function QuestionsField({
     </>
   );
 }
+
+// The margin cancels the row's padding, which aligns the button with those in the text fields.
+const styles = StyleSheet.create({
+  removeButton: { marginRight: -spacing.lg },
+});

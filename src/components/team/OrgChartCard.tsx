@@ -5,9 +5,10 @@ import type { OrgChartNode } from '../../api/generated';
 import { formatPercent } from '../../i18n/formatGoalValues';
 import { radii, shadows, sizes, spacing } from '../../theme/theme';
 import { createStyles } from '../../theme/useTheme';
-import { GoalProgressBar, ProgressBar } from '../goals/ProgressBar';
+import { GoalProgressBar } from '../goals/GoalProgressBar';
 import { Avatar } from '../ui/Avatar';
 import { MetaLine } from '../ui/MetaLine';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -86,14 +87,14 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ scheme, colors }) => ({
   card: {
     padding: spacing.md,
     gap: spacing.sm,
     borderRadius: radii.lg,
     borderWidth: sizes.border,
     borderColor: colors.border,
-    backgroundColor: colors.page,
+    backgroundColor: scheme === 'dark' ? colors.card : colors.page,
     boxShadow: shadows.card,
   },
 }));

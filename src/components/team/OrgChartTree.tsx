@@ -1,4 +1,5 @@
 import { chunk } from 'lodash-es';
+import type { ReactNode } from 'react';
 import {
   ActivityIndicator,
   FlatList,
@@ -11,11 +12,14 @@ import Svg, { Path } from 'react-native-svg';
 import type { OrgChartNode } from '../../api/generated';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { radii, sizes, spacing } from '../../theme/theme';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 import { Column, Row } from '../ui/Stack';
 import { OrgChartCard } from './OrgChartCard';
 
 const COLUMN_GAP = spacing.lg;
+const SIDE_INDENT = spacing.xxl;
+const MIN_CARD_WIDTH = 150;
 
 interface ConnectorProps {
   cardWidth: number;
@@ -46,6 +50,24 @@ function Connector({ cardWidth, cardCount, hasNextRow }: ConnectorProps) {
   );
 }
 
+/** In a single column, a trunk through the cards would read as a chain, so it runs beside them. */
+function SideBranch({
+  hasNextRow,
+  children,
+}: {
+  hasNextRow: boolean;
+  children: ReactNode;
+}) {
+  const borderColor = useTheme().tones.neutral.solid;
+  return (
+    <View style={styles.sideBranch}>
+      <View style={[styles.elbow, { borderColor }]} />
+      {hasNextRow && <View style={[styles.sideTrunk, { borderColor }]} />}
+      {children}
+    </View>
+  );
+}
+
 interface OrgChartTreeProps {
   lead: OrgChartNode;
   reports: OrgChartNode[];
@@ -55,8 +77,8 @@ interface OrgChartTreeProps {
 }
 
 /**
- * A lead above their direct reports, two to a row. The rows are a list, so that a large team is
- * virtualized and a screen reader scrolls through it in order.
+ * A lead above their direct reports, two to a row where they fit. The rows are a list, so that a
+ * large team is virtualized and a screen reader scrolls through it in order.
  */
 export function OrgChartTree({
   lead,
@@ -70,13 +92,15 @@ export function OrgChartTree({
     useWindowDimensions().width - spacing.lg * 2,
     sizes.formWidth,
   );
-  const cardWidth = (treeWidth - COLUMN_GAP) / 2;
-  const rows = chunk(reports, 2);
+  const columnWidth = (treeWidth - COLUMN_GAP) / 2;
+  const isSingleColumn = useIsLargeText() || columnWidth < MIN_CARD_WIDTH;
+  const cardWidth = isSingleColumn ? treeWidth - SIDE_INDENT : columnWidth;
+  const rows = chunk(reports, isSingleColumn ? 1 : 2);
   const renderCard = (node: OrgChartNode) => (
     <OrgChartCard
       key={node.id}
       node={node}
-      width={cardWidth}
+      width={isSingleColumn && node === lead ? treeWidth : cardWidth}
       onPress={() => onPressNode(node)}
     />
   );
@@ -95,6 +119,13 @@ export function OrgChartTree({
       }
       renderItem={({ item: row, index }) => {
         const hasNextRow = index < rows.length - 1;
+        if (isSingleColumn) {
+          return (
+            <SideBranch hasNextRow={hasNextRow}>
+              {row.map(renderCard)}
+            </SideBranch>
+          );
+        }
         return (
           <Column align="center">
             <Connector
@@ -132,6 +163,28 @@ const styles = StyleSheet.create({
     left: '50%',
     width: sizes.line,
     marginLeft: -sizes.line / 2,
+  },
+  sideBranch: {
+    alignSelf: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: SIDE_INDENT,
+  },
+  sideTrunk: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: SIDE_INDENT / 2,
+    borderLeftWidth: sizes.line,
+  },
+  elbow: {
+    position: 'absolute',
+    top: 0,
+    left: SIDE_INDENT / 2,
+    width: SIDE_INDENT / 2,
+    height: sizes.connector,
+    borderLeftWidth: sizes.line,
+    borderBottomWidth: sizes.line,
+    borderBottomLeftRadius: radii.md,
   },
   spinner: { padding: spacing.lg },
 });

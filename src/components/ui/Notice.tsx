@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { RowContent } from './RowContent';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -25,13 +26,18 @@ export function Notice({
   return (
     <Row
       role="alert"
+      align="flex-start"
+      aria-live="polite"
       style={[styles.notice, { backgroundColor: tones[tone].tint }]}
     >
-      <Icon name={icon} color={tone} />
-      <Text color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="link" {...action} />}
+      <View style={styles.line}>
+        <Icon name={icon} color={tone} />
+      </View>
+      <RowContent aside={action && <Button variant="link" {...action} />}>
+        <Text color={tone} style={styles.line}>
+          {message}
+        </Text>
+      </RowContent>
     </Row>
   );
 }
@@ -42,5 +48,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     paddingHorizontal: spacing.md,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  line: { paddingVertical: spacing.md },
 });

@@ -30,6 +30,8 @@ export function Screen({ header, footer, children }: ScreenProps) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so that is not added above it.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       <OfflineBanner />
@@ -40,6 +42,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
       </View>
       {footer ? (
         <Row
+          wrap
           gap="md"
           style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}
         >
@@ -84,10 +87,11 @@ export const contentStyles = StyleSheet.create({
   /** Lets the last row scroll clear of a FloatingButton. */
   list: {
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
     paddingBottom: sizes.floatingButton + spacing.xxl,
   },
   /** Filters between the header and a list. */
-  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radii, shadows, sizes, spacing } from '../../theme/theme';
+import { fontScales, radii, shadows, sizes, spacing } from '../../theme/theme';
 import { createStyles } from '../../theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,6 +36,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? 'text' : 'textMuted'}
                 centered
+                maxFontSizeMultiplier={fontScales.maxCompact}
               >
                 {getLabel(value)}
               </Text>
@@ -55,5 +56,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.md },
-  selected: { backgroundColor: colors.page, boxShadow: shadows.card },
+  selected: { backgroundColor: colors.raised, boxShadow: shadows.card },
 }));
