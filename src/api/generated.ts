@@ -1611,6 +1611,7 @@ export type Snapshot = {
   organization: OrganizationRead;
   pairs: PairRead[];
   tasks: TaskRead[];
+  hasDoneTasks: boolean;
   goals: GoalDetail[];
   pendingPulses: PulseDetail[];
   recentSummaries: PulseRead[];

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { SheetHost } from '../components/ui/SheetHost';
 import { useSignInLinks } from '../hooks/useSignInLinks';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
@@ -70,7 +70,7 @@ export function RootNavigator() {
   // The key discards every screen and sheet of the previous user or organization.
   return (
     <NavigationContainer key={membershipId} theme={toNavigationTheme(theme)}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
           screenLayout={renderScreenLayout}
@@ -95,7 +95,7 @@ export function RootNavigator() {
             <Stack.Screen name="SignIn" component={SignInScreen} />
           )}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

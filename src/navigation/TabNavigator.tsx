@@ -10,7 +10,7 @@ import { useGetSnapshotQuery } from '../api/generated';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
-import { useCalendarConnection } from '../hooks/useCalendarConnection';
+import { useCalendarCallback } from '../hooks/useCalendarCallback';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
@@ -70,8 +70,7 @@ export function TabNavigator() {
   });
   useLiveUpdates();
   usePushNotifications();
-  // The consent page's callback link can arrive on any screen, or start the app.
-  useCalendarConnection();
+  useCalendarCallback();
 
   return (
     <Tab.Navigator

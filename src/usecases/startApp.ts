@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { truncate } from 'lodash-es';
 import { AppState } from 'react-native';
 
 import { baseApi } from '../api/baseApi';
@@ -21,6 +22,7 @@ import type { QueuedWrite } from '../sync/writeTypes';
 import { showToast } from '../utils/toasts';
 import { clearLocalNotifications } from './localNotifications';
 
+const MAX_TOAST_TITLE_LENGTH = 50;
 const CLOCK_INTERVAL_MS = 60_000;
 
 function startClock(store: AppStore): () => void {
@@ -63,7 +65,12 @@ function watchMembership(
 
 function showRejection(write: QueuedWrite, error: ApiError): void {
   const { title } = getWriteDefinition(write).describe(write.payload);
-  showToast(t('sync.rejectedToast', { title, reason: describeError(error) }));
+  showToast(
+    t('sync.rejectedToast', {
+      title: truncate(title, { length: MAX_TOAST_TITLE_LENGTH, omission: '…' }),
+      reason: describeError(error),
+    }),
+  );
 }
 
 /** Restores the store from the device and starts everything that runs without a screen. */

@@ -146,3 +146,12 @@ test('a screen that fails to render', async ({ page }) => {
   await findText(page, t('states.crashMessage')).waitFor();
   await captureScreen(page, 'error-boundary');
 });
+
+test('data that a newer version stored', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('formatVersion', '2'));
+  // The preview's crash reporter logs the failed start.
+  page.removeAllListeners('console');
+  await page.goto('/');
+  await findText(page, t('states.updateTitle')).waitFor();
+  await captureScreen(page, 'update-required');
+});

@@ -91,6 +91,7 @@ export function buildSnapshot(overrides: Partial<Snapshot> = {}): Snapshot {
     recentSummaries: [],
     meetings: [],
     unreadNotificationCount: 0,
+    hasDoneTasks: false,
     pendingApprovalCount: 0,
     ...overrides,
   };

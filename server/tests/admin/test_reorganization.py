@@ -13,7 +13,7 @@ from throughline.pulses.jobs import send_scheduled_pulses
 
 
 def get_manager_name(member):
-    pairs = read_json(member.get("/me/snapshot"))["pairs"]
+    pairs = member.get_snapshot()["pairs"]
     return next(
         (pair["partner"]["displayName"] for pair in pairs if pair["partnerRole"] == "manager"), None
     )

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.pages import AdminBrowser, get_alerts
-from tests.support.responses import get_error, read_json
+from tests.support.responses import get_error
 
 SETTINGS = {"name": "Acme", "timezone": "Europe/Oslo", "notesLanguage": "en"}
 
@@ -25,7 +25,7 @@ def test_timezone_is_saved(browser, org):
         "settings", **SETTINGS | {"timezone": "Asia/Tokyo"}, allowedSignIn=["password"]
     )
 
-    assert read_json(org.report.get("/me/snapshot"))["organization"]["timezone"] == "Asia/Tokyo"
+    assert org.report.get_snapshot()["organization"]["timezone"] == "Asia/Tokyo"
 
 
 @pytest.mark.parametrize(("timezone", "is_listed"), [("Europe/Oslo", False), ("US/Eastern", True)])

@@ -9,7 +9,7 @@ from throughline.core.database import AUTH_ROLE, use_role
 def test_token_from_sign_in_authenticates_requests(client, org):
     org.report.token = read_json(sign_in(client, org.report.email))["token"]
 
-    assert read_json(org.report.get("/me/snapshot"))["member"]["id"] == str(org.report.id)
+    assert org.report.get_snapshot()["member"]["id"] == str(org.report.id)
 
 
 def test_email_ignores_case_and_surrounding_spaces(client, org):

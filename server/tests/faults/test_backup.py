@@ -81,4 +81,4 @@ def test_restored_backup_has_every_row_and_file(base_runtime, table_names, tmp_p
         _, restored_client = start_api(restored_url, restored_directory)
         for member in organization.members:
             snapshot = restored_client.get("/me/snapshot", headers=member.headers)
-            assert read_json(snapshot) == read_json(member.get("/me/snapshot"))
+            assert read_json(snapshot) == member.get_snapshot()

@@ -31,7 +31,7 @@ def test_sign_in_policy_of_an_unknown_organization_answers_404(client):
 
 
 def test_snapshot_lists_both_sides_of_a_managers_pairs(org):
-    pairs = read_json(org.manager.get("/me/snapshot"))["pairs"]
+    pairs = org.manager.get_snapshot()["pairs"]
 
     assert [(pair["partner"]["displayName"], pair["partnerRole"]) for pair in pairs] == [
         ("leader", "manager"),
@@ -42,7 +42,7 @@ def test_snapshot_lists_both_sides_of_a_managers_pairs(org):
 
 @pytest.mark.parametrize(("name", "expected"), [("leader", True), ("manager", False)])
 def test_top_leader_has_reports_and_no_manager(org, name, expected):
-    member = read_json(getattr(org, name).get("/me/snapshot"))["member"]
+    member = getattr(org, name).get_snapshot()["member"]
 
     assert member["isTopLeader"] is expected
 
@@ -50,7 +50,7 @@ def test_top_leader_has_reports_and_no_manager(org, name, expected):
 def test_admin_changes_the_notes_language(org):
     org.admin.patch("/organization", {"notesLanguage": "sv"})
 
-    assert read_json(org.report.get("/me/snapshot"))["organization"]["notesLanguage"] == "sv"
+    assert org.report.get_snapshot()["organization"]["notesLanguage"] == "sv"
 
 
 def test_member_cannot_change_the_notes_language(org):

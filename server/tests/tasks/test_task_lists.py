@@ -67,6 +67,13 @@ def test_snapshot_holds_unfinished_owned_and_followed_tasks_by_due_date(org):
     create_task(org.report, title="Readable only")
     complete_task(org.manager, create_task(org.manager, title="Done"))
 
-    tasks = read_json(org.manager.get("/me/snapshot"))["tasks"]
+    tasks = org.manager.get_snapshot()["tasks"]
 
     assert [task["title"] for task in tasks] == ["Followed", "Owned"]
+
+
+def test_snapshot_tells_whether_the_caller_has_done_tasks(org):
+    complete_task(org.report, create_task(org.manager, org.report))
+
+    assert org.report.get_snapshot()["hasDoneTasks"]
+    assert not org.manager.get_snapshot()["hasDoneTasks"]

@@ -16,13 +16,14 @@ from throughline.organizations.service import (
 )
 from throughline.pulses.queries import SELECT_PENDING_PULSES, SELECT_RECENT_SUMMARIES
 from throughline.settings import Settings
-from throughline.tasks.queries import SELECT_OWNED_AND_FOLLOWED_TASKS
+from throughline.tasks.queries import OWNS_DONE_TASK, SELECT_OWNED_AND_FOLLOWED_TASKS
 
 SNAPSHOT = build_json_object(
     member=select_json_row(SELECT_MEMBER),
     organization=select_json_row(SELECT_ORGANIZATION),
     pairs=select_json_array(SELECT_CURRENT_PAIRS),
     tasks=select_json_array(SELECT_OWNED_AND_FOLLOWED_TASKS),
+    has_done_tasks=OWNS_DONE_TASK,
     goals=select_json_array(SELECT_OWN_GOALS),
     pending_pulses=select_json_array(SELECT_PENDING_PULSES),
     recent_summaries=select_json_array(SELECT_RECENT_SUMMARIES),

@@ -13,6 +13,7 @@ class Snapshot(Schema):
     organization: OrganizationRead
     pairs: list[PairRead]
     tasks: list[TaskRead]
+    has_done_tasks: bool
     goals: list[GoalDetail]
     pending_pulses: list[PulseDetail]
     recent_summaries: list[PulseRead]

@@ -4,7 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, bindparam, func, select, union
+from sqlalchemy import Select, Uuid, bindparam, exists, func, select, union
 
 from throughline.attachments.queries import ATTACHMENTS
 from throughline.cascades.task_columns import (
@@ -96,6 +96,8 @@ SELECT_OWNED_AND_FOLLOWED_TASKS = SELECT_TASKS.where(
     Task.id.in_(union(select(Task.id).where(IS_OWNER, IS_UNFINISHED), FOLLOWED_TASK_IDS)),
     IS_UNFINISHED,
 ).order_by(Task.due_date, Task.id)
+
+OWNS_DONE_TASK = exists().where(IS_OWNER, Task.status == "done")
 
 
 def get_task(context: MemberContext, task_id: UUID) -> TaskRead:

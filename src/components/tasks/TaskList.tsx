@@ -74,7 +74,13 @@ function GroupRow({ entry }: { entry: RowEntry }) {
   );
 }
 
-function NoTasks({ filter }: { filter: TaskFilter }) {
+function NoTasks({
+  filter,
+  hasDoneTasks,
+}: {
+  filter: TaskFilter;
+  hasDoneTasks: boolean;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (filter.search.trim()) {
@@ -98,7 +104,7 @@ function NoTasks({ filter }: { filter: TaskFilter }) {
   return (
     <EmptyState
       icon="checkbox-marked-circle-outline"
-      title={filter.includeDone ? t('tasks.noTasks') : t('tasks.noOpenTasks')}
+      title={hasDoneTasks ? t('tasks.noOpenTasks') : t('tasks.noTasks')}
       message={t('tasks.noTasksHint')}
       action={{
         label: t('tasks.addFirst'),
@@ -149,7 +155,11 @@ export function TaskList({ filter }: { filter: TaskFilter }) {
             data={snapshotQuery.data}
             errorTitle={t('tasks.loadFailed')}
           >
-            {() => hasNoTasks && <NoTasks filter={filter} />}
+            {({ hasDoneTasks }) =>
+              hasNoTasks && (
+                <NoTasks filter={filter} hasDoneTasks={hasDoneTasks} />
+              )
+            }
           </QueryState>
         </Column>
       }

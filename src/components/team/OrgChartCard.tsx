@@ -29,9 +29,10 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
   const progress = primaryGoal && formatPercent(primaryGoal.progress);
   const teamSize =
     peopleLedCount > 0 && t('team.leads', { count: peopleLedCount });
-  const regularity =
-    figures.regularity !== null &&
-    t('orgChart.regularity', { percent: formatPercent(figures.regularity) });
+  const regularity = t('orgChart.regularity', {
+    percent:
+      figures.regularity === null ? '–' : formatPercent(figures.regularity),
+  });
   return (
     <Touchable
       aria-label={compact([
@@ -40,7 +41,7 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
         goalName,
         progress,
         describeStatusCounts(figures),
-        regularity,
+        figures.regularity !== null && regularity,
       ]).join('. ')}
       style={[styles.card, { width }]}
       onPress={onPress}
@@ -74,9 +75,7 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
       )}
       <Column gap="xs">
         <StatusCountsLine counts={figures} />
-        {regularity && (
-          <MetaLine items={[{ icon: 'pulse', text: regularity }]} />
-        )}
+        <MetaLine items={[{ icon: 'pulse', text: regularity }]} />
         {teamSize && (
           <MetaLine
             items={[{ icon: 'account-group-outline', text: teamSize }]}

@@ -20,6 +20,7 @@ import { radii, sizes, spacing, typography } from '../../theme/theme';
 import { createStyles, ThemeContext, useTheme } from '../../theme/useTheme';
 import { Confirmation } from './Confirmation';
 import { IconButton } from './IconButton';
+import { useHiddenScreens } from './SheetHost';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -50,6 +51,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(true);
   const [isDiscarding, setIsDiscarding] = useState(false);
+  useHiddenScreens();
 
   const requestClose = useCallback(() => {
     if (hasTypedText) {

@@ -210,3 +210,27 @@ test('signing out warns of unsent changes', async () => {
     await screen.findByText(/1 change hasn’t been sent/),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  [false, 'No tasks yet'],
+  [true, 'You’re all caught up'],
+])(
+  'an empty list with hasDoneTasks %s says "%s"',
+  async (hasDoneTasks, title) => {
+    await renderSignedInApp(createDevice({ tasks: [], hasDoneTasks }));
+
+    await pressLabel('Tasks');
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  },
+);
+
+test('a screen reader cannot reach the screen behind a sheet', async () => {
+  await renderWithTasks();
+  await pressText(task.title);
+
+  await pressText('Postpone');
+
+  await screen.findByText(/Postpone to/);
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+});
