@@ -1,6 +1,7 @@
 """The API process: `uvicorn --factory throughline.app:create_production_app`."""
 
 import asyncio
+import gc
 from importlib.metadata import version
 from uuid import UUID
 
@@ -88,4 +89,7 @@ def create_app(runtime: Runtime) -> ASGIApp:
 
 def create_production_app() -> ASGIApp:
     configure_logging()
-    return create_app(create_runtime(Settings()))
+    app = create_app(create_runtime(Settings()))
+    # Keeps the garbage collector from scanning the routes and statements during requests.
+    gc.freeze()
+    return app

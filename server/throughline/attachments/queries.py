@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 
 from throughline.attachments.schemas import AttachmentRead
 from throughline.cascades.task_columns import IS_APPROVED
@@ -37,6 +37,12 @@ SELECT_ATTACHMENT = (
     .join_from(Attachment, Task)
     .where(Attachment.id == bindparam("attachment_id"))
 )
+
+COUNT_ATTACHMENTS = select(func.count()).where(Attachment.task_id == bindparam("task_id"))
+
+
+def count_attachments(context: MemberContext, task_id: UUID) -> int:
+    return context.session.connection().scalars(COUNT_ATTACHMENTS, {"task_id": task_id}).one()
 
 
 def get_attachment(context: MemberContext, attachment_id: UUID) -> AttachmentRead:

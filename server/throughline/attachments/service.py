@@ -18,26 +18,22 @@ from throughline.attachments.files import (
     get_file_path,
     schedule_upload_deletion,
 )
-from throughline.attachments.queries import get_attachment
+from throughline.attachments.queries import count_attachments, get_attachment
 from throughline.core.clock import get_now
-from throughline.core.errors import (
-    ConflictError,
-    InvalidFieldError,
-    PayloadTooLargeError,
-    require_permission,
-)
+from throughline.core.errors import InvalidFieldError, PayloadTooLargeError, require_permission
 from throughline.core.member import MemberContext
 from throughline.core.outbox import enqueue_job
 from throughline.core.rows import insert_with_client_id
 from throughline.gateways.storage import Storage
 from throughline.models.attachments import Attachment
-from throughline.tasks.queries import get_task
-from throughline.tasks.schemas import TaskRead
-from throughline.tasks.service import (
+from throughline.tasks.locking import (
+    TaskConflictError,
+    TaskState,
+    get_task_state,
     lock_task,
-    publish_task_update,
     require_active,
 )
+from throughline.tasks.service import publish_task_update
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 MAX_ATTACHMENTS_PER_TASK = 10
@@ -57,14 +53,14 @@ class StoredUpload:
     size_bytes: int
 
 
-def require_attachable(task: TaskRead) -> None:
-    require_active(task)
+def require_attachable(context: MemberContext, task: TaskState) -> None:
+    require_active(context, task)
     require_permission(task.permissions.can_attach, "attach a file to this task")
 
 
 def authorize_upload(context: MemberContext, task_id: UUID) -> UUID:
     """Returns a storage key, whose file is deleted later unless an attachment claims it."""
-    require_attachable(get_task(context, task_id))
+    require_attachable(context, get_task_state(context, task_id))
     storage_key = uuid4()
     schedule_upload_deletion(context.session, storage_key, get_now() + ABANDONED_UPLOAD_TIMEOUT)
     return storage_key
@@ -85,8 +81,8 @@ def create_attachment(
     context: MemberContext, task_id: UUID, attachment_id: UUID, upload: StoredUpload
 ) -> None:
     task = lock_task(context, task_id)
-    require_attachable(task)
-    if len(task.attachments) >= MAX_ATTACHMENTS_PER_TASK:
+    require_attachable(context, task)
+    if count_attachments(context, task_id) >= MAX_ATTACHMENTS_PER_TASK:
         raise InvalidFieldError(
             "file", "too_many_attachments", f"A task holds {MAX_ATTACHMENTS_PER_TASK} attachments"
         )
@@ -114,7 +110,9 @@ def delete_attachment(context: MemberContext, attachment_id: UUID) -> None:
     attachment = get_attachment(context, attachment_id)
     require_permission(attachment.uploader.id == context.membership_id, "delete this attachment")
     if not attachment.permissions.can_delete:
-        raise ConflictError("already_approved", "An approved task keeps its attachments", task)
+        raise TaskConflictError(
+            context, task.id, "already_approved", "An approved task keeps its attachments"
+        )
     context.session.execute(delete(Attachment).where(Attachment.id == attachment_id))
     enqueue_job(context.session, "attachments.delete_files")
     publish_task_update(context, task)

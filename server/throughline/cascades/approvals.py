@@ -6,21 +6,17 @@ from sqlalchemy import bindparam, func, select, update
 
 from throughline.core.clock import get_now
 from throughline.core.database import use_system_role
-from throughline.core.errors import ConflictError, require_permission
+from throughline.core.errors import require_permission
 from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
 from throughline.core.rows import fetch_rows
 from throughline.models.cascades import IS_PENDING, Approval, ApprovalDecision
 from throughline.models.tasks import Task
 from throughline.notifications.delivery import NotificationDraft, send_notifications
+from throughline.tasks.locking import TaskConflictError, lock_task, require_active
 from throughline.tasks.queries import SELECT_TASKS
 from throughline.tasks.schemas import TaskRead
-from throughline.tasks.service import (
-    lock_task,
-    publish_task_update,
-    require_active,
-    update_columns,
-)
+from throughline.tasks.service import publish_task_update, update_columns
 
 AWAITS_CALLER = (Approval.approver_id == CURRENT_MEMBERSHIP_ID) & IS_PENDING
 
@@ -49,10 +45,10 @@ def record_decision(
     context: MemberContext, task_id: UUID, decision: ApprovalDecision, comment: str | None
 ) -> None:
     task = lock_task(context, task_id)
-    require_active(task)
+    require_active(context, task)
     if task.status != "pending_approval":
-        raise ConflictError(
-            "status_changed", f"status is {task.status}, not pending_approval", task
+        raise TaskConflictError(
+            context, task.id, "status_changed", f"status is {task.status}, not pending_approval"
         )
     require_permission(task.permissions.can_approve, "approve or reject this task")
     with use_system_role(context.session):
@@ -65,7 +61,7 @@ def record_decision(
             decided_at=get_now(),
         )
         notification = NotificationDraft(
-            task.owner.id, task_id, actor_id=context.membership_id, occurrence=str(approval.id)
+            task.owner_id, task_id, actor_id=context.membership_id, occurrence=str(approval.id)
         )
         send_notifications(context.session, "approval_decided", [notification])
     publish_task_update(context, task, "approval:changed")

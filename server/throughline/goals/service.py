@@ -10,11 +10,7 @@ from babel.numbers import is_currency
 from sqlalchemy import Uuid, bindparam, delete, select, update
 from sqlalchemy.orm import aliased
 
-from throughline.core.errors import (
-    InvalidFieldError,
-    NotFoundError,
-    require_permission,
-)
+from throughline.core.errors import InvalidFieldError, NotFoundError, require_permission
 from throughline.core.member import MemberContext
 from throughline.core.outbox import publish_event
 from throughline.core.rows import acquire_advisory_lock, fetch_rows, insert_with_client_id

@@ -6,11 +6,7 @@ from sqlalchemy import bindparam, case, select, update
 from sqlalchemy.orm import Session
 
 from throughline.core.database import AUTH_ROLE, use_role
-from throughline.core.errors import (
-    InvalidFieldError,
-    NotFoundError,
-    require_permission,
-)
+from throughline.core.errors import InvalidFieldError, NotFoundError, require_permission
 from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.rows import fetch_item, fetch_items
 from throughline.core.schemas import Language, SignInMethod

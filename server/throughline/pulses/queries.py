@@ -3,18 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    DateTime,
-    Text,
-    any_,
-    bindparam,
-    case,
-    cast,
-    func,
-    or_,
-    select,
-    union_all,
-)
+from sqlalchemy import DateTime, Text, any_, bindparam, case, cast, func, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from throughline.core.clock import get_now

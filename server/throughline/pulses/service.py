@@ -23,12 +23,7 @@ from throughline.pulses.schemas import (
     PulseScheduleEdit,
     QuestionInput,
 )
-from throughline.pulses.sending import (
-    PulseBatch,
-    can_ask_about,
-    load_goals,
-    send_batches,
-)
+from throughline.pulses.sending import PulseBatch, can_ask_about, load_goals, send_batches
 
 REQUEST_NOW_DUE_IN = timedelta(hours=24)
 

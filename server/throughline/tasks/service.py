@@ -2,50 +2,31 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from throughline.attachments.queries import count_attachments
 from throughline.cascades import submissions
-from throughline.cascades.tree import lock_cascade_of_task
-from throughline.core.errors import (
-    ConflictError,
-    InvalidFieldError,
-    require_permission,
-)
+from throughline.core.errors import InvalidFieldError, require_permission
 from throughline.core.member import MemberContext
 from throughline.core.outbox import EventName, enqueue_job, publish_event
-from throughline.core.rows import fetch_rows, insert_with_client_id
+from throughline.core.rows import insert_with_client_id
 from throughline.models.tasks import Postpone, Task, TaskFollower, TaskStatus
-from throughline.notifications.delivery import (
-    NotificationDraft,
-    send_notifications,
-)
+from throughline.notifications.delivery import NotificationDraft, send_notifications
 from throughline.organizations.service import check_item_owner, find_reading_manager
-from throughline.tasks.queries import get_task
-from throughline.tasks.schemas import (
-    PostponeCreate,
-    TaskCreate,
-    TaskRead,
-    TaskStatusChange,
-    TaskUpdate,
+from throughline.tasks.locking import (
+    IS_TASK,
+    TaskConflictError,
+    TaskState,
+    get_task_state,
+    lock_task,
+    require_active,
 )
+from throughline.tasks.schemas import PostponeCreate, TaskCreate, TaskStatusChange, TaskUpdate
 
-IS_TASK = Task.id == bindparam("task_id")
-LOCK_TASK = select(Task.id).where(IS_TASK).with_for_update()
 UPDATE_TASK = update(Task).where(IS_TASK)
-
-
-def lock_task(context: MemberContext, task_id: UUID) -> TaskRead:
-    """Returns the task as it is once concurrent writes to it have committed."""
-    lock_cascade_of_task(context.session, task_id)
-    fetch_rows(context.session, LOCK_TASK, task_id=task_id)
-    return get_task(context, task_id)
-
-
-def require_active(task: TaskRead) -> None:
-    if task.cancelled_at is not None:
-        raise ConflictError("task_cancelled", "The task is cancelled", task)
+COUNT_POSTPONES = select(func.count()).where(Postpone.task_id == bindparam("task_id"))
 
 
 def update_columns(context: MemberContext, task_id: UUID, **values: object) -> None:
@@ -57,9 +38,9 @@ def find_event_recipients(session: Session, owner_id: UUID, pair_id: UUID | None
     return {owner_id, manager_id} if manager_id else {owner_id}
 
 
-def publish_task_update(context: MemberContext, task: TaskRead, *other_events: EventName) -> None:
-    recipient_ids = find_event_recipients(context.session, task.owner.id, task.pair_id)
-    recipient_ids |= {context.membership_id, *(follower.id for follower in task.followers)}
+def publish_task_update(context: MemberContext, task: TaskState, *other_events: EventName) -> None:
+    recipient_ids = find_event_recipients(context.session, task.owner_id, task.pair_id)
+    recipient_ids |= {context.membership_id, *task.follower_ids}
     for name in other_events:
         publish_event(context.session, name, task.id, recipient_ids)
     publish_event(context.session, "task:updated", task.id, recipient_ids)
@@ -95,7 +76,9 @@ def update_task(context: MemberContext, task_id: UUID, body: TaskUpdate) -> None
     task = lock_task(context, task_id)
     require_permission(task.permissions.can_edit, "edit this task")
     if (task.title, task.description) != (body.expected_text.title, body.expected_text.description):
-        raise ConflictError("text_changed", "expectedText differs from the stored text", task)
+        raise TaskConflictError(
+            context, task.id, "text_changed", "expectedText differs from the stored text"
+        )
     # A cascade is one decision, so all of its tasks keep the same text.
     is_edited = Task.cascade_id == task.cascade_id if task.cascade_id else Task.id == task_id
     context.session.execute(
@@ -106,13 +89,16 @@ def update_task(context: MemberContext, task_id: UUID, body: TaskUpdate) -> None
 
 def lock_task_in_status(
     context: MemberContext, task_id: UUID, expected_status: TaskStatus
-) -> TaskRead:
+) -> TaskState:
     task = lock_task(context, task_id)
-    require_active(task)
+    require_active(context, task)
     require_permission(task.permissions.can_change_status, "complete or reopen this task")
     if task.status != expected_status:
-        raise ConflictError(
-            "status_changed", f"expectedStatus is {expected_status}, not {task.status}", task
+        raise TaskConflictError(
+            context,
+            task.id,
+            "status_changed",
+            f"expectedStatus is {expected_status}, not {task.status}",
         )
     return task
 
@@ -122,11 +108,13 @@ def complete_task(context: MemberContext, task_id: UUID, body: TaskStatusChange)
     if task.status != "open":
         return
     if task.cascade_id and submissions.has_unfinished_children(context.session, task_id):
-        raise ConflictError("children_outstanding", "Every child task must be done first", task)
+        raise TaskConflictError(
+            context, task.id, "children_outstanding", "Every child task must be done first"
+        )
     status = "pending_approval" if task.needs_approval else "done"
     update_columns(context, task_id, status=status, completed_at=body.client_timestamp)
     if task.needs_approval:
-        submissions.request_approval(context.session, task_id, task.owner.id)
+        submissions.request_approval(context.session, task_id, task.owner_id)
         publish_task_update(context, task, "approval:changed")
     else:
         publish_task_update(context, task)
@@ -136,7 +124,9 @@ def reopen_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -
     task = lock_task_in_status(context, task_id, body.expected_status)
     if not task.permissions.can_reopen:
         code = "already_approved" if task.needs_approval else "parent_submitted"
-        raise ConflictError(code, "The task is approved, or its parent is submitted", task)
+        raise TaskConflictError(
+            context, task.id, code, "The task is approved, or its parent is submitted"
+        )
     update_columns(context, task_id, status="open", completed_at=None)
     if task.status == "pending_approval":
         submissions.delete_pending_approvals(context.session, Task.id == task_id)
@@ -147,15 +137,18 @@ def reopen_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -
 
 def postpone_task(context: MemberContext, task_id: UUID, body: PostponeCreate) -> None:
     task = lock_task(context, task_id)
-    require_active(task)
+    require_active(context, task)
     require_permission(task.permissions.can_postpone, "postpone this task")
     if task.status == "done":
-        raise ConflictError("status_changed", "A task with status done cannot be postponed", task)
+        raise TaskConflictError(
+            context, task.id, "status_changed", "A task with status done cannot be postponed"
+        )
     if task.due_date != body.expected_due_date:
-        raise ConflictError(
+        raise TaskConflictError(
+            context,
+            task.id,
             "due_date_changed",
             f"expectedDueDate is {body.expected_due_date}, not {task.due_date}",
-            task,
         )
     if body.to_date <= task.due_date:
         raise InvalidFieldError("toDate", "date_not_later", f"toDate must follow {task.due_date}")
@@ -170,19 +163,19 @@ def postpone_task(context: MemberContext, task_id: UUID, body: PostponeCreate) -
     )
     insert_with_client_id(context.session, postpone)
     update_columns(context, task_id, due_date=body.to_date)
-    if len(task.postpones) == 1:
+    if context.session.connection().scalar(COUNT_POSTPONES, {"task_id": task_id}) == 2:
         alert_second_postpone(context, task)
     publish_task_update(context, task)
 
 
-def alert_second_postpone(context: MemberContext, task: TaskRead) -> None:
-    if manager_id := find_reading_manager(context.session, task.owner.id, task.pair_id):
+def alert_second_postpone(context: MemberContext, task: TaskState) -> None:
+    if manager_id := find_reading_manager(context.session, task.owner_id, task.pair_id):
         alert = NotificationDraft(manager_id, task.id, actor_id=context.membership_id)
         send_notifications(context.session, "task_postponed_twice", [alert])
 
 
 def follow_task(context: MemberContext, task_id: UUID) -> None:
-    task = get_task(context, task_id)
+    task = get_task_state(context, task_id)
     context.session.execute(
         insert(TaskFollower)
         .values(task_id=task_id, membership_id=context.membership_id)
@@ -192,7 +185,7 @@ def follow_task(context: MemberContext, task_id: UUID) -> None:
 
 
 def unfollow_task(context: MemberContext, task_id: UUID) -> None:
-    task = get_task(context, task_id)
+    task = get_task_state(context, task_id)
     context.session.execute(
         delete(TaskFollower).where(
             TaskFollower.task_id == task_id, TaskFollower.membership_id == context.membership_id
@@ -204,7 +197,7 @@ def unfollow_task(context: MemberContext, task_id: UUID) -> None:
 def delete_task(context: MemberContext, task_id: UUID) -> None:
     task = lock_task(context, task_id)
     require_permission(task.permissions.can_delete, "delete this task")
-    context.session.execute(delete(Task).where(Task.id == task_id))
-    if task.attachments:
+    if count_attachments(context, task_id):
         enqueue_job(context.session, "attachments.delete_files")
+    context.session.execute(delete(Task).where(Task.id == task_id))
     publish_task_update(context, task)
