@@ -14,7 +14,7 @@ from throughline.core.errors import InvalidFieldError, NotFoundError, require_pe
 from throughline.core.member import MemberContext
 from throughline.core.outbox import publish_event
 from throughline.core.rows import acquire_advisory_lock, fetch_rows, insert_with_client_id
-from throughline.goals.queries import CAN_SET_PRIMARY
+from throughline.goals.queries import CAN_SET_PRIMARY, IS_OWNER
 from throughline.goals.schemas import GoalCreate, GoalEdit, GoalFields
 from throughline.goals.values import normalize_value
 from throughline.models.goals import Goal, GoalType
@@ -26,6 +26,8 @@ GOAL_ID = bindparam("goal_id", type_=Uuid)
 SELECT_OWNER_ID = select(Goal.owner_id).where(Goal.id == GOAL_ID)
 RELOAD_GOAL = select(Goal).where(Goal.id == GOAL_ID).execution_options(populate_existing=True)
 SELECT_CAN_SET_PRIMARY = select(CAN_SET_PRIMARY).where(Goal.id == GOAL_ID)
+UPDATE_GOAL = update(Goal).where(Goal.id == GOAL_ID)
+UNMARK_PRIMARY_GOAL = update(Goal).where(IS_OWNER, Goal.is_primary).values(is_primary=False)
 SELECT_LINE_IDS = select(ReportingLine.ancestor_id).where(
     ReportingLine.descendant_id == bindparam("owner_id")
 )
@@ -152,14 +154,10 @@ def delete_goal(context: MemberContext, goal_id: UUID) -> None:
 
 def set_primary(context: MemberContext, goal_id: UUID, *, is_primary: bool) -> None:
     goal = lock_goal(context, goal_id)
-    is_permitted = context.session.scalars(SELECT_CAN_SET_PRIMARY, {"goal_id": goal_id}).one()
+    connection, parameters = context.session.connection(), {"goal_id": goal_id}
+    is_permitted = connection.scalars(SELECT_CAN_SET_PRIMARY, parameters).one()
     require_permission(is_permitted, "mark this goal as primary")
     if is_primary:
-        context.session.execute(
-            update(Goal)
-            .where(Goal.owner_id == goal.owner_id, Goal.is_primary, Goal.id != goal_id)
-            .values(is_primary=False)
-        )
-    goal.is_primary = is_primary
-    context.session.flush()
+        connection.execute(UNMARK_PRIMARY_GOAL)
+    connection.execute(UPDATE_GOAL, parameters | {"is_primary": is_primary})
     publish_goal_update(context, goal)

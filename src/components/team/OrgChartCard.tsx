@@ -29,10 +29,9 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
   const progress = primaryGoal && formatPercent(primaryGoal.progress);
   const teamSize =
     peopleLedCount > 0 && t('team.leads', { count: peopleLedCount });
-  const regularity = t('orgChart.regularity', {
-    percent:
-      figures.regularity === null ? '–' : formatPercent(figures.regularity),
-  });
+  const regularity =
+    figures.regularity !== null &&
+    t('orgChart.regularity', { percent: formatPercent(figures.regularity) });
   return (
     <Touchable
       aria-label={compact([
@@ -41,7 +40,7 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
         goalName,
         progress,
         describeStatusCounts(figures),
-        figures.regularity !== null && regularity,
+        regularity,
       ]).join('. ')}
       style={[styles.card, { width }]}
       onPress={onPress}
@@ -75,7 +74,11 @@ export function OrgChartCard({ node, width, onPress }: OrgChartCardProps) {
       )}
       <Column gap="xs">
         <StatusCountsLine counts={figures} />
-        <MetaLine items={[{ icon: 'pulse', text: regularity }]} />
+        <MetaLine
+          items={[
+            { icon: 'pulse', text: regularity || t('orgChart.noRegularity') },
+          ]}
+        />
         {teamSize && (
           <MetaLine
             items={[{ icon: 'account-group-outline', text: teamSize }]}
