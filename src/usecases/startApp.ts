@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { truncate } from 'lodash-es';
 import { AppState } from 'react-native';
 
 import { baseApi } from '../api/baseApi';
@@ -20,9 +19,10 @@ import { startUploadCleanup } from '../sync/uploadCleanup';
 import { getWriteDefinition } from '../sync/writeDefinitions';
 import type { QueuedWrite } from '../sync/writeTypes';
 import { showToast } from '../utils/toasts';
+import { truncateMiddle } from '../utils/truncateMiddle';
 import { clearLocalNotifications } from './localNotifications';
 
-const MAX_TOAST_TITLE_LENGTH = 50;
+const MAX_TOAST_TITLE_LENGTH = 60;
 const CLOCK_INTERVAL_MS = 60_000;
 
 function startClock(store: AppStore): () => void {
@@ -67,7 +67,7 @@ function showRejection(write: QueuedWrite, error: ApiError): void {
   const { title } = getWriteDefinition(write).describe(write.payload);
   showToast(
     t('sync.rejectedToast', {
-      title: truncate(title, { length: MAX_TOAST_TITLE_LENGTH, omission: '…' }),
+      title: truncateMiddle(title, MAX_TOAST_TITLE_LENGTH),
       reason: describeError(error),
     }),
   );
