@@ -7,6 +7,7 @@ import Sortable from 'react-native-sortables';
 
 import { useListAgendaTemplatesQuery } from '../../api/generated';
 import { useAppDispatch } from '../../store/hooks';
+import { sizes } from '../../theme/theme';
 import { moveAgendaItem, toggleAgendaItem } from '../../usecases/agenda';
 import type { MeetingView } from '../../utils/meetings';
 import { ListCard } from '../ui/Card';
@@ -47,6 +48,8 @@ export function AgendaSection({ meeting, scrollRef }: AgendaSectionProps) {
               data={agenda}
               customHandle
               dragActivationDelay={0}
+              // A drag starts on the next frame, and by default fails after 5 points until then.
+              dragActivationFailOffset={sizes.touchTarget}
               activeItemScale={1}
               overDrag="none"
               enableActiveItemSnap={false}
