@@ -1,7 +1,7 @@
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from fastapi import APIRouter, Query, Request
+from fastapi import Query, Request
 from fastapi.responses import StreamingResponse
 from sqlalchemy.orm import Session
 
@@ -17,9 +17,10 @@ from throughline.auth.dependencies import (
 from throughline.auth.sessions import authenticate_member
 from throughline.core.dependencies import CurrentRuntime, run_transaction
 from throughline.core.idempotency import IdempotentWrite
+from throughline.core.routing import create_router
 from throughline.gateways.storage import get_storage
 
-router = APIRouter(tags=["attachments"])
+router = create_router("attachments")
 
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 UPLOAD_SCHEMA = {"type": "object", "required": ["file"], "properties": {"file": BINARY_SCHEMA}}

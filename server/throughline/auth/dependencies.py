@@ -25,8 +25,12 @@ async def get_client_address(request: Request) -> str:
     return request.client.host if request.client else ""
 
 
-async def get_bearer_token(credentials: BearerCredentials) -> str:
+def extract_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     return credentials.credentials if credentials else ""
+
+
+async def get_bearer_token(credentials: BearerCredentials) -> str:
+    return extract_token(credentials)
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]
@@ -43,8 +47,8 @@ def get_current_member(
     request: Request, session: DatabaseSession, credentials: BearerCredentials, org_id: OrgIdHeader
 ) -> MemberContext:
     """Takes few dependencies, because FastAPI resolves each of them on every request."""
-    token = credentials.credentials if credentials else ""
-    return authenticate_member(session, request.app.state.runtime.settings, token, org_id)
+    settings = request.app.state.runtime.settings
+    return authenticate_member(session, settings, extract_token(credentials), org_id)
 
 
 async def get_idempotent_write(

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Request
+from fastapi import Request
 
 from throughline.auth import (
     password_change,
@@ -23,9 +23,10 @@ from throughline.auth.schemas import (
     UserUpdate,
 )
 from throughline.core.dependencies import CurrentRuntime, DatabaseSession
+from throughline.core.routing import create_router
 from throughline.gateways.identity_providers import Provider
 
-router = APIRouter(tags=["auth"])
+router = create_router("auth")
 
 
 @router.get("/auth/methods")

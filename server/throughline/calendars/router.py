@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Request
+from fastapi import Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import RedirectResponse
 from sqlalchemy.orm import Session
@@ -13,8 +13,9 @@ from throughline.calendars.schemas import (
     CalendarStatus,
 )
 from throughline.core.dependencies import CurrentRuntime, run_transaction
+from throughline.core.routing import create_router
 
-router = APIRouter(prefix="/calendar", tags=["calendars"])
+router = create_router("calendars", prefix="/calendar")
 
 
 @router.get("")

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from throughline.auth.dependencies import CurrentMember, Write
 from throughline.cascades import approvals, queries, service
@@ -14,10 +14,11 @@ from throughline.cascades.schemas import (
     Rejection,
 )
 from throughline.core.pagination import Page, PageQuery
+from throughline.core.routing import create_router
 from throughline.tasks.queries import get_task
 from throughline.tasks.schemas import TaskRead
 
-router = APIRouter(tags=["cascades"])
+router = create_router("cascades")
 
 
 @router.get("/cascades")

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager
+from select import POLLIN, poll
 from typing import Any, TypeVar
 
 import psycopg
@@ -9,6 +10,7 @@ from psycopg.abc import PQGen
 from psycopg.pq import TransactionStatus
 from pydantic_core import from_json
 from sqlalchemy import Engine, create_engine, event, func, select
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.orm import Session
 
 from throughline.settings import Settings
@@ -41,6 +43,14 @@ class TimeLimitedConnection(psycopg.Connection):
             raise
 
 
+def reject_closed_connection(connection: psycopg.Connection, *_arguments: object) -> None:
+    """Replaces the pool's ping and its round trip: an idle socket is readable only once closed."""
+    poller = poll()
+    poller.register(connection.fileno(), POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("The pooled connection was closed while idle")
+
+
 def create_restricted_engine(settings: Settings) -> Engine:
     """Returns an engine whose connections hold MEMBER_ROLE from the start.
 
@@ -61,7 +71,6 @@ def create_restricted_engine(settings: Settings) -> Engine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=5,
-        pool_pre_ping=True,
         # With `$1` placeholders and RawCursor, psycopg does not parse each statement again.
         paramstyle="numeric_dollar",
         hide_parameters=True,
@@ -86,6 +95,7 @@ def create_restricted_engine(settings: Settings) -> Engine:
         connection.prepared_max = MAX_PREPARED_STATEMENTS
         return connection
 
+    event.listen(engine, "checkout", reject_closed_connection)
     return engine
 
 

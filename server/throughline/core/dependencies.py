@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Callable
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from contextvars import ContextVar
 from typing import Annotated, TypeVar
 
 from anyio import CancelScope, CapacityLimiter, to_thread
@@ -17,6 +18,8 @@ from throughline.core.runtime import Runtime
 CONNECTION_WAIT_SECONDS = 2
 
 Result = TypeVar("Result")
+
+request_session: ContextVar[Session | None] = ContextVar("request_session", default=None)
 
 
 async def get_runtime(request: Request) -> Runtime:
@@ -77,12 +80,17 @@ async def get_session(request: Request) -> AsyncIterator[Session]:
     runtime = await get_runtime(request)
     async with acquire_connection_slot(request.app):
         session = runtime.create_session()
+        token = request_session.set(session)
         try:
             yield session
         except BaseException:
             await end_transaction(session.close)
             raise
-        await end_transaction(lambda: commit_and_close(session))
+        finally:
+            request_session.reset(token)
+        # A CommittingRoute has committed already.
+        if session.in_transaction():
+            await end_transaction(lambda: commit_and_close(session))
     # Deferred until the response is written, which the publishing threads would slow down.
     asyncio.get_running_loop().call_soon(runtime.dispatcher.dispatch, get_outbox(session))
 

@@ -1,12 +1,12 @@
 from typing import Literal
 
-from fastapi import APIRouter
 from sqlalchemy import select
 
 from throughline.core.dependencies import DatabaseSession
+from throughline.core.routing import create_router
 from throughline.core.schemas import Schema
 
-router = APIRouter(tags=["health"])
+router = create_router("health")
 
 
 class Health(Schema):

@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from throughline.auth.dependencies import CurrentMember, Write
 from throughline.core.pagination import Page, PageQuery
+from throughline.core.routing import create_router
 from throughline.core.schemas import SearchText
 from throughline.goals import lists, queries, service, updates
 from throughline.goals.schemas import (
@@ -17,7 +18,7 @@ from throughline.goals.schemas import (
     GoalUpdateRead,
 )
 
-router = APIRouter(prefix="/goals", tags=["goals"])
+router = create_router("goals", prefix="/goals")
 
 
 @router.get("")

@@ -5,13 +5,14 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import Depends, Query
 
 from throughline.auth.dependencies import CurrentMember, Write
 from throughline.core.dependencies import CurrentRuntime
 from throughline.core.idempotency import IdempotentWrite
 from throughline.core.member import MemberContext
 from throughline.core.pagination import Page, PageQuery
+from throughline.core.routing import create_router
 from throughline.meetings import agenda, notes, notetaker, prep, queries, service, templates
 from throughline.meetings.schemas import (
     AgendaItemCreate,
@@ -33,7 +34,7 @@ from throughline.meetings.schemas import (
 )
 from throughline.settings import Settings
 
-router = APIRouter(tags=["meetings"])
+router = create_router("meetings")
 
 
 @dataclass(frozen=True)

@@ -1,13 +1,12 @@
 from uuid import UUID
 
-from fastapi import APIRouter
-
 from throughline.auth.dependencies import CurrentMember, Write
 from throughline.core.pagination import Page, PageQuery
+from throughline.core.routing import create_router
 from throughline.notifications import inbox, preferences
 from throughline.notifications.schemas import NotificationPreferences, NotificationRead
 
-router = APIRouter(tags=["notifications"])
+router = create_router("notifications")
 
 
 @router.get("/notifications")

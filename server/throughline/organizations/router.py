@@ -1,9 +1,8 @@
 from uuid import UUID
 
-from fastapi import APIRouter
-
 from throughline.auth.dependencies import CurrentMember, CurrentUser, Write
 from throughline.core.dependencies import DatabaseSession
+from throughline.core.routing import create_router
 from throughline.organizations import service
 from throughline.organizations.schemas import (
     MembershipRead,
@@ -12,7 +11,7 @@ from throughline.organizations.schemas import (
     SignInPolicyRead,
 )
 
-router = APIRouter(tags=["organizations"])
+router = create_router("organizations")
 
 
 @router.get("/orgs/{org_id}/signin-policy")

@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from throughline.auth.dependencies import CurrentMember, Write
 from throughline.core.pagination import Page, PageQuery
+from throughline.core.routing import create_router
 from throughline.pulses import answers, queries, schedule_queries, service
 from throughline.pulses.schemas import (
     PulseBatchCreate,
@@ -19,7 +20,7 @@ from throughline.pulses.schemas import (
     PulseSubmission,
 )
 
-router = APIRouter(tags=["pulses"])
+router = create_router("pulses")
 
 
 @router.get("/pulses")

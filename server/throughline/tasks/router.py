@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from throughline.auth.dependencies import CurrentMember, Write
 from throughline.core.pagination import Page, PageQuery
+from throughline.core.routing import create_router
 from throughline.core.schemas import SearchText
 from throughline.tasks import queries, service
 from throughline.tasks.schemas import (
@@ -17,7 +18,7 @@ from throughline.tasks.schemas import (
     TaskUpdate,
 )
 
-router = APIRouter(prefix="/tasks", tags=["tasks"])
+router = create_router("tasks", prefix="/tasks")
 
 
 @router.get("")

@@ -1,14 +1,15 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from throughline.auth.dependencies import CurrentMember
 from throughline.core.pagination import PageQuery
+from throughline.core.routing import create_router
 from throughline.teams import org_chart, queries
 from throughline.teams.schemas import OrgChartLevel, TeamRead
 
-router = APIRouter(tags=["teams"])
+router = create_router("teams")
 
 
 @router.get("/team")
