@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
+from http.cookiejar import CookieJar, DefaultCookiePolicy
 from typing import Any, Protocol
 from urllib.parse import urlencode
 from uuid import UUID
@@ -83,8 +84,11 @@ class CalendarClient(Protocol):
     def delete_event(self, event_id: str) -> None: ...
 
 
-# Loading the certificate authorities takes longer than a token request.
-get_ssl_context = cache(httpx2.create_ssl_context)
+@cache
+def get_token_client() -> httpx2.Client:
+    """All users share its connections, so it accepts no cookies."""
+    cookies = CookieJar(DefaultCookiePolicy(allowed_domains=[]))
+    return httpx2.Client(cookies=cookies, timeout=TIMEOUT_SECONDS)
 
 
 class Tokens(BaseModel):
@@ -146,12 +150,7 @@ def request_tokens(settings: ProviderSettings, **grant: str) -> Tokens:
         "client_secret": settings.client_secret.get_secret_value(),
     }
     try:
-        response = httpx2.post(
-            settings.token_url,
-            data=client | grant,
-            timeout=TIMEOUT_SECONDS,
-            verify=get_ssl_context(),
-        )
+        response = get_token_client().post(settings.token_url, data=client | grant)
         if response.is_success:
             return Tokens.model_validate_json(response.content)
         error_code = response.json().get("error")
