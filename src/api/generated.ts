@@ -1436,12 +1436,12 @@ export type GoalRow = {
   targetValue: string;
   currentValue: string;
   confidence: ("on_track" | "uncertain" | "at_risk") | null;
+  /** 0 to 100, not rounded. */
+  progress: number;
   dueDate: string;
   owner: Person;
   isPrimary: boolean;
   childCount: number;
-  /** 0 to 100, not rounded. */
-  progress: number;
 };
 export type GoalUpdateRead = {
   id: string;
@@ -1468,6 +1468,8 @@ export type GoalDetail = {
   targetValue: string;
   currentValue: string;
   confidence: ("on_track" | "uncertain" | "at_risk") | null;
+  /** 0 to 100, not rounded. */
+  progress: number;
   dueDate: string;
   owner: Person;
   isPrimary: boolean;
@@ -1482,8 +1484,6 @@ export type GoalDetail = {
   updates: GoalUpdateRead[];
   updateCount: number;
   permissions: GoalPermissions;
-  /** 0 to 100, not rounded. */
-  progress: number;
 };
 export type SummarySegment = {
   text: string;
@@ -1778,6 +1778,8 @@ export type GoalRead = {
   targetValue: string;
   currentValue: string;
   confidence: ("on_track" | "uncertain" | "at_risk") | null;
+  /** 0 to 100, not rounded. */
+  progress: number;
   dueDate: string;
   owner: Person;
   isPrimary: boolean;
@@ -1787,8 +1789,6 @@ export type GoalRead = {
   parent: GoalReference | null;
   children: GoalRow[];
   lastRecordedAt: string | null;
-  /** 0 to 100, not rounded. */
-  progress: number;
 };
 export type PageGoalRead = {
   items: GoalRead[];

@@ -3,10 +3,20 @@ from decimal import Decimal
 import pytest
 from hypothesis import assume, given, seed
 from hypothesis import strategies as st
+from sqlalchemy import Numeric, literal, select
 
-from throughline.goals.values import calculate_progress
+from throughline.models.goals import calculate_progress
 
 VALUES = st.decimals(min_value=-(10**9), max_value=10**9, places=4)
+
+
+@pytest.fixture(scope="module")
+def get_progress(owner_connection):
+    def evaluate_progress(*values):
+        progress = calculate_progress(*(literal(value, Numeric) for value in values))
+        return owner_connection.scalar(select(progress))
+
+    return evaluate_progress
 
 
 @pytest.mark.parametrize(
@@ -20,37 +30,39 @@ VALUES = st.decimals(min_value=-(10**9), max_value=10**9, places=4)
         (0, 1, 1, 100),
     ],
 )
-def test_progress_examples(start, target, current, expected):
-    assert calculate_progress(Decimal(start), Decimal(target), Decimal(current)) == expected
+def test_progress_examples(get_progress, start, target, current, expected):
+    assert get_progress(Decimal(start), Decimal(target), Decimal(current)) == expected
 
 
 @seed(1)
 @given(VALUES, VALUES, VALUES)
-def test_progress_is_between_0_and_100(start, target, current):
-    assert 0 <= calculate_progress(start, target, current) <= 100
+def test_progress_is_between_0_and_100(get_progress, start, target, current):
+    assert 0 <= get_progress(start, target, current) <= 100
 
 
 @seed(2)
 @given(VALUES, VALUES)
-def test_progress_runs_from_0_at_the_start_to_100_at_the_target(start, target):
+def test_progress_runs_from_0_at_the_start_to_100_at_the_target(get_progress, start, target):
     assume(start != target)
 
-    assert [calculate_progress(start, target, value) for value in (start, target)] == [0, 100]
+    assert [get_progress(start, target, value) for value in (start, target)] == [0, 100]
 
 
 @seed(3)
 @given(VALUES, VALUES, VALUES, VALUES)
-def test_movement_toward_the_target_never_lowers_progress(start, target, first, second):
+def test_movement_toward_the_target_never_lowers_progress(
+    get_progress, start, target, first, second
+):
     earlier, later = sorted([first, second], reverse=target < start)
 
-    assert calculate_progress(start, target, earlier) <= calculate_progress(start, target, later)
+    assert get_progress(start, target, earlier) <= get_progress(start, target, later)
 
 
 @seed(4)
 @given(VALUES, VALUES, VALUES)
-def test_falling_goal_mirrors_a_rising_one(start, target, current):
+def test_falling_goal_mirrors_a_rising_one(get_progress, start, target, current):
     assume(start != target)
 
-    mirrored = calculate_progress(-start, -target, -current)
+    mirrored = get_progress(-start, -target, -current)
 
-    assert mirrored == calculate_progress(start, target, current)
+    assert mirrored == get_progress(start, target, current)

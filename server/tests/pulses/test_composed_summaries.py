@@ -155,6 +155,18 @@ def test_recent_summaries_are_the_callers_and_the_direct_reports(org, pulse):
     assert [item["recipient"]["displayName"] for item in pulses] == ["manager", "report"]
 
 
+def test_recent_summaries_are_the_latest_submitted(create_members):
+    names = [f"report{index}" for index in range(10)]
+    members = create_members({"manager": None} | dict.fromkeys(names, "manager"))
+    pulse_by_name = {name: request_pulse(members["manager"], members[name]) for name in names}
+    for name in reversed(names):
+        summarize_pulse(members[name], pulse_by_name[name])
+
+    pulses = members["manager"].get_snapshot()["recentSummaries"]
+
+    assert [item["recipient"]["displayName"] for item in pulses] == ["report0", "report1"]
+
+
 def test_pair_summaries_are_those_of_one_pair(org, runtime, pulse):
     summarize_pulse(org.report, pulse)
     summarize_pulse(org.peer, request_pulse(org.manager, org.peer))

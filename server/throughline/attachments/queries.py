@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ColumnElement, Text, bindparam, case, cast, func, select
 
 from throughline.attachments.schemas import AttachmentRead
 from throughline.cascades.task_columns import IS_APPROVED
@@ -10,6 +10,13 @@ from throughline.core.sql import aggregate_json, build_json_object
 from throughline.models.attachments import Attachment
 from throughline.models.tasks import Task
 from throughline.organizations.queries import select_person
+
+HAS_THUMBNAIL = Attachment.is_photo & (Attachment.status == "ready")
+
+
+def build_url(variant: str) -> ColumnElement[str]:
+    return "/attachments/" + cast(Attachment.id, Text) + f"/{variant}"
+
 
 ATTACHMENT = build_json_object(
     id=Attachment.id,
@@ -24,6 +31,8 @@ ATTACHMENT = build_json_object(
     permissions=build_json_object(
         can_delete=(Attachment.uploader_id == CURRENT_MEMBERSHIP_ID) & ~IS_APPROVED
     ),
+    file_url=build_url("file"),
+    thumbnail_url=case((HAS_THUMBNAIL, build_url("thumbnail"))),
 )
 
 ATTACHMENTS = (

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from throughline.core.schemas import Schema
 from throughline.models.attachments import AttachmentStatus
@@ -25,14 +25,5 @@ class AttachmentRead(Schema):
     uploader: Person
     created_at: datetime
     permissions: AttachmentPermissions
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def file_url(self) -> str:
-        return f"/attachments/{self.id}/file"
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def thumbnail_url(self) -> str | None:
-        has_thumbnail = self.is_photo and self.status == "ready"
-        return f"/attachments/{self.id}/thumbnail" if has_thumbnail else None
+    file_url: str
+    thumbnail_url: str | None

@@ -1,6 +1,6 @@
 """What completing, undoing and cancelling do to a cascade. The caller holds the cascade's lock."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, bindparam, delete, exists, select, update
 from sqlalchemy.orm import Session
@@ -11,16 +11,11 @@ from throughline.core.outbox import publish_event
 from throughline.models.cascades import IS_PENDING, Approval
 from throughline.models.tasks import IS_UNFINISHED, Task, TaskFollower
 from throughline.notifications.delivery import NotificationDraft, send_notifications
-from throughline.organizations.service import find_reading_manager
+from throughline.tasks.locking import TaskState
 
 HAS_UNFINISHED_CHILDREN = select(
     exists().where(Task.parent_task_id == bindparam("task_id"), IS_UNFINISHED)
 )
-
-
-def has_unfinished_children(session: Session, task_id: UUID) -> bool:
-    with use_system_role(session):
-        return session.scalars(HAS_UNFINISHED_CHILDREN, {"task_id": task_id}).one()
 
 
 def notify_approver(session: Session, approval: Approval, owner_id: UUID) -> None:
@@ -30,13 +25,16 @@ def notify_approver(session: Session, approval: Approval, owner_id: UUID) -> Non
     send_notifications(session, "approval_requested", [request])
 
 
-def request_approval(session: Session, task_id: UUID, owner_id: UUID) -> None:
+def submit_task(session: Session, task: TaskState) -> bool:
+    """Requests approval where it is needed. Returns False instead while a child is unfinished."""
     with use_system_role(session):
-        manager_id = find_reading_manager(session, owner_id, pair_id=None)
-        approval = Approval(task_id=task_id, approver_id=manager_id)
-        session.add(approval)
-        session.flush()
-        notify_approver(session, approval, owner_id)
+        if session.connection().scalar(HAS_UNFINISHED_CHILDREN, {"task_id": task.id}):
+            return False
+        if task.needs_approval:
+            approval = Approval(id=uuid4(), task_id=task.id, approver_id=task.reading_manager_id)
+            session.add(approval)
+            notify_approver(session, approval, task.owner_id)
+    return True
 
 
 def delete_pending_approvals(session: Session, task_condition: ColumnElement[bool]) -> list[UUID]:

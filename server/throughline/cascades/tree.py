@@ -5,32 +5,21 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Text,
-    bindparam,
     cast,
     select,
 )
 from sqlalchemy.orm import Session
 
-from throughline.core.rows import acquire_advisory_lock, fetch_rows
-from throughline.core.sql import build_advisory_lock
+from throughline.core.rows import acquire_advisory_lock
 from throughline.models.tasks import Task
 
 # Sorts after every character of a `cascade_path`.
 PATH_UPPER_BOUND = "~"
 
 
-LOCK_CASCADE_OF_TASK = select(build_advisory_lock(Task.cascade_id)).where(
-    Task.id == bindparam("task_id")
-)
-
-
 def lock_cascade(session: Session, cascade_id: UUID) -> None:
     """Serializes the writes to one cascade. It must precede any row lock on its tasks."""
     acquire_advisory_lock(session, str(cascade_id))
-
-
-def lock_cascade_of_task(session: Session, task_id: UUID) -> None:
-    fetch_rows(session, LOCK_CASCADE_OF_TASK, task_id=task_id)
 
 
 def lock_organization_cascades(session: Session, org_id: UUID) -> None:

@@ -1,11 +1,18 @@
-"""Reads the snapshot in one statement, so that all of its parts show the same moment."""
+"""Reads the snapshot in one statement, so that all of its parts show the same moment.
+
+PostgreSQL builds the response body, so each part must select exactly the fields of its schema.
+"""
 
 from sqlalchemy import Text, cast, select
 
 from throughline.cascades.approvals import COUNT_PENDING
 from throughline.core.member import MemberContext
-from throughline.core.sql import build_json_object, select_json_array, select_json_row
-from throughline.dashboard.schemas import Snapshot
+from throughline.core.sql import (
+    build_json_object,
+    cache_by_identity,
+    select_json_array,
+    select_json_row,
+)
 from throughline.goals.queries import SELECT_OWN_GOALS
 from throughline.meetings.queries import SELECT_UPCOMING_MEETINGS, is_notetaker_configured
 from throughline.notifications.inbox import COUNT_UNREAD
@@ -32,11 +39,10 @@ SNAPSHOT = build_json_object(
     pending_approval_count=COUNT_PENDING.scalar_subquery(),
 )
 
-# As text, because Pydantic parses and validates it in one pass.
-SELECT_SNAPSHOT = select(cast(SNAPSHOT, Text))
+SELECT_SNAPSHOT = cache_by_identity(select(cast(SNAPSHOT, Text)))
 
 
-def get_snapshot(context: MemberContext, settings: Settings) -> Snapshot:
+def get_snapshot_json(context: MemberContext, settings: Settings) -> str:
     parameters = {"org_id": context.org_id, "has_notetaker": is_notetaker_configured(settings)}
-    document = context.session.connection().scalars(SELECT_SNAPSHOT, parameters).one()
-    return Snapshot.model_validate_json(document, by_alias=False, by_name=True)
+    document: str = context.session.connection().scalars(SELECT_SNAPSHOT, parameters).one()
+    return document

@@ -3,17 +3,23 @@
 import re
 from dataclasses import dataclass
 from typing import Literal
-from urllib.parse import parse_qs, unquote, urlsplit
+from urllib.parse import parse_qsl, unquote, urlsplit
 
 MAX_URL_LENGTH = 2_000
 # Browsers read a backslash as a slash, and so can see another host than urlsplit does.
 AMBIGUOUS_CHARACTER = re.compile(r"[\s\\\x00-\x1f\x7f]")
-MEET_PATH = re.compile(r"/([a-z]{3}-[a-z]{4}-[a-z]{3})/?")
-TEAMS_SHORT_PATH = re.compile(r"/meet/([0-9]{10,17})/?")
-TEAMS_THREAD_PATH = re.compile(r"/l/meetup-join/(19:meeting_[\w=+-]+@thread\.v2)/[0-9]+/?")
-TEAMS_HOST = re.compile(
+
+MEET_LINK = r"meet\.google\.com/([a-z]{3}-[a-z]{4}-[a-z]{3})/?(?:[?#]|$)"
+TEAMS_HOST = (
     r"teams\.microsoft\.com|teams\.live\.com|teams\.cloud\.microsoft"
     r"|[a-z0-9-]+\.teams\.microsoft\.us"
+)
+TEAMS_SHORT_PATH = r"meet/([0-9]{10,17})/?(?:[?#]|$)"
+TEAMS_THREAD_ID = r"19(?::|%3a)meeting_(?:[a-z0-9_=+-]|%3d|%2b)+(?:@|%40)thread\.v2"
+TEAMS_THREAD_PATH = rf"l/meetup-join/({TEAMS_THREAD_ID})/[0-9]+/?\?(?:[^#]*&)?context=[^&#]"
+# Python and PostgreSQL both match it, ignoring case. One of its groups captures the meeting ID.
+CALL_LINK_PATTERN = (
+    rf"^https://(?:{MEET_LINK}|(?:{TEAMS_HOST})/(?:{TEAMS_SHORT_PATH}|{TEAMS_THREAD_PATH}))"
 )
 
 
@@ -40,15 +46,13 @@ def parse_call_link(url: str | None) -> CallLink | None:
     """Returns None unless the notetaker can join `url`."""
     if url is None or not is_web_url(url):
         return None
-    parts = urlsplit(url)
-    if parts.scheme != "https":
+    match = re.match(CALL_LINK_PATTERN, url, re.IGNORECASE | re.ASCII)
+    if match is None:
         return None
-    host, path, query = parts.netloc.lower(), unquote(parts.path), parse_qs(parts.query)
-    if host == "meet.google.com" and (match := MEET_PATH.fullmatch(path)):
-        return CallLink(url, "google_meet", match[1])
-    if TEAMS_HOST.fullmatch(host):
-        if match := TEAMS_SHORT_PATH.fullmatch(path):
-            return CallLink(url, "teams", match[1], query["p"][0] if "p" in query else None)
-        if "context" in query and (match := TEAMS_THREAD_PATH.fullmatch(path)):
-            return CallLink(url, "teams", match[1])
-    return None
+    meet_code, teams_number, teams_thread_id = match.groups()
+    if meet_code:
+        return CallLink(url, "google_meet", meet_code.lower())
+    if teams_number:
+        passcode = dict(parse_qsl(urlsplit(url).query)).get("p")
+        return CallLink(url, "teams", teams_number, passcode)
+    return CallLink(url, "teams", unquote(teams_thread_id))

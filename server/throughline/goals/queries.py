@@ -12,7 +12,6 @@ from sqlalchemy import (
     cast,
     func,
     select,
-    tuple_,
 )
 from sqlalchemy.orm import Session, aliased
 
@@ -20,7 +19,13 @@ from throughline.core.errors import NotFoundError
 from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
 from throughline.core.rows import fetch_item, fetch_items
-from throughline.core.sql import aggregate_json, build_json_object, inline_number, label_columns
+from throughline.core.sql import (
+    aggregate_json,
+    build_json_object,
+    cache_by_identity,
+    inline_number,
+    label_columns,
+)
 from throughline.goals.schemas import GoalDetail, GoalRead, GoalUpdateRead
 from throughline.models.goals import Goal, GoalUpdate
 from throughline.models.organizations import Pair
@@ -33,7 +38,6 @@ Columns = dict[str, SQLColumnExpression[Any]]
 
 Child = aliased(Goal)
 Parent = aliased(Goal)
-EarlierUpdate = aliased(GoalUpdate)
 
 IS_OWNER = Goal.owner_id == CURRENT_MEMBERSHIP_ID
 IS_CREATOR = Goal.creator_id == CURRENT_MEMBERSHIP_ID
@@ -42,7 +46,6 @@ IS_PUBLIC = Goal.pair_id.is_(None)
 GOAL_SORT_KEY = (Goal.due_date, Goal.id)
 UPDATE_SORT_KEY = (GoalUpdate.recorded_at, GoalUpdate.received_at, GoalUpdate.id)
 NEWEST_UPDATE_FIRST = [column.desc() for column in UPDATE_SORT_KEY]
-EARLIER_SORT_KEY = (EarlierUpdate.recorded_at, EarlierUpdate.received_at, EarlierUpdate.id)
 
 
 def get_state_columns(goal: type[Goal]) -> Columns:
@@ -57,6 +60,7 @@ def get_state_columns(goal: type[Goal]) -> Columns:
         "target_value": cast(goal.target_value, Text),
         "current_value": cast(goal.current_value, Text),
         "confidence": goal.confidence,
+        "progress": goal.progress,
     }
 
 
@@ -100,17 +104,8 @@ PARENT = (
     .correlate(Goal)
 )
 
-PREVIOUS_VALUE = (
-    select(EarlierUpdate.value)
-    .where(
-        EarlierUpdate.goal_id == GoalUpdate.goal_id,
-        tuple_(*EARLIER_SORT_KEY) < tuple_(*UPDATE_SORT_KEY),
-    )
-    .order_by(*(column.desc() for column in EARLIER_SORT_KEY))
-    .limit(inline_number(1))
-    .correlate(GoalUpdate)
-    .scalar_subquery()
-)
+# A LIMIT applies after the window, and a page's cursor removes only later updates.
+PREVIOUS_VALUE = func.lead(GoalUpdate.value).over(order_by=NEWEST_UPDATE_FIRST)
 
 UPDATE_COLUMNS: Columns = {
     "id": GoalUpdate.id,
@@ -164,7 +159,7 @@ SELECT_DETAILS = SELECT_GOALS.add_columns(
     PERMISSIONS.label("permissions"),
 )
 
-SELECT_GOAL = SELECT_DETAILS.where(Goal.id == bindparam("goal_id"))
+SELECT_GOAL = cache_by_identity(SELECT_DETAILS.where(Goal.id == bindparam("goal_id")))
 SELECT_OWN_GOALS = SELECT_DETAILS.where(IS_OWNER).order_by(
     Goal.is_primary.desc(), Goal.due_date, Goal.id
 )

@@ -3,11 +3,10 @@ from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
-from pydantic import ConfigDict, Field, StringConstraints, computed_field
+from pydantic import ConfigDict, Field, StringConstraints
 
 from throughline.core.clock import get_now
 from throughline.core.schemas import CalendarDate, ClientTimestamp, NormalizedText, Schema, Title
-from throughline.goals.values import calculate_progress
 from throughline.models.goals import Confidence, GoalType
 from throughline.organizations.schemas import Person
 
@@ -69,12 +68,7 @@ class GoalState(GoalReference):
     target_value: Decimal
     current_value: Decimal
     confidence: Confidence | None
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def progress(self) -> float:
-        """0 to 100, not rounded."""
-        return calculate_progress(self.start_value, self.target_value, self.current_value)
+    progress: float = Field(description="0 to 100, not rounded.")
 
 
 class GoalRow(GoalState):

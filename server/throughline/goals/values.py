@@ -1,4 +1,4 @@
-"""The rules for a goal's values: what each type accepts, and progress."""
+"""The values that each type of goal accepts."""
 
 from decimal import Decimal
 
@@ -23,10 +23,3 @@ def normalize_value(goal_type: GoalType, value: Decimal, field: str) -> Decimal:
     if rounded != value:
         raise InvalidFieldError(field, "too_many_decimals", f"{field} must be a multiple of {step}")
     return rounded if goal_type == "currency" else rounded.normalize()
-
-
-def calculate_progress(start: Decimal, target: Decimal, current: Decimal) -> float:
-    """Returns 0 to 100."""
-    if target == start:
-        return 100 if current >= target else 0
-    return max(0, min(100, float((current - start) * 100 / (target - start))))

@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import (
     Boolean,
     ColumnElement,
-    DateTime,
     Select,
     bindparam,
     case,
@@ -17,14 +16,21 @@ from sqlalchemy import (
     or_,
     select,
     true,
+    tuple_,
 )
 from sqlalchemy.orm import aliased
 
-from throughline.core.clock import get_now
 from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
 from throughline.core.rows import fetch_item
-from throughline.core.sql import aggregate_json, build_json_object, inline_number
+from throughline.core.sql import (
+    NOW,
+    aggregate_json,
+    build_json_object,
+    cache_by_identity,
+    inline_number,
+)
+from throughline.gateways.call_links import CALL_LINK_PATTERN
 from throughline.meetings.schemas import MeetingListItem, MeetingPeriod, MeetingRead
 from throughline.models.meetings import (
     AgendaItem,
@@ -40,9 +46,6 @@ from throughline.settings import Settings
 
 MAX_SNAPSHOT_MEETINGS = 100
 SNAPSHOT_PERIOD: ColumnElement[Any] = literal_column("interval '14 days'")
-
-# A subquery hides the value from the planner, which otherwise plans every run for that value.
-NOW = select(bindparam("now", callable_=get_now, type_=DateTime(timezone=True))).scalar_subquery()
 
 OriginMeeting = aliased(Meeting)
 OtherMeeting = aliased(Meeting)
@@ -62,13 +65,14 @@ def has_notes(meeting: type[Meeting]) -> ColumnElement[bool]:
 IS_MANAGER = Pair.manager_id == CURRENT_MEMBERSHIP_ID
 IS_IN_PAIR = IS_MANAGER | (Pair.report_id == CURRENT_MEMBERSHIP_ID)
 
-IS_NEXT_OF_PAIR = Meeting.id == (
-    select(OtherMeeting.id)
-    .where(OtherMeeting.pair_id == Meeting.pair_id, is_upcoming(OtherMeeting))
-    .order_by(OtherMeeting.starts_at, OtherMeeting.id)
-    .limit(inline_number(1))
+IS_NEXT_OF_PAIR = is_upcoming(Meeting) & ~(
+    exists()
+    .where(
+        OtherMeeting.pair_id == Meeting.pair_id,
+        is_upcoming(OtherMeeting),
+        tuple_(OtherMeeting.starts_at, OtherMeeting.id) < tuple_(Meeting.starts_at, Meeting.id),
+    )
     .correlate(Meeting)
-    .scalar_subquery()
 )
 
 HAS_PASSED_ORIGIN = (
@@ -79,10 +83,7 @@ HAS_PASSED_ORIGIN = (
 
 # NULL for every meeting but a pair's next one, which spares the others the search for old items.
 CARRY_OVER_PAIR_ID = (
-    select(Meeting.pair_id)
-    .where(is_upcoming(Meeting), IS_NEXT_OF_PAIR)
-    .correlate(Meeting)
-    .scalar_subquery()
+    select(Meeting.pair_id).where(IS_NEXT_OF_PAIR).correlate(Meeting).scalar_subquery()
 )
 IS_ON_AGENDA = or_(
     AgendaItem.meeting_id == Meeting.id,
@@ -200,6 +201,9 @@ SELECT_LIST_ITEMS = SELECT_BASE.add_columns(
 
 SELECT_DETAILS = SELECT_BASE.add_columns(
     Meeting.notetaker_failure,
+    Meeting.call_url.regexp_match(CALL_LINK_PATTERN, flags="i")
+    .is_(True)
+    .label("is_call_url_supported"),
     AGENDA.label("agenda"),
     MANUAL_NOTES.label("manual_notes"),
     GENERATED_NOTES.label("generated_notes"),
@@ -210,7 +214,7 @@ SELECT_DETAILS = SELECT_BASE.add_columns(
     ),
 )
 
-SELECT_MEETING = SELECT_DETAILS.where(Meeting.id == bindparam("meeting_id"))
+SELECT_MEETING = cache_by_identity(SELECT_DETAILS.where(Meeting.id == bindparam("meeting_id")))
 
 # Each pair's next meeting, and all those within SNAPSHOT_PERIOD.
 SELECT_UPCOMING_MEETINGS = (

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field, StringConstraints, computed_field
+from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from throughline.core.schemas import (
@@ -15,7 +15,7 @@ from throughline.core.schemas import (
     Timezone,
     Title,
 )
-from throughline.gateways.call_links import MAX_URL_LENGTH, is_web_url, parse_call_link
+from throughline.gateways.call_links import MAX_URL_LENGTH, is_web_url
 from throughline.goals.schemas import GoalRead
 from throughline.models.meetings import MeetingFrequency, NotetakerFailure, NotetakerStatus
 from throughline.organizations.schemas import Person
@@ -197,8 +197,4 @@ class MeetingRead(MeetingBase):
     notetaker_failure: NotetakerFailure | None
     is_notetaker_configured: bool
     permissions: MeetingPermissions
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def is_call_url_supported(self) -> bool:
-        return parse_call_link(self.call_url) is not None
+    is_call_url_supported: bool

@@ -3,14 +3,39 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    ForeignKey,
+    Index,
+    SQLColumnExpression,
+    Text,
+    case,
+    cast,
+    func,
+    text,
+)
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from throughline.core.clock import get_now
 from throughline.models.base import Entity, OrganizationEntity
 
 GoalType = Literal["number", "currency", "percent", "boolean"]
 Confidence = Literal["on_track", "uncertain", "at_risk"]
+
+
+def calculate_progress(
+    start: SQLColumnExpression[Decimal],
+    target: SQLColumnExpression[Decimal],
+    current: SQLColumnExpression[Decimal],
+) -> ColumnElement[float]:
+    """Evaluates to 0 to 100."""
+    percentage = case(
+        (target != start, (current - start) * 100 / (target - start)),
+        (current >= target, 100),
+        else_=0,
+    )
+    return cast(func.greatest(0, func.least(100, percentage)), Float)
 
 
 class Goal(OrganizationEntity):
@@ -44,9 +69,12 @@ class Goal(OrganizationEntity):
     type: Mapped[GoalType] = mapped_column(Text)
     unit: Mapped[str | None]
     currency_code: Mapped[str | None]
-    start_value: Mapped[Decimal]
-    target_value: Mapped[Decimal]
-    current_value: Mapped[Decimal]
+    start_value: Mapped[Decimal] = mapped_column()
+    target_value: Mapped[Decimal] = mapped_column()
+    current_value: Mapped[Decimal] = mapped_column()
+    progress: Mapped[float] = column_property(
+        calculate_progress(start_value, target_value, current_value)
+    )
     confidence: Mapped[Confidence | None] = mapped_column(Text)
     last_recorded_at: Mapped[datetime | None]
     due_date: Mapped[date]

@@ -14,6 +14,8 @@ from throughline.models.goals import Confidence
 PulseFrequency = Literal["weekly", "biweekly", "monthly"]
 SummarySource = Literal["model", "composed"]
 
+IS_LOCKED = text("locked_at IS NOT NULL")
+
 
 class PulseSchedule(OrganizationEntity):
     """Inactive when `next_send_date` is NULL. `weekday` is 1 for Monday."""
@@ -71,6 +73,8 @@ class PulseRequest(OrganizationEntity):
         Index(None, "manager_id", "sent_at", "id"),
         Index(None, "recipient_id", "sent_at", "id"),
         Index(None, "recipient_id", "due_at"),
+        Index(None, "manager_id", "submitted_at", "id", postgresql_where=IS_LOCKED),
+        Index(None, "recipient_id", "submitted_at", "id", postgresql_where=IS_LOCKED),
         Index(
             "pulse_requests_summary_due_idx",
             "summary_due_at",

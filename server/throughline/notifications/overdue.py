@@ -11,7 +11,7 @@ from throughline.notifications.delivery import NotificationDraft, send_notificat
 BATCH_SIZE = 1_000
 
 # No timezone is more than a day ahead of UTC, so the first date condition bounds the index scan.
-# `manager_id` is the set-based form of `find_reading_manager`.
+# `manager_id` is `select_reading_manager`, for active owners.
 CLAIM_OVERDUE_TASKS = text(f"""
     WITH overdue AS MATERIALIZED (
         SELECT tasks.id FROM tasks JOIN organizations ON organizations.id = tasks.org_id

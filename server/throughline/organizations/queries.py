@@ -43,6 +43,25 @@ def select_pair_partner(pair_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
     )
 
 
+def select_reading_manager(
+    owner_id: SQLColumnExpression[Any], pair_id: SQLColumnExpression[Any]
+) -> ScalarSelect[Any]:
+    """Selects the owner's manager, unless the item is private to a pair without that manager."""
+    owner, pair = aliased(Membership), aliased(Pair)
+    is_manager_in_pair = (
+        select(owner.manager_id.in_([pair.manager_id, pair.report_id]))
+        .where(pair.id == pair_id)
+        .correlate_except(pair)
+        .scalar_subquery()
+    )
+    return (
+        select(owner.manager_id)
+        .where(owner.id == owner_id, pair_id.is_(None) | is_manager_in_pair)
+        .correlate_except(owner)
+        .scalar_subquery()
+    )
+
+
 def is_caller_at_or_above(membership_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
     """The OFFSET keeps this one index lookup. PostgreSQL would hash everyone below the caller."""
     line = aliased(ReportingLine)

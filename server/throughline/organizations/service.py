@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, select, update
+from sqlalchemy import Uuid, bindparam, case, select, update
 from sqlalchemy.orm import Session
 
 from throughline.core.database import AUTH_ROLE, use_role
@@ -12,7 +12,11 @@ from throughline.core.rows import fetch_item, fetch_items
 from throughline.core.schemas import Language, SignInMethod
 from throughline.meetings.default_templates import create_default_templates
 from throughline.models.organizations import Membership, Organization, Pair
-from throughline.organizations.queries import has_direct_reports, select_person
+from throughline.organizations.queries import (
+    has_direct_reports,
+    select_person,
+    select_reading_manager,
+)
 from throughline.organizations.schemas import (
     MemberRead,
     MembershipRead,
@@ -64,10 +68,8 @@ SELECT_MEMBERSHIPS = (
     .order_by(Organization.name, Organization.id)
 )
 
-
-SELECT_MANAGER = select(Membership.manager_id).where(Membership.id == bindparam("owner_id"))
-SELECT_MANAGER_IN_PAIR = SELECT_MANAGER.join(Pair, Pair.id == bindparam("pair_id")).where(
-    Membership.manager_id.in_([Pair.manager_id, Pair.report_id])
+SELECT_READING_MANAGER = select(
+    select_reading_manager(bindparam("owner_id", type_=Uuid), bindparam("pair_id", type_=Uuid))
 )
 
 
@@ -154,6 +156,6 @@ def check_item_owner(context: MemberContext, owner_id: UUID, pair_id: UUID | Non
 
 
 def find_reading_manager(session: Session, owner_id: UUID, pair_id: UUID | None) -> UUID | None:
-    """Returns the owner's manager, unless the item is private to a pair without that manager."""
-    statement = SELECT_MANAGER_IN_PAIR if pair_id else SELECT_MANAGER
-    return session.connection().scalar(statement, {"owner_id": owner_id, "pair_id": pair_id})
+    parameters = {"owner_id": owner_id, "pair_id": pair_id}
+    manager_id: UUID | None = session.connection().scalar(SELECT_READING_MANAGER, parameters)
+    return manager_id

@@ -132,10 +132,10 @@ def mark_submitted(context: MemberContext, request: PulseRequest, submitted_at: 
 def submit_answers(context: MemberContext, request_id: UUID, body: PulseSubmission) -> None:
     session = context.session
     request = lock_answerable_request(context, request_id)
-    if request.submitted_at is None:
-        mark_submitted(context, request, body.client_timestamp)
     lock_statistics(session, [context.membership_id])
     rows = session.execute(SELECT_QUESTIONS, {"request_id": request_id}).all()
+    if request.submitted_at is None:
+        mark_submitted(context, request, body.client_timestamp)
     questions = [question for question, _, _ in rows]
     check_question_ids(body.answers, questions)
     for question, goal, goal_update in rows:

@@ -3,14 +3,26 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import DateTime, Text, any_, bindparam, case, cast, func, or_, select, union_all
+from sqlalchemy import (
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    cast,
+    column,
+    func,
+    or_,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
-from throughline.core.clock import get_now
 from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
 from throughline.core.rows import fetch_item, fetch_items
-from throughline.core.sql import aggregate_json, build_json_object, inline_number
+from throughline.core.sql import NOW, aggregate_json, build_json_object, inline_number
 from throughline.goals.queries import select_goal_state
 from throughline.models.goals import Goal
 from throughline.models.organizations import Pair
@@ -19,17 +31,15 @@ from throughline.organizations.queries import select_person
 from throughline.pulses.schemas import PulseDetail, PulseRead
 
 GRACE_PERIOD = timedelta(hours=48)
-RECENT_TEAM_SUMMARY_LIMIT = 8
-RECENT_OWN_SUMMARY_LIMIT = 2
+# The number that the Dashboard shows.
+RECENT_SUMMARY_LIMIT = 2
 PAIR_SUMMARY_LIMIT = 3
 
 IS_RECIPIENT = PulseRequest.recipient_id == CURRENT_MEMBERSHIP_ID
 IS_MANAGER = PulseRequest.manager_id == CURRENT_MEMBERSHIP_ID
 IS_IN_PAIR = or_(IS_RECIPIENT, IS_MANAGER)
 IS_ANSWERED = PulseRequest.submitted_at.is_not(None)
-IS_IN_GRACE_PERIOD = PulseRequest.due_at > bindparam(
-    "missed_cutoff", callable_=lambda: get_now() - GRACE_PERIOD, type_=DateTime(timezone=True)
-)
+IS_IN_GRACE_PERIOD = PulseRequest.due_at > NOW - GRACE_PERIOD
 HAS_SUMMARY = PulseRequest.locked_at.is_not(None) & PulseRequest.summary_due_at.is_(None)
 # With the OFFSET, PostgreSQL reads the requests newest first and stops at a LIMIT.
 IS_IN_CURRENT_PAIR = (
@@ -49,10 +59,27 @@ EXISTING_LINKED_GOAL_IDS = (
     .scalar_subquery()
 )
 
+SEGMENT = (
+    func.jsonb_array_elements(PulseSummary.segments)
+    .table_valued(column("value", JSONB), with_ordinality="position")
+    .render_derived()
+)
+# As a subquery, the cast stays an index condition under row-level security.
+STORED_GOAL_ID = select(cast(SEGMENT.c.value["goal_id"].astext, Uuid)).correlate(SEGMENT)
+EXISTING_GOAL_ID = (
+    select(Goal.id).where(Goal.id == STORED_GOAL_ID.scalar_subquery()).scalar_subquery()
+)
+SEGMENT_OBJECT = build_json_object(text=SEGMENT.c.value["text"], goal_id=EXISTING_GOAL_ID)
+SEGMENTS = (
+    select(aggregate_json(SEGMENT_OBJECT, SEGMENT.c.position))
+    .correlate(PulseSummary)
+    .scalar_subquery()
+)
+
 SUMMARY = (
     select(
         build_json_object(
-            segments=PulseSummary.segments,
+            segments=SEGMENTS,
             linked_goal_ids=EXISTING_LINKED_GOAL_IDS,
             confidence=PulseSummary.confidence,
             source=PulseSummary.source,
@@ -116,19 +143,24 @@ SELECT_PENDING_PULSES = SELECT_DETAILS.where(
     IS_RECIPIENT, ~IS_ANSWERED, IS_IN_GRACE_PERIOD
 ).order_by(PulseRequest.due_at, PulseRequest.id)
 
-SUMMARIZED_IDS = select(PulseRequest.id).where(HAS_SUMMARY).order_by(*NEWEST_FIRST).correlate(None)
+LATEST_SUBMITTED_FIRST = (PulseRequest.submitted_at.desc(), PulseRequest.id.desc())
+SUMMARIZED_IDS = (
+    select(PulseRequest.id)
+    .where(HAS_SUMMARY)
+    .order_by(*LATEST_SUBMITTED_FIRST)
+    .limit(inline_number(RECENT_SUMMARY_LIMIT))
+    .correlate(None)
+)
+CANDIDATE_IDS = union_all(
+    SUMMARIZED_IDS.where(IS_MANAGER, IS_IN_CURRENT_PAIR), SUMMARIZED_IDS.where(IS_RECIPIENT)
+)
 
 # The latest summarized Pulses of the direct reports and of the caller.
-SELECT_RECENT_SUMMARIES = SELECT_PULSES.where(
-    PulseRequest.id.in_(
-        union_all(
-            SUMMARIZED_IDS.where(IS_MANAGER, IS_IN_CURRENT_PAIR).limit(
-                inline_number(RECENT_TEAM_SUMMARY_LIMIT)
-            ),
-            SUMMARIZED_IDS.where(IS_RECIPIENT).limit(inline_number(RECENT_OWN_SUMMARY_LIMIT)),
-        )
-    )
-).order_by(PulseRequest.submitted_at.desc(), PulseRequest.id)
+SELECT_RECENT_SUMMARIES = (
+    SELECT_PULSES.where(PulseRequest.id.in_(CANDIDATE_IDS))
+    .order_by(*LATEST_SUBMITTED_FIRST)
+    .limit(inline_number(RECENT_SUMMARY_LIMIT))
+)
 
 IS_TO_RECIPIENT = PulseRequest.recipient_id == bindparam("recipient_id")
 SELECT_PAIR_SUMMARIES = (

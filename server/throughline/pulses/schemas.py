@@ -1,9 +1,9 @@
 from datetime import date, datetime
 from decimal import Decimal
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
 from throughline.core.clock import get_now
 from throughline.core.pagination import Page
@@ -129,13 +129,6 @@ class PulseSummaryRead(Schema):
     confidence: Confidence | None
     source: SummarySource
     created_at: datetime
-
-    @model_validator(mode="after")
-    def unlink_deleted_goals(self) -> Self:
-        for segment in self.segments:
-            if segment.goal_id not in self.linked_goal_ids:
-                segment.goal_id = None
-        return self
 
 
 class PulseState(Schema):

@@ -5,17 +5,19 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
-from throughline.cascades.tree import lock_cascade_of_task
 from throughline.core.errors import ConflictError
 from throughline.core.member import MemberContext
 from throughline.core.rows import fetch_item, fetch_rows
 from throughline.core.schemas import Schema
+from throughline.core.sql import build_advisory_lock
 from throughline.models.tasks import Task, TaskFollower, TaskStatus
+from throughline.organizations.queries import select_reading_manager
 from throughline.tasks.queries import PERMISSIONS, get_task
 from throughline.tasks.schemas import TaskPermissions
 
 IS_TASK = Task.id == bindparam("task_id")
-LOCK_TASK = select(Task.id).where(IS_TASK).with_for_update()
+# PostgreSQL evaluates the select list first, so the cascade is locked before the row.
+LOCK_TASK = select(build_advisory_lock(Task.cascade_id)).where(IS_TASK).with_for_update()
 
 FOLLOWER_IDS = (
     select(TaskFollower.membership_id).where(TaskFollower.task_id == Task.id).correlate(Task)
@@ -33,6 +35,7 @@ SELECT_STATE = select(
     Task.cancelled_at,
     Task.needs_approval,
     func.array(FOLLOWER_IDS.scalar_subquery()).label("follower_ids"),
+    select_reading_manager(Task.owner_id, Task.pair_id).label("reading_manager_id"),
     PERMISSIONS.label("permissions"),
 ).where(IS_TASK)
 
@@ -49,6 +52,7 @@ class TaskState(Schema):
     cancelled_at: datetime | None
     needs_approval: bool
     follower_ids: list[UUID]
+    reading_manager_id: UUID | None
     permissions: TaskPermissions
 
 
@@ -65,7 +69,6 @@ def get_task_state(context: MemberContext, task_id: UUID) -> TaskState:
 
 def lock_task(context: MemberContext, task_id: UUID) -> TaskState:
     """Returns the task as it is once concurrent writes to it have committed."""
-    lock_cascade_of_task(context.session, task_id)
     fetch_rows(context.session, LOCK_TASK, task_id=task_id)
     return get_task_state(context, task_id)
 

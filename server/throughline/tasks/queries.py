@@ -4,7 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, bindparam, exists, func, select, union
+from sqlalchemy import Select, bindparam, exists, literal_column, select, union
 
 from throughline.attachments.queries import ATTACHMENTS
 from throughline.cascades.task_columns import (
@@ -17,7 +17,12 @@ from throughline.cascades.task_columns import (
 from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.pagination import Page, PageRequest, fetch_page
 from throughline.core.rows import fetch_item
-from throughline.core.sql import aggregate_json, build_contains_pattern, build_json_object
+from throughline.core.sql import (
+    aggregate_json,
+    build_contains_pattern,
+    build_json_object,
+    cache_by_identity,
+)
 from throughline.models.tasks import IS_UNFINISHED, Postpone, Task, TaskFollower
 from throughline.organizations.queries import (
     is_caller_at_or_above,
@@ -87,9 +92,11 @@ SELECT_TASKS = select(
     PERMISSIONS.label("permissions"),
 )
 
-SELECT_TASK = SELECT_TASKS.where(Task.id == bindparam("task_id"))
+SELECT_TASK = cache_by_identity(SELECT_TASKS.where(Task.id == bindparam("task_id")))
 
-FOLLOWED_TASK_IDS = select(func.list_followed_task_ids(type_=Uuid))
+FOLLOWED_TASK_IDS = select(TaskFollower.task_id).where(
+    TaskFollower.membership_id == CURRENT_MEMBERSHIP_ID
+)
 
 # A UNION, because an OR of these two conditions scans the table.
 SELECT_OWNED_AND_FOLLOWED_TASKS = SELECT_TASKS.where(
@@ -97,7 +104,7 @@ SELECT_OWNED_AND_FOLLOWED_TASKS = SELECT_TASKS.where(
     IS_UNFINISHED,
 ).order_by(Task.due_date, Task.id)
 
-OWNS_DONE_TASK = exists().where(IS_OWNER, Task.status == "done")
+OWNS_DONE_TASK = exists().where(IS_OWNER, Task.status == literal_column("'done'"))
 
 
 def get_task(context: MemberContext, task_id: UUID) -> TaskRead:

@@ -39,8 +39,9 @@ def find_event_recipients(session: Session, owner_id: UUID, pair_id: UUID | None
 
 
 def publish_task_update(context: MemberContext, task: TaskState, *other_events: EventName) -> None:
-    recipient_ids = find_event_recipients(context.session, task.owner_id, task.pair_id)
-    recipient_ids |= {context.membership_id, *task.follower_ids}
+    recipient_ids = {task.owner_id, context.membership_id, *task.follower_ids}
+    if task.reading_manager_id:
+        recipient_ids.add(task.reading_manager_id)
     for name in other_events:
         publish_event(context.session, name, task.id, recipient_ids)
     publish_event(context.session, "task:updated", task.id, recipient_ids)
@@ -79,11 +80,12 @@ def update_task(context: MemberContext, task_id: UUID, body: TaskUpdate) -> None
         raise TaskConflictError(
             context, task.id, "text_changed", "expectedText differs from the stored text"
         )
-    # A cascade is one decision, so all of its tasks keep the same text.
-    is_edited = Task.cascade_id == task.cascade_id if task.cascade_id else Task.id == task_id
-    context.session.execute(
-        update(Task).where(is_edited).values(title=body.title, description=body.description)
-    )
+    text = {"title": body.title, "description": body.description}
+    if task.cascade_id:
+        # A cascade is one decision, so all of its tasks keep the same text.
+        context.session.execute(update(Task).where(Task.cascade_id == task.cascade_id).values(text))
+    else:
+        update_columns(context, task_id, **text)
     publish_task_update(context, task)
 
 
@@ -107,14 +109,13 @@ def complete_task(context: MemberContext, task_id: UUID, body: TaskStatusChange)
     task = lock_task_in_status(context, task_id, body.expected_status)
     if task.status != "open":
         return
-    if task.cascade_id and submissions.has_unfinished_children(context.session, task_id):
+    if task.cascade_id and not submissions.submit_task(context.session, task):
         raise TaskConflictError(
             context, task.id, "children_outstanding", "Every child task must be done first"
         )
     status = "pending_approval" if task.needs_approval else "done"
     update_columns(context, task_id, status=status, completed_at=body.client_timestamp)
     if task.needs_approval:
-        submissions.request_approval(context.session, task_id, task.owner_id)
         publish_task_update(context, task, "approval:changed")
     else:
         publish_task_update(context, task)
@@ -169,8 +170,8 @@ def postpone_task(context: MemberContext, task_id: UUID, body: PostponeCreate) -
 
 
 def alert_second_postpone(context: MemberContext, task: TaskState) -> None:
-    if manager_id := find_reading_manager(context.session, task.owner_id, task.pair_id):
-        alert = NotificationDraft(manager_id, task.id, actor_id=context.membership_id)
+    if task.reading_manager_id:
+        alert = NotificationDraft(task.reading_manager_id, task.id, actor_id=context.membership_id)
         send_notifications(context.session, "task_postponed_twice", [alert])
 
 
