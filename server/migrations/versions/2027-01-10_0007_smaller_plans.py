@@ -1,4 +1,4 @@
-"""Read policies that admit the same rows with smaller plans, and the latest summaries' indexes.
+"""Read policies that admit the same rows with smaller plans.
 
 PostgreSQL sets up every subquery of a policy for each use of the table in a statement, also when
 no row reaches it. So each policy tests the common case first, and a rare case in a function.
@@ -40,11 +40,6 @@ BEGIN
 END $$;
 """
 
-INDEXES = """
-CREATE INDEX ON pulse_requests (manager_id, submitted_at, id) WHERE locked_at IS NOT NULL;
-CREATE INDEX ON pulse_requests (recipient_id, submitted_at, id) WHERE locked_at IS NOT NULL;
-"""
-
 
 def match_caller(first: str, second: str) -> str:
     """IN would repeat the subquery of CALLER for each column."""
@@ -77,7 +72,6 @@ READ_POLICIES = {
 
 def upgrade() -> None:
     op.execute(FUNCTIONS)
-    op.execute(INDEXES)
     for table, condition in READ_POLICIES.items():
         op.execute(f"ALTER POLICY member_select ON {table} USING ({condition})")
     op.execute("DROP FUNCTION list_followed_task_ids")

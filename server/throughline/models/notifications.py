@@ -31,7 +31,7 @@ class Notification(Entity):
 
     __tablename__ = "notifications"
     __table_args__ = (
-        UniqueConstraint("recipient_id", "kind", "deduplication_key"),
+        UniqueConstraint("deduplication_key", "recipient_id", "kind"),
         Index(None, "recipient_id", "created_at", "id"),
         Index(
             "notifications_unread_idx",
@@ -47,7 +47,7 @@ class Notification(Entity):
     kind: Mapped[NotificationKind] = mapped_column(Text)
     resource_id: Mapped[UUID]
     actor_id: Mapped[UUID | None]
-    deduplication_key: Mapped[str]
+    deduplication_key: Mapped[str] = mapped_column(Text(collation="C"))
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     read_at: Mapped[datetime | None]
     emailed_at: Mapped[datetime | None]
