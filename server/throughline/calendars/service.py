@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 import structlog
 from cryptography.fernet import InvalidToken
 from pydantic import BaseModel
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from throughline.calendars.encryption import decrypt_text, encrypt_text
 from throughline.calendars.providers import get_providers
@@ -21,11 +21,18 @@ from throughline.core.database import use_system_role
 from throughline.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from throughline.core.member import MemberContext
 from throughline.core.outbox import enqueue_job
+from throughline.core.rows import fetch_items
 from throughline.gateways.calendar import CalendarError, build_authorize_url, request_tokens
 from throughline.models.calendars import CalendarLink, CalendarProvider
 from throughline.settings import Settings
 
 STATE_MAX_AGE_SECONDS = 600
+
+IS_USER_LINK = CalendarLink.user_id == bindparam("user_id")
+SELECT_LINK = select(CalendarLink.provider, CalendarLink.status, CalendarLink.synced_at).where(
+    IS_USER_LINK
+)
+DELETE_LINK = delete(CalendarLink).where(IS_USER_LINK)
 
 logger = structlog.get_logger()
 
@@ -47,14 +54,10 @@ def build_app_url(state: str, code: str) -> str:
 
 
 def get_calendar_status(context: MemberContext, settings: Settings) -> CalendarStatus:
-    row = context.session.execute(
-        select(CalendarLink.provider, CalendarLink.status, CalendarLink.synced_at).where(
-            CalendarLink.user_id == context.user_id
-        )
-    ).one_or_none()
+    links = fetch_items(context.session, SELECT_LINK, CalendarLinkRead, user_id=context.user_id)
     return CalendarStatus(
         configured_providers=list(get_providers(settings)),
-        link=CalendarLinkRead.model_validate(row) if row else None,
+        link=links[0] if links else None,
     )
 
 
@@ -130,4 +133,4 @@ def replace_link(
 
 def disconnect_calendar(context: MemberContext) -> None:
     """Erases the refresh token. Meetings and events stay as they are."""
-    context.session.execute(delete(CalendarLink).where(CalendarLink.user_id == context.user_id))
+    context.session.connection().execute(DELETE_LINK, {"user_id": context.user_id})

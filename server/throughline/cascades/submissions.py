@@ -16,6 +16,9 @@ from throughline.tasks.locking import TaskState
 HAS_UNFINISHED_CHILDREN = select(
     exists().where(Task.parent_task_id == bindparam("task_id"), IS_UNFINISHED)
 )
+DELETE_PENDING_APPROVAL = delete(Approval).where(
+    Approval.task_id == bindparam("task_id"), IS_PENDING
+)
 
 
 def notify_approver(session: Session, approval: Approval, owner_id: UUID) -> None:
@@ -37,15 +40,19 @@ def submit_task(session: Session, task: TaskState) -> bool:
     return True
 
 
+def withdraw_submission(session: Session, task_id: UUID) -> None:
+    with use_system_role(session):
+        session.connection().execute(DELETE_PENDING_APPROVAL, {"task_id": task_id})
+
+
 def delete_pending_approvals(session: Session, task_condition: ColumnElement[bool]) -> list[UUID]:
-    """Returns the IDs of the approvers."""
+    """Returns the IDs of the approvers. Runs under SYSTEM_ROLE."""
     statement = (
         delete(Approval)
         .where(IS_PENDING, Approval.task_id.in_(select(Task.id).where(task_condition)))
         .returning(Approval.approver_id)
     )
-    with use_system_role(session):
-        return list(session.scalars(statement))
+    return list(session.scalars(statement))
 
 
 def cancel_unfinished_tasks(session: Session, task_condition: ColumnElement[bool]) -> None:

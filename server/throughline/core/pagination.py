@@ -7,13 +7,13 @@ from typing import Annotated, Any, Generic
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, bindparam, tuple_
+from sqlalchemy import Executable, Select, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from throughline.core.errors import InvalidFieldError
 from throughline.core.rows import Item, convert_rows, fetch_rows
 from throughline.core.schemas import Schema, reject_unstorable_text
-from throughline.core.sql import inline_number
+from throughline.core.sql import cache_by_identity, inline_number
 
 MAX_PAGE_SIZE = 100
 
@@ -58,7 +58,7 @@ def build_page_statement(
     descending: bool,
     limit: int,
     has_cursor: bool,
-) -> Select[*tuple[Any, ...]]:
+) -> Executable:
     """Selects one row more than `limit`, which shows whether another page follows."""
     if has_cursor:
         key = tuple_(*sort_key)
@@ -70,7 +70,7 @@ def build_page_statement(
         )
         statement = statement.where(key < boundary if descending else key > boundary)
     ordering = [column.desc() if descending else column.asc() for column in sort_key]
-    return statement.order_by(*ordering).limit(inline_number(limit + 1))
+    return cache_by_identity(statement.order_by(*ordering).limit(inline_number(limit + 1)))
 
 
 def fetch_page(
@@ -83,12 +83,17 @@ def fetch_page(
     descending: bool = False,
     **parameters: object,
 ) -> Page[Item]:
-    """`sort_key` must be unique and non-null, and `statement` must select its columns by name."""
+    """`statement` must be built once, and must select the columns of `sort_key` by name.
+
+    `sort_key` must be unique and non-null.
+    """
     if page.cursor:
         boundary = decode_cursor(page.cursor, sort_key)
         parameters |= {f"cursor_{index}": value for index, value in enumerate(boundary)}
-    statement = build_page_statement(statement, sort_key, descending, page.limit, bool(page.cursor))
-    rows = fetch_rows(session, statement, **parameters)
+    page_statement = build_page_statement(
+        statement, sort_key, descending, page.limit, bool(page.cursor)
+    )
+    rows = fetch_rows(session, page_statement, **parameters)
     next_cursor = None
     if len(rows) > page.limit:
         last_key = [getattr(rows[page.limit - 1], column.key) for column in sort_key]

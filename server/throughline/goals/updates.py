@@ -1,14 +1,15 @@
 """Records a goal's values."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, bindparam, func, select, update
+from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select, update
 
 from throughline.core.errors import require_permission
 from throughline.core.member import MemberContext
 from throughline.core.rows import insert_with_client_id
-from throughline.core.sql import inline_number
+from throughline.core.sql import inline_number, match_any
 from throughline.goals.queries import NEWEST_UPDATE_FIRST
 from throughline.goals.schemas import GoalUpdateCreate
 from throughline.goals.service import lock_goal, publish_goal_update
@@ -24,9 +25,9 @@ def select_latest(column: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
     return updates.order_by(*NEWEST_UPDATE_FIRST).limit(inline_number(1)).scalar_subquery()
 
 
-COPY_LATEST_UPDATE = (
+COPY_LATEST_UPDATES = (
     update(Goal)
-    .where(Goal.id == bindparam("goal_id"))
+    .where(match_any(Goal.id))
     .values(
         current_value=func.coalesce(select_latest(GoalUpdate.value), Goal.start_value),
         confidence=select_latest(GoalUpdate.confidence),
@@ -35,11 +36,12 @@ COPY_LATEST_UPDATE = (
 )
 
 
-def apply_latest_update(context: MemberContext, goal: Goal) -> None:
-    """Updates the goal's row, and not `goal`. The caller recomputes the owner's statistics."""
+def apply_latest_updates(context: MemberContext, goals: Sequence[Goal]) -> None:
+    """Updates the rows, and not `goals`. The caller recomputes the owner's statistics."""
     context.session.flush()
-    context.session.connection().execute(COPY_LATEST_UPDATE, {"goal_id": goal.id})
-    publish_goal_update(context, goal)
+    context.session.connection().execute(COPY_LATEST_UPDATES, {"ids": [goal.id for goal in goals]})
+    for goal in goals:
+        publish_goal_update(context, goal)
 
 
 def alert_if_at_risk(context: MemberContext, goal: Goal, goal_update: GoalUpdate) -> None:
@@ -63,6 +65,6 @@ def record_value(context: MemberContext, goal_id: UUID, body: GoalUpdateCreate) 
         recorded_at=body.client_timestamp,
     )
     insert_with_client_id(context.session, goal_update)
-    apply_latest_update(context, goal)
+    apply_latest_updates(context, [goal])
     alert_if_at_risk(context, goal, goal_update)
     recompute_statistics(context.session, [goal.owner_id])

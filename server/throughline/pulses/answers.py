@@ -11,7 +11,7 @@ from throughline.core.errors import InvalidFieldError, require_permission
 from throughline.core.member import CURRENT_MEMBERSHIP_ID, MemberContext
 from throughline.core.outbox import enqueue_job, publish_event
 from throughline.goals.schemas import MAX_COMMENT_LENGTH, GoalState
-from throughline.goals.updates import alert_if_at_risk, apply_latest_update
+from throughline.goals.updates import alert_if_at_risk, apply_latest_updates
 from throughline.goals.values import normalize_value
 from throughline.models.goals import Goal, GoalUpdate
 from throughline.models.pulses import PulseQuestion, PulseRequest
@@ -93,13 +93,12 @@ def sync_goal_update(
     goal: Goal,
     goal_update: GoalUpdate | None,
     recorded_at: datetime,
-) -> None:
-    """Creates, amends or deletes the goal update, so that it matches the question's answer."""
+) -> bool:
+    """Creates, amends or deletes the goal update to match the answer. False if neither exists."""
     if question.answer_value is None or question.answer_confidence is None:
         if goal_update:
             context.session.delete(goal_update)
-            apply_latest_update(context, goal)
-        return
+        return goal_update is not None
     if goal_update is None:
         goal_update = GoalUpdate(
             id=question.id,
@@ -111,8 +110,8 @@ def sync_goal_update(
     goal_update.value = question.answer_value
     goal_update.confidence = question.answer_confidence
     goal_update.comment = question.answer_text or ""
-    apply_latest_update(context, goal)
     alert_if_at_risk(context, goal, goal_update)
+    return True
 
 
 def mark_submitted(context: MemberContext, request: PulseRequest, submitted_at: datetime) -> None:
@@ -138,15 +137,18 @@ def submit_answers(context: MemberContext, request_id: UUID, body: PulseSubmissi
         mark_submitted(context, request, body.client_timestamp)
     questions = [question for question, _, _ in rows]
     check_question_ids(body.answers, questions)
+    changed_goals = []
     for question, goal, goal_update in rows:
         store_answer(question, goal, body.answers)
         if goal:
             if question.goal_snapshot is None:
                 question.goal_snapshot = GoalState.model_validate(goal).model_dump(mode="json")
-            sync_goal_update(context, question, goal, goal_update, body.client_timestamp)
+            if sync_goal_update(context, question, goal, goal_update, body.client_timestamp):
+                changed_goals.append(goal)
     if all(question.answer_text is None for question in questions):
         raise InvalidFieldError(
             "answers", "no_answers", "answers must answer at least one question"
         )
+    apply_latest_updates(context, changed_goals)
     recompute_statistics(session, [context.membership_id])
     publish_event(session, "pulse:updated", request_id, [request.manager_id, request.recipient_id])

@@ -5,7 +5,7 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from throughline.core.clock import get_now
@@ -30,6 +30,13 @@ REQUEST_NOW_DUE_IN = timedelta(hours=24)
 SELECT_REPORT_PAIRS = select(Pair).where(
     Pair.manager_id == CURRENT_MEMBERSHIP_ID, Pair.ended_at.is_(None), match_any(Pair.report_id)
 )
+LOCK_SCHEDULE = (
+    select(PulseSchedule).where(PulseSchedule.id == bindparam("schedule_id")).with_for_update()
+)
+DELETE_SCHEDULE_CONTENT = [
+    delete(table).where(table.schedule_id == bindparam("schedule_id"))
+    for table in (ScheduleQuestion, ScheduleRecipient)
+]
 
 
 def get_local_now(context: MemberContext) -> datetime:
@@ -119,7 +126,7 @@ def create_schedule(context: MemberContext, body: PulseScheduleCreate) -> None:
 
 
 def lock_schedule(context: MemberContext, schedule_id: UUID) -> PulseSchedule:
-    schedule = context.session.get(PulseSchedule, schedule_id, with_for_update=True)
+    schedule = context.session.scalar(LOCK_SCHEDULE, {"schedule_id": schedule_id})
     if schedule is None:
         raise NotFoundError("Pulse schedule")
     return schedule
@@ -133,8 +140,8 @@ def edit_schedule(context: MemberContext, schedule_id: UUID, body: PulseSchedule
         schedule.frequency = body.frequency
         schedule.weekday = body.weekday
         schedule.next_send_date = get_first_send_date(context, body)
-    for table in (ScheduleQuestion, ScheduleRecipient):
-        context.session.execute(delete(table).where(table.schedule_id == schedule_id))
+    for statement in DELETE_SCHEDULE_CONTENT:
+        context.session.connection().execute(statement, {"schedule_id": schedule_id})
     insert_content(context, schedule_id, body)
 
 

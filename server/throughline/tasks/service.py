@@ -130,7 +130,7 @@ def reopen_task(context: MemberContext, task_id: UUID, body: TaskStatusChange) -
         )
     update_columns(context, task_id, status="open", completed_at=None)
     if task.status == "pending_approval":
-        submissions.delete_pending_approvals(context.session, Task.id == task_id)
+        submissions.withdraw_submission(context.session, task_id)
         publish_task_update(context, task, "approval:changed")
     else:
         publish_task_update(context, task)
