@@ -52,6 +52,7 @@ def match_caller_above(column: str) -> str:
 
 IS_IN_REQUEST_PAIR = match_caller("manager_id", "recipient_id")
 CAN_READ_ANSWERS = match_row("pulse_requests", f"id = request_id AND {IS_IN_REQUEST_PAIR}")
+CAN_READ_PAIR = match_row("pairs", "id = pair_id")
 
 # The insert policies make a pair item's owner, creator, followers and authors members of its pair.
 READ_POLICIES = {
@@ -67,6 +68,9 @@ READ_POLICIES = {
     "pulse_requests": f"{IS_IN_REQUEST_PAIR} OR {match_caller_above('manager_id')}",
     "pulse_questions": CAN_READ_ANSWERS,
     "pulse_summaries": CAN_READ_ANSWERS,
+    "meetings": CAN_READ_PAIR,
+    "meeting_series": CAN_READ_PAIR,
+    "agenda_items": CAN_READ_PAIR,
 }
 
 

@@ -40,7 +40,7 @@ def inline_number(number: int) -> ColumnElement[int]:
 
 
 def cache_by_identity(statement: Select[*tuple[Any, ...]]) -> Executable:
-    """For a large statement that is built once, whose structure SQLAlchemy would hash on every run."""
+    """For a large, reused statement, whose structure SQLAlchemy would hash on every run."""
     return lambda_stmt(lambda: statement, track_on=[uuid4()], track_bound_values=False)
 
 

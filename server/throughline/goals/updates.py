@@ -14,7 +14,7 @@ from throughline.goals.queries import NEWEST_UPDATE_FIRST
 from throughline.goals.schemas import GoalUpdateCreate
 from throughline.goals.service import lock_goal, publish_goal_update
 from throughline.goals.values import normalize_value
-from throughline.models.goals import Goal, GoalUpdate
+from throughline.models.goals import Confidence, Goal, GoalUpdate
 from throughline.notifications.delivery import NotificationDraft, send_notifications
 from throughline.organizations.service import find_reading_manager
 from throughline.teams.statistics import recompute_statistics
@@ -44,11 +44,13 @@ def apply_latest_updates(context: MemberContext, goals: Sequence[Goal]) -> None:
         publish_goal_update(context, goal)
 
 
-def alert_if_at_risk(context: MemberContext, goal: Goal, goal_update: GoalUpdate) -> None:
-    if goal_update.confidence != "at_risk":
+def alert_if_at_risk(
+    context: MemberContext, goal: Goal, update_id: UUID, confidence: Confidence | None
+) -> None:
+    if confidence != "at_risk":
         return
     if manager_id := find_reading_manager(context.session, goal.owner_id, goal.pair_id):
-        alert = NotificationDraft(manager_id, goal.id, context.membership_id, str(goal_update.id))
+        alert = NotificationDraft(manager_id, goal.id, context.membership_id, str(update_id))
         send_notifications(context.session, "goal_at_risk", [alert])
 
 
@@ -66,5 +68,5 @@ def record_value(context: MemberContext, goal_id: UUID, body: GoalUpdateCreate) 
     )
     insert_with_client_id(context.session, goal_update)
     apply_latest_updates(context, [goal])
-    alert_if_at_risk(context, goal, goal_update)
+    alert_if_at_risk(context, goal, goal_update.id, goal_update.confidence)
     recompute_statistics(context.session, [goal.owner_id])

@@ -50,13 +50,12 @@ class Task(OrganizationEntity):
 
 class TaskFollower(Base):
     __tablename__ = "task_followers"
+    __table_args__ = (Index(None, "membership_id", "task_id"),)
 
     task_id: Mapped[UUID] = mapped_column(
         ForeignKey("tasks.id", ondelete="CASCADE"), primary_key=True
     )
-    membership_id: Mapped[UUID] = mapped_column(
-        ForeignKey("memberships.id"), primary_key=True, index=True
-    )
+    membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), primary_key=True)
 
 
 class Postpone(Entity):

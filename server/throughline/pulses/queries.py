@@ -39,7 +39,7 @@ IS_RECIPIENT = PulseRequest.recipient_id == CURRENT_MEMBERSHIP_ID
 IS_MANAGER = PulseRequest.manager_id == CURRENT_MEMBERSHIP_ID
 IS_IN_PAIR = or_(IS_RECIPIENT, IS_MANAGER)
 IS_ANSWERED = PulseRequest.submitted_at.is_not(None)
-IS_IN_GRACE_PERIOD = PulseRequest.due_at > NOW - GRACE_PERIOD
+IS_IN_GRACE_PERIOD = PulseRequest.due_at > select(NOW - GRACE_PERIOD).scalar_subquery()
 HAS_SUMMARY = PulseRequest.locked_at.is_not(None) & PulseRequest.summary_due_at.is_(None)
 # With the OFFSET, PostgreSQL reads the requests newest first and stops at a LIMIT.
 IS_IN_CURRENT_PAIR = (
