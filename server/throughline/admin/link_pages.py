@@ -3,23 +3,27 @@
 Opening a link changes nothing, because mail scanners open links too.
 """
 
+from functools import partial
 from typing import cast, get_args
 from urllib.parse import urlencode
 
 from babel import negotiate_locale
 from fastapi import APIRouter, Request, Response
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy.orm import Session
+from starlette.datastructures import FormData
 
 from throughline.admin.pages import PageRoute, SubmittedForm, get_settings, render_page
 from throughline.auth.invitations import (
     OpenInvitation,
     accept_with_password,
     find_invitation_by_token,
+    find_password_invitation,
 )
 from throughline.auth.messages import load_messages
-from throughline.auth.passwords import find_reset_user, reset_password
+from throughline.auth.passwords import find_reset_user, password_context, reset_password, run_bcrypt
 from throughline.auth.schemas import MIN_PASSWORD_LENGTH, NewPassword
-from throughline.core.dependencies import DatabaseSession
+from throughline.core.dependencies import DatabaseSession, run_transaction
 from throughline.core.schemas import Language
 from throughline.models.accounts import User
 from throughline.organizations.service import list_memberships
@@ -99,6 +103,15 @@ def render_invitation(
     )
 
 
+async def hash_submitted_password(request: Request, form: FormData) -> str | None:
+    """Returns None for an invalid password. The caller holds no database connection meanwhile."""
+    try:
+        password = password_adapter.validate_python(form.get("password"))
+    except ValidationError:
+        return None
+    return await run_bcrypt(request.app, lambda: password_context.hash(password))
+
+
 @router.get("/invitations/{token}")
 def show_invitation(request: Request, session: DatabaseSession, token: str) -> Response:
     invitation = find_invitation_by_token(session, get_settings(request), token)
@@ -108,18 +121,21 @@ def show_invitation(request: Request, session: DatabaseSession, token: str) -> R
 
 
 @router.post("/invitations/{token}")
-def accept_invitation(
-    request: Request, form: SubmittedForm, session: DatabaseSession, token: str
-) -> Response:
-    invitation = find_invitation_by_token(session, get_settings(request), token)
-    if invitation is None:
-        return render_expired_page(request, "invitation_expired")
-    try:
-        password = password_adapter.validate_python(form.get("password"))
-    except ValidationError:
-        return render_invitation(request, "invitation.html", invitation, token, 422)
-    accept_with_password(session, invitation, password)
-    return render_invitation(request, "password_saved.html", invitation, token=None)
+async def accept_invitation(request: Request, form: SubmittedForm, token: str) -> Response:
+    find_invitation = partial(find_password_invitation, settings=get_settings(request), token=token)
+    is_open = await run_transaction(request.app, find_invitation) is not None
+    password_hash = await hash_submitted_password(request, form) if is_open else None
+
+    def store_password(session: Session) -> Response:
+        invitation = find_invitation(session)
+        if invitation is None:
+            return render_expired_page(request, "invitation_expired")
+        if password_hash is None:
+            return render_invitation(request, "invitation.html", invitation, token, 422)
+        accept_with_password(session, invitation, password_hash)
+        return render_invitation(request, "password_saved.html", invitation, token=None)
+
+    return await run_transaction(request.app, store_password)
 
 
 @router.get("/password-resets/{token}")
@@ -131,17 +147,20 @@ def show_password_reset(request: Request, session: DatabaseSession, token: str) 
 
 
 @router.post("/password-resets/{token}")
-def submit_password_reset(
-    request: Request, form: SubmittedForm, session: DatabaseSession, token: str
-) -> Response:
-    user = find_reset_user(session, get_settings(request), token)
-    if user is None:
-        return render_expired_page(request, "reset_expired")
-    try:
-        password = password_adapter.validate_python(form.get("password"))
-    except ValidationError:
-        return render_link_page(request, "password_reset.html", user, 422)
-    reset_password(session, get_settings(request), user, password)
-    is_admin = any(item.role == "admin" for item in list_memberships(session, user.id))
-    admin_url = ADMIN_SIGN_IN_PATH if is_admin else None
-    return render_link_page(request, "password_saved.html", user, admin_url=admin_url)
+async def submit_password_reset(request: Request, form: SubmittedForm, token: str) -> Response:
+    find_user = partial(find_reset_user, settings=get_settings(request), token=token)
+    is_open = await run_transaction(request.app, find_user) is not None
+    password_hash = await hash_submitted_password(request, form) if is_open else None
+
+    def store_password(session: Session) -> Response:
+        user = find_user(session)
+        if user is None:
+            return render_expired_page(request, "reset_expired")
+        if password_hash is None:
+            return render_link_page(request, "password_reset.html", user, 422)
+        reset_password(session, get_settings(request), user, password_hash)
+        is_admin = any(item.role == "admin" for item in list_memberships(session, user.id))
+        admin_url = ADMIN_SIGN_IN_PATH if is_admin else None
+        return render_link_page(request, "password_saved.html", user, admin_url=admin_url)
+
+    return await run_transaction(request.app, store_password)

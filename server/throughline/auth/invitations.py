@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, exists, select, text
 from sqlalchemy.orm import Session
 
-from throughline.auth.passwords import password_context, store_password_hash
+from throughline.auth.passwords import store_password_hash
 from throughline.auth.tokens import sign_id, verify_signed_id
 from throughline.core.clock import get_now
 from throughline.core.database import AUTH_ROLE, use_role
@@ -88,8 +88,18 @@ def find_invitation_by_token(
     )
 
 
-def accept_with_password(session: Session, invitation: OpenInvitation, password: str) -> None:
-    require_permission(invitation.can_set_password, "set a password with this invitation")
+def find_password_invitation(
+    session: Session, settings: Settings, token: str
+) -> OpenInvitation | None:
+    """Answers 403 for an invitation that cannot set a password."""
+    invitation = find_invitation_by_token(session, settings, token)
+    if invitation:
+        require_permission(invitation.can_set_password, "set a password with this invitation")
+    return invitation
+
+
+def accept_with_password(session: Session, invitation: OpenInvitation, password_hash: str) -> None:
+    """`invitation` comes from `find_password_invitation`, in the same transaction."""
     with use_role(session, AUTH_ROLE):
-        store_password_hash(session, invitation.user.id, password_context.hash(password))
+        store_password_hash(session, invitation.user.id, password_hash)
     delete_invitations(session, [invitation.membership.id])

@@ -123,8 +123,8 @@ def find_reset_user(session: Session, settings: Settings, token: str) -> User | 
         )
 
 
-def reset_password(session: Session, settings: Settings, user: User, password: str) -> None:
+def reset_password(session: Session, settings: Settings, user: User, password_hash: str) -> None:
     with use_role(session, AUTH_ROLE):
-        store_password_hash(session, user.id, password_context.hash(password))
+        store_password_hash(session, user.id, password_hash)
     revoke_sessions(session, user.id)
     AttemptCounter(settings, PASSWORD_ATTEMPTS_PER_EMAIL, user.email).reset_attempts()
