@@ -15,7 +15,7 @@ import type { AppStore } from '../store/store';
 import { selectWorkingTasks } from '../store/taskSelectors';
 import { attachFile } from '../usecases/attachments';
 import { signOut } from '../usecases/session';
-import { completeTask } from '../usecases/tasks';
+import { completeTask, reopenTask } from '../usecases/tasks';
 
 const COMPLETE = 'POST /tasks/{task_id}/complete';
 
@@ -109,6 +109,20 @@ test('a refused proof photo leaves its task open, and lists the completion as no
   expect(getWrites(store)[1]?.rejection?.code).toBe('earlier_change_rejected');
   expect(device.api.getRequests(COMPLETE)).toEqual([]);
   expect(selectWorkingTasks(store.getState())[0]?.status).toBe('open');
+});
+
+test('a refused proof photo also rejects the Undo of its completion', async () => {
+  const { device, store, uploadStore } = await queuePhotoOffline();
+  uploadStore.uploadFile.mockResolvedValue(
+    buildRefusal(415, 'unsupported_file_type'),
+  );
+  store.dispatch(completeTask(task));
+  store.dispatch(reopenTask({ ...task, status: 'done' }));
+
+  device.setOnline(true);
+
+  await waitForRejection(store, 'unsupported_file_type');
+  expect(getWrites(store)[2]?.rejection?.code).toBe('earlier_change_rejected');
 });
 
 describe('while an upload is running', () => {

@@ -1,4 +1,6 @@
 /** Applies the server's final answer to a queued write. */
+import { takeRightWhile } from 'lodash-es';
+
 import { type ApiError, createApiError } from '../api/errors';
 import { writeConfirmed, writeRejected } from '../store/queueSlice';
 import { selectUserWrites } from '../store/selectors';
@@ -24,26 +26,25 @@ export function confirmWrite(write: QueuedWrite, response: unknown): AppThunk {
   };
 }
 
-/** Also rejects the later writes that depend on `write`. */
+/** Also rejects the later writes that depend on `write`, directly or through another. */
 export function rejectWrite(write: QueuedWrite, error: ApiError): AppThunk {
   return (dispatch, getState) => {
     if (error.current) {
       dispatch(storeInCurrentScope(write, error.current));
     }
     dispatch(writeRejected({ writeId: write.id, error }));
-    const dependentWrites = selectUserWrites(getState()).filter(
+    const laterWrites = takeRightWhile(
+      selectUserWrites(getState()),
+      ({ id }) => id !== write.id,
+    );
+    const dependentWrites = laterWrites.filter(
       later =>
         !later.rejection &&
         getEntityKey(later) === getEntityKey(write) &&
         getWriteDefinition(write).isRequiredBy(later, write.payload),
     );
-    for (const { id } of dependentWrites) {
-      dispatch(
-        writeRejected({
-          writeId: id,
-          error: createApiError('earlier_change_rejected'),
-        }),
-      );
+    for (const later of dependentWrites) {
+      dispatch(rejectWrite(later, createApiError('earlier_change_rejected')));
     }
   };
 }
