@@ -1,9 +1,14 @@
+import { debounce } from 'lodash-es';
 import BlobUtil from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 
 import { createApiError } from '../api/errors';
 import { toFileUri } from '../utils/files';
-import { deleteIfPresent, ensureDirectory } from './fileSystem';
+import {
+  deleteIfPresent,
+  ensureDirectory,
+  IDLE_TIMEOUT_MS,
+} from './fileSystem';
 
 export interface DownloadRequest {
   cacheKey: string;
@@ -30,9 +35,16 @@ async function downloadFile(
   path: string,
 ): Promise<void> {
   const partialPath = `${path}.${createUuid()}`;
-  const response = await BlobUtil.config({ path: partialPath })
-    .fetch('GET', url, headers)
-    .catch(() => null);
+  const download = BlobUtil.config({ path: partialPath }).fetch(
+    'GET',
+    url,
+    headers,
+  );
+  // On Android, the library's own timeout does not cover a download to a file.
+  const restartIdleTimer = debounce(() => download.cancel(), IDLE_TIMEOUT_MS);
+  restartIdleTimer();
+  const response = await download.progress(restartIdleTimer).catch(() => null);
+  restartIdleTimer.cancel();
   const status = response?.info().status;
   if (status !== 200) {
     await deleteIfPresent(partialPath);

@@ -66,7 +66,10 @@ function stubFetchResponse(status: number, body: object = {}) {
     text: () => JSON.stringify(body),
   });
   mockFetch.mockReturnValue(
-    Object.assign(response, { uploadProgress: () => response }),
+    Object.assign(response, {
+      progress: () => response,
+      uploadProgress: () => response,
+    }),
   );
 }
 
@@ -169,6 +172,42 @@ test('a downloaded file opens again without a request', async () => {
     'file:///cache/attachments/a/%C3%85rs%20plan.pdf',
   );
   expect(mockFetch).toHaveBeenCalledTimes(1);
+});
+
+describe('a download without a response', () => {
+  async function startEndlessDownload() {
+    jest.useFakeTimers();
+    const cancel = jest.fn();
+    const download = new Promise((_resolve, reject) =>
+      cancel.mockImplementation(reject),
+    );
+    const progress = jest.fn().mockReturnValue(download);
+    mockFetch.mockReturnValue(Object.assign(download, { cancel, progress }));
+    const result = createDownloadCache()
+      .getFileUri(DOWNLOAD)
+      .catch(error => error);
+    await jest.advanceTimersByTimeAsync(59_000);
+    return { result, cancel, reportProgress: progress.mock.calls[0][0] };
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test('fails after a minute without progress', async () => {
+    const { result } = await startEndlessDownload();
+
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(await result).toMatchObject({ code: 'download_failed' });
+  });
+
+  test('continues while it makes progress', async () => {
+    const { cancel, reportProgress } = await startEndlessDownload();
+
+    reportProgress();
+    await jest.advanceTimersByTimeAsync(59_000);
+
+    expect(cancel).not.toHaveBeenCalled();
+  });
 });
 
 test('an error response is not cached as the file', async () => {

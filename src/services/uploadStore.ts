@@ -1,7 +1,11 @@
 import BlobUtil from 'react-native-blob-util';
 
 import { toFilePath, toFileUri } from '../utils/files';
-import { deleteIfPresent, ensureDirectory } from './fileSystem';
+import {
+  deleteIfPresent,
+  ensureDirectory,
+  IDLE_TIMEOUT_MS,
+} from './fileSystem';
 
 export interface UploadRequest {
   fileKey: string;
@@ -22,9 +26,6 @@ export interface UploadStore {
   /** Rejects only when no response arrives. */
   uploadFile(request: UploadRequest): Promise<{ status: number; text: string }>;
 }
-
-/** Both platforms apply it to inactivity, so a slow upload that makes progress continues. */
-const IDLE_TIMEOUT_MS = 60_000;
 
 const { fs } = BlobUtil;
 
