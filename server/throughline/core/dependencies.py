@@ -19,6 +19,7 @@ CONNECTION_WAIT_SECONDS = 2
 
 Result = TypeVar("Result")
 
+# The DatabaseSession of the current request, for CommittingRoute.
 request_session: ContextVar[Session | None] = ContextVar("request_session", default=None)
 
 

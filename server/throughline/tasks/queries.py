@@ -104,6 +104,7 @@ SELECT_OWNED_AND_FOLLOWED_TASKS = SELECT_TASKS.where(
     IS_UNFINISHED,
 ).order_by(Task.due_date, Task.id)
 
+# With the status as a parameter, PostgreSQL would plan every run.
 OWNS_DONE_TASK = exists().where(IS_OWNER, Task.status == literal_column("'done'"))
 
 
