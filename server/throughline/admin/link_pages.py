@@ -3,6 +3,7 @@
 Opening a link changes nothing, because mail scanners open links too.
 """
 
+from collections.abc import Callable
 from functools import partial
 from typing import cast, get_args
 from urllib.parse import urlencode
@@ -103,8 +104,12 @@ def render_invitation(
     )
 
 
-async def hash_submitted_password(request: Request, form: FormData) -> str | None:
-    """Returns None for an invalid password. The caller holds no database connection meanwhile."""
+async def hash_submitted_password(
+    request: Request, form: FormData, find_link_target: Callable[[Session], object]
+) -> str | None:
+    """Returns None for an expired link or an invalid password. Hashes without a connection."""
+    if await run_transaction(request.app, find_link_target) is None:
+        return None
     try:
         password = password_adapter.validate_python(form.get("password"))
     except ValidationError:
@@ -123,8 +128,7 @@ def show_invitation(request: Request, session: DatabaseSession, token: str) -> R
 @router.post("/invitations/{token}")
 async def accept_invitation(request: Request, form: SubmittedForm, token: str) -> Response:
     find_invitation = partial(find_password_invitation, settings=get_settings(request), token=token)
-    is_open = await run_transaction(request.app, find_invitation) is not None
-    password_hash = await hash_submitted_password(request, form) if is_open else None
+    password_hash = await hash_submitted_password(request, form, find_invitation)
 
     def store_password(session: Session) -> Response:
         invitation = find_invitation(session)
@@ -149,8 +153,7 @@ def show_password_reset(request: Request, session: DatabaseSession, token: str) 
 @router.post("/password-resets/{token}")
 async def submit_password_reset(request: Request, form: SubmittedForm, token: str) -> Response:
     find_user = partial(find_reset_user, settings=get_settings(request), token=token)
-    is_open = await run_transaction(request.app, find_user) is not None
-    password_hash = await hash_submitted_password(request, form) if is_open else None
+    password_hash = await hash_submitted_password(request, form, find_user)
 
     def store_password(session: Session) -> Response:
         user = find_user(session)
