@@ -33,15 +33,17 @@ def update_columns(context: MemberContext, task_id: UUID, **values: object) -> N
     context.session.connection().execute(UPDATE_TASK, {"task_id": task_id, **values})
 
 
+def get_event_recipients(owner_id: UUID, reading_manager_id: UUID | None) -> set[UUID]:
+    return {owner_id, reading_manager_id} if reading_manager_id else {owner_id}
+
+
 def find_event_recipients(session: Session, owner_id: UUID, pair_id: UUID | None) -> set[UUID]:
-    manager_id = find_reading_manager(session, owner_id, pair_id)
-    return {owner_id, manager_id} if manager_id else {owner_id}
+    return get_event_recipients(owner_id, find_reading_manager(session, owner_id, pair_id))
 
 
 def publish_task_update(context: MemberContext, task: TaskState, *other_events: EventName) -> None:
-    recipient_ids = {task.owner_id, context.membership_id, *task.follower_ids}
-    if task.reading_manager_id:
-        recipient_ids.add(task.reading_manager_id)
+    recipient_ids = get_event_recipients(task.owner_id, task.reading_manager_id)
+    recipient_ids |= {context.membership_id, *task.follower_ids}
     for name in other_events:
         publish_event(context.session, name, task.id, recipient_ids)
     publish_event(context.session, "task:updated", task.id, recipient_ids)
