@@ -15,7 +15,7 @@ import type { AppStore } from '../store/store';
 import { selectWorkingTasks } from '../store/taskSelectors';
 import { attachFile } from '../usecases/attachments';
 import { signOut } from '../usecases/session';
-import { completeTask, reopenTask } from '../usecases/tasks';
+import { completeTask, postponeTask, reopenTask } from '../usecases/tasks';
 
 const COMPLETE = 'POST /tasks/{task_id}/complete';
 
@@ -123,6 +123,23 @@ test('a refused proof photo also rejects the Undo of its completion', async () =
 
   await waitForRejection(store, 'unsupported_file_type');
   expect(getWrites(store)[2]?.rejection?.code).toBe('earlier_change_rejected');
+});
+
+test('a refused proof photo keeps a postpone that precedes the rejected Undo', async () => {
+  const { device, store, uploadStore } = await queuePhotoOffline();
+  uploadStore.uploadFile.mockResolvedValue(
+    buildRefusal(415, 'unsupported_file_type'),
+  );
+  device.api.setResponse('POST /tasks/{task_id}/postpones', NO_RESPONSE);
+  store.dispatch(postponeTask(task, '2090-03-15', 'Late'));
+  store.dispatch(completeTask(task));
+  store.dispatch(reopenTask({ ...task, status: 'done' }));
+
+  device.setOnline(true);
+
+  await waitForRejection(store, 'unsupported_file_type');
+  expect(getWrites(store)[1]).toMatchObject({ kind: 'postponeTask' });
+  expect(getWrites(store)[1]?.rejection).toBeUndefined();
 });
 
 describe('while an upload is running', () => {

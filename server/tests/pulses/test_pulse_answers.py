@@ -71,6 +71,15 @@ def test_question_keeps_the_value_before_the_answer(org, goal, pulse):
     assert after["answer"] == {"value": "51", "confidence": "at_risk", "text": ""}
 
 
+def test_answers_update_each_of_several_goals(org):
+    goals = [create_goal(org.report), create_goal(org.report)]
+    pulse = request_pulse(org.manager, org.report, goals=goals)
+
+    read_json(submit_pulse(org.report, pulse, value="7"))
+
+    assert [get_goal(org.report, goal)["currentValue"] for goal in goals] == ["7", "7"]
+
+
 def test_edited_answer_amends_its_goal_update(org, goal, pulse):
     submit_pulse(org.report, pulse, value="50", confidence="on_track")
 
